@@ -1,0 +1,55 @@
+// Package postgres connects to the database and migrates it.
+package postgres
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+
+	"inkroute.app/server/migrations"
+)
+
+// Open connects to databaseURL and applies the pending migrations.
+func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// Every query reads the rows of one owner, so JIT compilation costs more than it saves.
+	config.ConnConfig.RuntimeParams["jit"] = "off"
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := applyMigrations(pool); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("migrate database %s: %w", config.ConnConfig.Database, err)
+	}
+	return pool, nil
+}
+
+func applyMigrations(pool *pgxpool.Pool) error {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return err
+	}
+	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
+	if err != nil {
+		return err
+	}
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err != nil {
+		return err
+	}
+	defer migrator.Close()
+	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
+		return err
+	}
+	return nil
+}
