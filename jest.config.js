@@ -1,0 +1,25 @@
+// A zone with daylight saving, away from UTC, exposes code that confuses an instant with a local date.
+process.env.TZ = 'America/Los_Angeles';
+
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  'color',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+  'rn-swipe-button',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  testTimeout: 60_000,
+};
