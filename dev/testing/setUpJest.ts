@@ -1,0 +1,11 @@
+import '@shopify/flash-list/jestSetup';
+
+import { closeTestDevices } from './TestDevice';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+afterEach(closeTestDevices);

@@ -1,0 +1,114 @@
+import type { AccountApi } from '../services/api';
+import type { Services } from '../services/services';
+import { type AppStore, createStore, type ThunkContext } from '../store/store';
+import { AccountStorage } from '../sync/AccountStorage';
+import { FileTransfers } from '../sync/FileTransfers';
+import { startLiveUpdates } from '../sync/liveUpdates';
+import { Replica } from '../sync/Replica';
+import { SyncEngine } from '../sync/SyncEngine';
+import type { Session } from '../types/api';
+
+export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+
+/** One signed-in owner on this phone. It wires the store, the storage and the sync parts together. */
+export class Account implements ThunkContext {
+  readonly api: AccountApi;
+  readonly store: AppStore;
+  readonly replica: Replica;
+  readonly syncEngine: SyncEngine;
+  readonly fileTransfers: FileTransfers;
+  private readonly abortController = new AbortController();
+  private reconnectSocket: (() => void) | null = null;
+
+  private constructor(
+    readonly services: Services,
+    readonly session: Session,
+    private readonly storage: AccountStorage,
+    onSessionRevoked: (reason: SessionEndReason) => void,
+  ) {
+    const { signal } = this.abortController;
+    const { clock, files } = services;
+    const api = (this.api = services.api.withToken(session.token));
+    const store = (this.store = createStore(this));
+    this.replica = new Replica(storage, clock, store.dispatch, () => this.requestSync());
+    this.fileTransfers = new FileTransfers({ ownerId: session.ownerId, api, files, storage, store, signal });
+    this.syncEngine = new SyncEngine({
+      api,
+      storage,
+      clock,
+      signal,
+      replica: this.replica,
+      dispatch: store.dispatch,
+      onSynced: () => this.fileTransfers.transferFiles(),
+      onUnauthorized: error =>
+        onSessionRevoked(error.body.code === 'account_deleted' ? 'accountDeleted' : 'expired'),
+    });
+  }
+
+  /** Loads the stored records, without the journal and without using the network. */
+  static async open(
+    services: Services,
+    session: Session,
+    onSessionRevoked: (reason: SessionEndReason) => void,
+  ): Promise<Account> {
+    const storage = await AccountStorage.open(services.recordStorage, session.ownerId);
+    const account = new Account(services, session, storage, onSessionRevoked);
+    account.replica.loadRecords();
+    return account;
+  }
+
+  loadJournal(): Promise<void> {
+    return this.replica.loadJournal(this.abortController.signal);
+  }
+
+  /** Syncs now, and from now on after each save, live update and connectivity change. */
+  startAutomaticSync(): void {
+    const { signal } = this.abortController;
+    this.reconnectSocket = startLiveUpdates(this.api, () => this.requestSync(), signal);
+    signal.addEventListener(
+      'abort',
+      this.services.connectivity.subscribe(() => this.reconnect()),
+    );
+    this.requestSync();
+  }
+
+  /** Replaces a socket that may be dead, and syncs. */
+  reconnect(): void {
+    this.reconnectSocket?.();
+    this.requestSync();
+  }
+
+  /** Stops all background work. Replies that are still on their way are dropped. */
+  close(): void {
+    this.reconnectSocket = null;
+    this.abortController.abort();
+  }
+
+  /**
+   * Closes the account and clears what reason calls for. An expired session keeps everything for the next sign-in.
+   * A sign-out keeps only the outbox and its files. The token goes last, so an interrupted wipe is repeated.
+   */
+  async endSession(reason: SessionEndReason): Promise<void> {
+    this.close();
+    if (reason === 'accountDeleted') {
+      this.storage.clearOutbox();
+    }
+    if (reason !== 'expired') {
+      this.storage.clearConfirmedRows();
+      const unsyncedIds = new Set([
+        ...this.storage.readOutbox().flatMap(entry => entry.changeset.changes.map(change => change.id)),
+        ...this.storage.readUploads().map(upload => upload.attachmentId),
+      ]);
+      await this.fileTransfers.removeFiles(attachmentId => !unsyncedIds.has(attachmentId));
+      await this.services.files.clearTemporaryFiles();
+      await this.services.push.cancelAll();
+    }
+    await this.services.sessionStorage.clearSession();
+  }
+
+  private requestSync(): void {
+    if (this.reconnectSocket) {
+      void this.syncEngine.synchronize();
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import { createRow } from '../../domain/changes';
+import { createId } from '../../domain/ids';
+import {
+  buildDocumentsReturnedChanges,
+  buildNewOrderChanges,
+  buildOrderEditChanges,
+  buildStatusChanges,
+} from '../../domain/orders/orderChanges';
+import type { OrderInput } from '../../domain/orders/orderForm';
+import { ORDER_FEE_LABELS } from '../../domain/orders/orderLabels';
+import { getServiceDate, ORDER_STATUS_LABELS } from '../../domain/orders/orderStatus';
+import { getSigningName } from '../../domain/orders/signerNames';
+import type { DocumentsStatus, Order, OrderFeeKind, OrderStatus } from '../../types/api';
+import type { AppThunk, RootState } from '../store';
+import { resolveCompanyChoice } from './companies';
+import { requireRow } from './requireRow';
+
+/** Creates an order, and its company if that is new. Returns the order id. */
+export function createOrder({ company, ...details }: OrderInput): AppThunk<string> {
+  return (_dispatch, getState, { replica, services }) => {
+    const orderId = createId();
+    const { companyId, changes } = resolveCompanyChoice(getState(), company);
+    replica.commit(`Added the ${getSigningName(details.signerNames)} order`, [
+      ...changes,
+      ...buildNewOrderChanges(orderId, { ...details, companyId }, 'manual', services.clock.now()),
+    ]);
+    return orderId;
+  };
+}
+
+/** initialOrder is the order as the form first showed it. */
+export function editOrder(initialOrder: Order, { company, ...details }: OrderInput): AppThunk {
+  return (_dispatch, getState, { replica, services }) => {
+    const order = getOrder(getState(), initialOrder.id);
+    const { companyId, changes } = resolveCompanyChoice(getState(), company);
+    replica.commit(`Edited the ${getSigningName(details.signerNames)} order`, [
+      ...changes,
+      ...buildOrderEditChanges(initialOrder, order, { ...details, companyId }, services.clock.now()),
+    ]);
+  };
+}
+
+export function changeOrderStatus(orderId: string, status: OrderStatus): AppThunk {
+  return (_dispatch, getState, { replica, services }) => {
+    const order = getOrder(getState(), orderId);
+    if (order.status !== status) {
+      const label = `Marked ${getSigningName(order.signerNames)} ${ORDER_STATUS_LABELS[status].toLowerCase()}`;
+      replica.commit(label, buildStatusChanges(order, status, services.clock.now()));
+    }
+  };
+}
+
+export function markDocumentsReturned(
+  orderId: string,
+  documentsStatus: DocumentsStatus,
+  trackingNumber: string,
+): AppThunk {
+  return (_dispatch, getState, { replica, services }) => {
+    const order = getOrder(getState(), orderId);
+    replica.commit(
+      `Returned the ${getSigningName(order.signerNames)} documents`,
+      buildDocumentsReturnedChanges(order, documentsStatus, trackingNumber, services.clock.now()),
+    );
+  };
+}
+
+export function addOrderFee(orderId: string, kind: OrderFeeKind, amountCents: number): AppThunk {
+  return (_dispatch, getState, { replica }) => {
+    const order = getOrder(getState(), orderId);
+    replica.commit(`${ORDER_FEE_LABELS[kind]} for ${getSigningName(order.signerNames)}`, [
+      createRow('orderFees', createId(), { orderId, kind, amountCents, serviceDate: getServiceDate(order) }),
+    ]);
+  };
+}
+
+function getOrder(state: RootState, orderId: string): Order {
+  return requireRow(state.tables.orders.byId.get(orderId), 'order');
+}

@@ -1,0 +1,109 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { listKeys } from '../domain/collections';
+import type { RecordType } from '../types/api';
+import type { Row, Rows } from '../types/records';
+
+/** The rows of one record type that are not deleted, with pending changes applied. */
+export interface Table<TableRow> {
+  byId: ReadonlyMap<string, TableRow>;
+  /** Keyed as PARENT_ID_GETTERS says. An array keeps its identity until one of its rows changes. */
+  byParentId: ReadonlyMap<string, readonly TableRow[]>;
+}
+
+export type Tables = { [Type in RecordType]: Table<Rows[Type]> };
+
+/** The new state of some rows of one type. A row that is undefined or deleted leaves the table. */
+export interface TableUpdate {
+  type: RecordType;
+  rowsById: ReadonlyMap<string, Row | undefined>;
+}
+
+type ParentIdGetter<Type extends RecordType> = (row: Rows[Type]) => (string | null)[];
+
+/** The ids under which each type is indexed. An invoice is under its company and, unless void, each of its orders. */
+const PARENT_ID_GETTERS: { [Type in RecordType]: ParentIdGetter<Type> } = {
+  profiles: () => [],
+  companies: () => [],
+  orders: row => [row.companyId],
+  orderEvents: row => [row.orderId],
+  orderFees: row => [row.orderId],
+  attachments: row => [row.parentId],
+  invoices: row => [row.companyId, ...(row.voidedAt === null ? row.lines.map(line => line.orderId) : [])],
+  payments: row => [row.invoiceId],
+  trips: row => [row.orderId],
+  expenses: row => [row.orderId],
+  mileageRates: () => [],
+  checklistTemplates: () => [],
+  journalRequirements: () => [],
+  journalDrafts: row => [row.orderId],
+  journalEntries: row => [row.orderId],
+  journalVersions: row => [row.entryId],
+  assistantMessages: () => [],
+};
+
+export const RECORD_TYPES = listKeys(PARENT_ID_GETTERS);
+
+const NO_ROWS: readonly never[] = [];
+const EMPTY_TABLES = Object.fromEntries(
+  RECORD_TYPES.map((type): [RecordType, Table<Row>] => [type, { byId: new Map(), byParentId: new Map() }]),
+) as Tables;
+
+export const rowsChanged = createAction<TableUpdate[]>('tables/rowsChanged');
+
+/** A plain reducer: Immer's proxies cost hundreds of milliseconds on a bulk load. */
+export function reduceTables(tables: Tables = EMPTY_TABLES, action: UnknownAction): Tables {
+  if (!rowsChanged.match(action)) {
+    return tables;
+  }
+  return action.payload.reduce(
+    (result, { type, rowsById }) => ({ ...result, [type]: updateTable(type, result[type], rowsById) }),
+    tables,
+  );
+}
+
+/** Returns the rows whose parent is parentId, in no particular order. */
+export function getChildRows<TableRow>(table: Table<TableRow>, parentId: string): readonly TableRow[] {
+  return table.byParentId.get(parentId) ?? NO_ROWS;
+}
+
+function updateTable<Type extends RecordType>(
+  type: Type,
+  table: Table<Rows[Type]>,
+  rowsById: ReadonlyMap<string, Rows[Type] | undefined>,
+): Table<Rows[Type]> {
+  const getParentIds: ParentIdGetter<Type> = PARENT_ID_GETTERS[type];
+  const byId = new Map(table.byId);
+  const byParentId = new Map(table.byParentId);
+  const rebuiltGroups = new Map<string, Rows[Type][]>();
+
+  /** Returns the writable group of a parent, which starts as its rows that are not in this update. */
+  function rebuildGroup(parentId: string): Rows[Type][] {
+    let group = rebuiltGroups.get(parentId);
+    if (!group) {
+      group = table.byParentId.get(parentId)?.filter(child => !rowsById.has(child.id)) ?? [];
+      rebuiltGroups.set(parentId, group);
+      byParentId.set(parentId, group);
+    }
+    return group;
+  }
+
+  rowsById.forEach((row, id) => {
+    const oldRow = table.byId.get(id);
+    if (oldRow) {
+      getParentIds(oldRow).forEach(parentId => parentId !== null && rebuildGroup(parentId));
+    }
+    if (!row || row.deletedAt !== null) {
+      byId.delete(id);
+      return;
+    }
+    byId.set(id, row);
+    for (const parentId of getParentIds(row)) {
+      const group = parentId === null ? null : rebuildGroup(parentId);
+      if (group && group.at(-1) !== row) {
+        group.push(row);
+      }
+    }
+  });
+  return { byId, byParentId };
+}

@@ -1,0 +1,73 @@
+import { getBlob, toLocalFile } from '../../dev/memory/blobFileService';
+import { TestDevice } from '../../dev/testing/TestDevice';
+import { NetworkError } from '../services/api';
+import { attachFileToOrder, checkAttachmentCached, loadAttachmentFile } from '../store/actions/attachments';
+import { deleteRows } from '../store/actions/rows';
+
+let phone: TestDevice;
+beforeEach(async () => {
+  phone = await TestDevice.create();
+});
+
+async function attachFile(content: BlobPart = '%PDF-1.7') {
+  const file = toLocalFile(new Blob([content], { type: 'application/pdf' }), 'Loan package.pdf');
+  await phone.dispatch(attachFileToOrder(file, phone.addOrder()));
+  return phone.listRows('attachments')[0]!;
+}
+
+async function syncWithFailingUploads() {
+  const upload = jest.spyOn(phone.account.api, 'uploadFile').mockRejectedValue(new NetworkError());
+  await phone.sync();
+  upload.mockRestore();
+}
+
+it('does not upload a file before its row is accepted', async () => {
+  await attachFile();
+
+  await phone.account.fileTransfers.transferFiles();
+
+  expect(phone.server.uploadedFiles.size).toBe(0);
+});
+
+it('delivers a file to a second device', async () => {
+  const attachment = await attachFile();
+  const tablet = await phone.addSecondDevice();
+
+  const file = await tablet.dispatch(loadAttachmentFile(attachment));
+
+  expect(await getBlob(file).text()).toBe('%PDF-1.7');
+});
+
+it('marks a failed upload', async () => {
+  const attachment = await attachFile();
+
+  await syncWithFailingUploads();
+
+  expect(phone.state.sync.uploads).toEqual([{ attachmentId: attachment.id, status: 'retrying' }]);
+});
+
+it('keeps a file that is not uploaded through a sign-out', async () => {
+  const attachment = await attachFile();
+  await syncWithFailingUploads();
+  await phone.account.endSession('signedOut');
+
+  await phone.restart();
+  await phone.sync();
+
+  expect([...phone.server.uploadedFiles.keys()]).toEqual([attachment.id]);
+});
+
+it('removes the file of a deleted attachment', async () => {
+  const attachment = await attachFile();
+  phone.dispatch(deleteRows('attachments', [attachment.id], 'a file'));
+
+  await phone.sync();
+
+  expect(await phone.dispatch(checkAttachmentCached(attachment))).toBe(false);
+});
+
+it('refuses a file over 50 MB', async () => {
+  await expect(attachFile(new Uint8Array(50 * 2 ** 20 + 1))).rejects.toThrow('50 MB');
+
+  expect(phone.listRows('attachments')).toEqual([]);
+});

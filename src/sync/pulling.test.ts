@@ -1,0 +1,65 @@
+import { TestDevice } from '../../dev/testing/TestDevice';
+import { ApiError } from '../services/api';
+import { changeOrderStatus } from '../store/actions/orders';
+
+let phone: TestDevice;
+let tablet: TestDevice;
+beforeEach(async () => {
+  phone = await TestDevice.create();
+  tablet = await phone.addSecondDevice();
+});
+
+it('does not replace a row with an older version of it', async () => {
+  const orderId = phone.addOrder();
+  await phone.sync();
+  const oldRecords = phone.server.pullRecords('').records;
+  phone.dispatch(changeOrderStatus(orderId, 'completed'));
+  await phone.sync();
+
+  phone.account.replica.storePulledRows(oldRecords);
+
+  expect(phone.getRow('orders', orderId).status).toBe('completed');
+});
+
+it('does not move the cursor past a row that it failed to store', async () => {
+  phone.addOrder();
+  await phone.sync();
+  tablet.services.recordStorage.beforeWrite = key => {
+    if (key.startsWith('orders:')) {
+      throw new Error('No space left on device');
+    }
+  };
+  await tablet.sync();
+  expect(tablet.state.sync.problem).toBe('storage');
+
+  tablet.services.recordStorage.beforeWrite = () => {};
+  await tablet.sync();
+
+  expect([tablet.listRows('companies').length, tablet.listRows('orders').length]).toEqual([1, 1]);
+});
+
+it('shows a pending change on top of a newly pulled row', async () => {
+  const orderId = phone.addOrder();
+  await phone.sync();
+  await tablet.sync();
+  tablet.dispatch(changeOrderStatus(orderId, 'cancelled'));
+  phone.dispatch(changeOrderStatus(orderId, 'completed'));
+  await phone.sync();
+
+  tablet.account.replica.storePulledRows(phone.server.pullRecords('').records);
+
+  expect(tablet.getRow('orders', orderId).status).toBe('cancelled');
+});
+
+it('stays stopped, with its data, after the server reports its cursor as ahead', async () => {
+  phone.addOrder();
+  phone.services.network.refusal = new ApiError(409, { code: 'cursor_ahead', message: '' });
+  await phone.sync();
+  phone.services.network.refusal = null;
+
+  await phone.restart();
+  await phone.sync();
+
+  expect(phone.state.sync).toMatchObject({ problem: 'cursorAhead', outbox: [{ rejection: null }] });
+  expect(phone.listRows('orders')).toHaveLength(1);
+});
