@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
+export type AssistantRoutes = {
+  Assistant: undefined;
+};
+
+export const assistantScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
+export type ReportRoutes = {
+  Reports: undefined;
+};
+
+export const reportScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { describeErrorCode, useConfirm, useToast } from '../../components/common';
+import { Box, Button, Card, IconTile, Row, Text } from '../../components/ui';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useAppDispatch } from '../../hooks/useStore';
+import { discardRejectedEntry, retryRejectedEntry } from '../../store/actions/sync';
+import { findRejectedChange, type OutboxEntry } from '../../sync/outbox';
+
+/** A change that the server refused, with its reason and the ways out. */
+export function RejectedEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { runAction } = useToast();
+  const openRecord = useOpenRecord(findRejectedChange(entry)?.id);
+
+  async function discardEntry(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Discard this change?',
+      message: `“${entry.label}” is only on this phone. Discarding undoes it for good.`,
+      confirmLabel: 'Discard change',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      dispatch(discardRejectedEntry(entry));
+    }
+  }
+
+  return (
+    <Card>
+      <Row alignItems="flex-start">
+        <IconTile name="sync-problem" tone="danger" />
+        <Box flex={1}>
+          <Text variant="bodyStrong">{entry.label}</Text>
+          <Text variant="caption" color="danger">
+            {describeErrorCode(entry.rejection?.code ?? 'internal')}
+          </Text>
+        </Box>
+      </Row>
+      <Row gap="s" flexWrap="wrap">
+        {openRecord && <Button label="Fix" size="small" isFlexible onPress={openRecord} />}
+        <Button
+          label="Retry"
+          size="small"
+          variant="secondary"
+          isFlexible
+          onPress={() => runAction(() => dispatch(retryRejectedEntry(entry)))}
+        />
+        <Button
+          label="Discard"
+          size="small"
+          variant="danger"
+          isFlexible
+          onPress={() => runAction(discardEntry)}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { formatDateTimePhrase, formatRelativeDateTime, toCalendarDate } from '../../domain/dates';
+import { getSigningName } from '../../domain/orders/signerNames';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAgenda } from '../../store/selectors/orders';
+import type { Prompt } from './prompt';
+
+/** Returns the pending check-ins, then the documents to return. */
+export function useSigningPrompts(): Prompt[] {
+  const navigation = useNavigation();
+  const now = useNow();
+  const today = toCalendarDate(now);
+  const { pendingCheckIns, documentsToReturn } = useAppSelector(state => selectAgenda(state, now));
+
+  const checkInPrompts = pendingCheckIns.map(({ order }): Prompt => ({
+    key: `checkIn:${order.id}`,
+    icon: 'how-to-reg',
+    tone: 'primary',
+    title: `How did ${getSigningName(order.signerNames)} go?`,
+    subtitle: order.startsAt === null ? '' : formatRelativeDateTime(order.startsAt, today),
+    actionLabel: 'Check in',
+    onPress: () => navigation.navigate('CheckIn', { orderId: order.id }),
+  }));
+
+  const documentPrompts = documentsToReturn.map(({ order: { id, signerNames, dueBackAt } }): Prompt => {
+    const isLate = dueBackAt !== null && Date.parse(dueBackAt) < now;
+    return {
+      key: `documents:${id}`,
+      icon: 'local-shipping',
+      tone: isLate ? 'danger' : 'warning',
+      title: `Return ${getSigningName(signerNames)} documents`,
+      subtitle:
+        dueBackAt === null
+          ? 'Still with you'
+          : `${isLate ? 'Were due' : 'Due'} ${formatDateTimePhrase(dueBackAt, today)}`,
+      onPress: () => navigation.navigate('OrderDetail', { orderId: id, opensDocuments: true }),
+    };
+  });
+
+  return [...checkInPrompts, ...documentPrompts];
+}
