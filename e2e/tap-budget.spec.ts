@@ -1,0 +1,34 @@
+import { expect, test } from './support/fixtures';
+import { addCompany, addInvoice, addOrder } from './support/records';
+
+test('a completed order becomes a sent invoice in at most 3 taps', async ({ account, openPhone }) => {
+  await addOrder(account, await addCompany(account), { status: 'completed' });
+  const phone = await openPhone(account);
+  await phone.tap('Orders', 'tab');
+  await phone.tap(/Ada Okafor/);
+  phone.tapCount = 0;
+
+  await phone.tap('Create invoice · $150.00');
+  await phone.tap('Send invoice · $150.00');
+
+  await phone.expectText('Sent', /^Emailed /);
+  expect(phone.tapCount).toBeLessThanOrEqual(3);
+});
+
+test('one check pays ten invoices in at most 6 taps from Today', async ({ account, openPhone }) => {
+  const companyId = await addCompany(account);
+  await addOrder(account, companyId);
+  for (const totalCents of [...Array<number>(10).fill(12500), 9900]) {
+    await addInvoice(account, companyId, totalCents);
+  }
+  const phone = await openPhone(account);
+
+  await phone.tap('Payment');
+  await phone.tap(/^Lone Oak Title/);
+  await phone.fill('Amount', '1,250');
+  await phone.fill('Check number', '20418');
+  await phone.slide('Slide to record $1,250.00');
+
+  await expect(phone.page.getByText('Paid in full')).toHaveCount(10);
+  expect(phone.tapCount).toBeLessThanOrEqual(6);
+});
