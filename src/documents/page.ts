@@ -130,6 +130,10 @@ const STYLES = html`<style>
     td {
       padding: 6px 4px;
     }
+    .nowrap {
+      width: 48px;
+      white-space: normal;
+    }
   }
 </style>`;
 

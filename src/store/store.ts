@@ -11,11 +11,13 @@ import type { Services } from '../services/services';
 import type { FileTransfers } from '../sync/FileTransfers';
 import type { Replica } from '../sync/Replica';
 import type { SyncEngine } from '../sync/SyncEngine';
-import { reduceSyncState, type SyncState } from './syncSlice';
-import { reduceTables, type Tables } from './tables';
+import { EMPTY_SUMMARIES, type Summaries, updateSummaries } from './summaries';
+import { INITIAL_SYNC_STATE, syncStateChanged, type SyncState } from './syncSlice';
+import { EMPTY_TABLES, rowsChanged, type Tables, updateTables } from './tables';
 
 export interface RootState {
   tables: Tables;
+  summaries: Summaries;
   sync: SyncState;
 }
 
@@ -32,10 +34,29 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContex
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
+const INITIAL_STATE: RootState = {
+  tables: EMPTY_TABLES,
+  summaries: EMPTY_SUMMARIES,
+  sync: INITIAL_SYNC_STATE,
+};
+
+/** A plain reducer: Immer's proxies cost hundreds of milliseconds on a bulk load. */
+function reduceState(state = INITIAL_STATE, action: UnknownAction): RootState {
+  if (rowsChanged.match(action)) {
+    const tables = updateTables(state.tables, action.payload);
+    return {
+      ...state,
+      tables,
+      summaries: updateSummaries(state.summaries, state.tables, tables, action.payload),
+    };
+  }
+  return syncStateChanged.match(action) ? { ...state, sync: { ...state.sync, ...action.payload } } : state;
+}
+
 /** Creates the store of one signed-in account. */
 export function createStore(context: ThunkContext): AppStore {
   return configureStore({
-    reducer: { tables: reduceTables, sync: reduceSyncState },
+    reducer: reduceState,
     // Tables are Maps with tens of thousands of rows, which these development checks would walk on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

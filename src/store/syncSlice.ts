@@ -1,4 +1,4 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 
 import type { OutboxEntry, PendingUpload } from '../sync/outbox';
 
@@ -15,7 +15,7 @@ export interface SyncState {
   isJournalLoaded: boolean;
 }
 
-const INITIAL_STATE: SyncState = {
+export const INITIAL_SYNC_STATE: SyncState = {
   outbox: [],
   uploads: [],
   problem: null,
@@ -24,7 +24,3 @@ const INITIAL_STATE: SyncState = {
 };
 
 export const syncStateChanged = createAction<Partial<SyncState>>('sync/stateChanged');
-
-export function reduceSyncState(state: SyncState = INITIAL_STATE, action: UnknownAction): SyncState {
-  return syncStateChanged.match(action) ? { ...state, ...action.payload } : state;
-}

@@ -1,4 +1,4 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 
 import { listKeys } from '../domain/collections';
 import type { RecordType } from '../types/api';
@@ -45,18 +45,14 @@ const PARENT_ID_GETTERS: { [Type in RecordType]: ParentIdGetter<Type> } = {
 export const RECORD_TYPES = listKeys(PARENT_ID_GETTERS);
 
 const NO_ROWS: readonly never[] = [];
-const EMPTY_TABLES = Object.fromEntries(
+export const EMPTY_TABLES = Object.fromEntries(
   RECORD_TYPES.map((type): [RecordType, Table<Row>] => [type, { byId: new Map(), byParentId: new Map() }]),
 ) as Tables;
 
 export const rowsChanged = createAction<TableUpdate[]>('tables/rowsChanged');
 
-/** A plain reducer: Immer's proxies cost hundreds of milliseconds on a bulk load. */
-export function reduceTables(tables: Tables = EMPTY_TABLES, action: UnknownAction): Tables {
-  if (!rowsChanged.match(action)) {
-    return tables;
-  }
-  return action.payload.reduce(
+export function updateTables(tables: Tables, updates: readonly TableUpdate[]): Tables {
+  return updates.reduce(
     (result, { type, rowsById }) => ({ ...result, [type]: updateTable(type, result[type], rowsById) }),
     tables,
   );

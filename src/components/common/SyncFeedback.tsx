@@ -50,7 +50,7 @@ export function SyncBanner(): ReactElement | null {
       />
     );
   }
-  return problem && <Banner {...SYNC_PROBLEM_BANNERS[problem]} onPress={openSync} />;
+  return problem && <Banner {...SYNC_PROBLEM_BANNERS[problem]} />;
 }
 
 /** On a detail screen: says that the record was rejected, or that it is only on this phone for now. */

@@ -14,6 +14,8 @@ export interface RowContentProps {
   leading?: ReactNode;
   /** Text and badges on the right. */
   trailing?: ReactNode;
+  /** A badge beside the subtitle. trailing then stands beside the title, which leaves the title more room. */
+  badge?: ReactNode;
 }
 
 export interface ListRowProps extends RowContentProps {
@@ -37,21 +39,28 @@ export function RowContent({
   subtitleColor = 'textSecondary',
   leading,
   trailing,
+  badge,
 }: RowContentProps): ReactElement {
   return (
     <>
       {leading}
       <Box flex={1} py="xxs">
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color={subtitleColor} numberOfLines={2}>
-            {subtitle}
+        <Row gap="s" alignItems="flex-start">
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={2} flex={1}>
+            {title}
           </Text>
+          {Boolean(badge) && trailing}
+        </Row>
+        {Boolean(subtitle || badge) && (
+          <Row gap="s">
+            <Text variant="caption" color={subtitleColor} numberOfLines={2} flex={1}>
+              {subtitle}
+            </Text>
+            {badge}
+          </Row>
         )}
       </Box>
-      {Boolean(trailing) && (
+      {Boolean(trailing) && !badge && (
         <Box alignItems="flex-end" gap="xxs">
           {trailing}
         </Box>

@@ -43,16 +43,14 @@ export function InvoiceRow({
       title={name}
       subtitle={describeInvoice(invoice)}
       leading={<Avatar name={name} />}
-      trailing={
-        <>
-          <Amount>{formatMoney(isOpen ? summary.balanceCents : summary.totalCents)}</Amount>
-          <RowSyncBadge rowId={invoice.id}>
-            <Badge
-              label={isOpen ? describeDueDate(summary, today) : INVOICE_STATUS_LABELS[status]}
-              tone={isInvoiceOverdue(summary, today) ? 'danger' : STATUS_TONES[status]}
-            />
-          </RowSyncBadge>
-        </>
+      trailing={<Amount>{formatMoney(isOpen ? summary.balanceCents : summary.totalCents)}</Amount>}
+      badge={
+        <RowSyncBadge rowId={invoice.id}>
+          <Badge
+            label={isOpen ? describeDueDate(summary, today) : INVOICE_STATUS_LABELS[status]}
+            tone={isInvoiceOverdue(summary, today) ? 'danger' : STATUS_TONES[status]}
+          />
+        </RowSyncBadge>
       }
       onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
     />

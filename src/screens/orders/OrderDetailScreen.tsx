@@ -22,6 +22,8 @@ import { OrderLinkedRecords, OrderTotals } from './OrderLinkedRecords';
 import { OrderMenu } from './OrderMenu';
 import { OrderStepper } from './OrderStepper';
 
+const LONG_NAME_LENGTH = 30;
+
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>): ReactElement {
   const { orderId, opensDocuments = false } = route.params;
   const now = useNow();
@@ -32,6 +34,8 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
     return <MissingRecordScreen title="Order" noun="order" />;
   }
   const { order, company } = summary;
+  const signerNames = formatSignerNames(order.signerNames);
+  const titleVariant = signerNames.length > LONG_NAME_LENGTH ? 'heading' : 'title';
   const nextAction = getNextAction(summary, now);
   const actions = (
     <>
@@ -53,10 +57,10 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
       <RowSyncBanner rowId={orderId} />
       <Box>
         <Row alignItems="flex-start">
-          <Text role="heading" variant="title" flex={1}>
-            {formatSignerNames(order.signerNames)}
+          <Text role="heading" variant={titleVariant} flex={1} minWidth={0}>
+            {signerNames}
           </Text>
-          <Amount variant="title">{formatShortMoney(getOrderValueCents(summary))}</Amount>
+          <Amount variant={titleVariant}>{formatShortMoney(getOrderValueCents(summary))}</Amount>
         </Row>
         <Text color="textSecondary" selectable>
           {joinDetails(DOCUMENT_TYPE_LABELS[order.docType], company?.name, order.fileNumber)}

@@ -62,12 +62,8 @@ export const OrderRow = memo(function OrderRowContent({
         subtitle={joinDetails(describeProgress(summary, billingState), company?.name)}
         subtitleColor={billingState === 'overdue' ? 'danger' : undefined}
         leading={<DateTile date={order.startsAt ?? order.appointmentDate} />}
-        trailing={
-          <>
-            <Amount>{formatShortMoney(getOrderValueCents(summary))}</Amount>
-            <OrderStatusBadge summary={summary} />
-          </>
-        }
+        trailing={<Amount>{formatShortMoney(getOrderValueCents(summary))}</Amount>}
+        badge={<OrderStatusBadge summary={summary} />}
         onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
       />
     </SwipeableRow>

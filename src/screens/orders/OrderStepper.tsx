@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Box, Card, Icon, type IconName, Row, Text } from '../../components/ui';
 import { ORDER_STATUS_LABELS } from '../../domain/orders/orderStatus';
@@ -6,6 +7,8 @@ import { getBillingState, type OrderSummary } from '../../domain/orders/orderSum
 import { type Tone, TONES } from '../../theme/colors';
 import type { CalendarDate } from '../../types/records';
 import { ORDER_STATUS_STYLES } from './OrderStatusBadge';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 interface Step {
   label: string;
@@ -24,6 +27,7 @@ export function OrderStepper({
   today: CalendarDate;
 }): ReactElement {
   const steps = listSteps(summary, today);
+  const labelFontSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 10 : 11;
   return (
     <Card
       accessible
@@ -53,7 +57,8 @@ export function OrderStepper({
           <Text
             variant="micro"
             width={80}
-            letterSpacing={-0.2}
+            fontSize={labelFontSize}
+            letterSpacing={-0.3}
             textAlign="center"
             color={step.isReached ? 'text' : 'textSecondary'}
             allowFontScaling={false}

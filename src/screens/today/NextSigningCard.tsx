@@ -43,7 +43,7 @@ export function NextSigningCard({
           <Text variant="caption" color="onFeatureSecondary" numberOfLines={2}>
             {joinDetails(
               order.address,
-              order.estimatedMiles !== null && `${Math.ceil(order.estimatedMiles)} mi`,
+              order.estimatedMiles !== null && `${Math.ceil(order.estimatedMiles)}\u00a0mi`,
             )}
           </Text>
         )}

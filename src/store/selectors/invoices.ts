@@ -1,39 +1,16 @@
 import { groupBy } from '../../domain/collections';
-import {
-  type InvoiceSummary,
-  isInvoiceOpen,
-  isInvoiceOverdue,
-  summarizeInvoice,
-} from '../../domain/invoices/invoiceSummary';
-import type { Invoice } from '../../types/api';
+import { type InvoiceSummary, isInvoiceOpen, isInvoiceOverdue } from '../../domain/invoices/invoiceSummary';
 import type { CalendarDate } from '../../types/records';
 import type { RootState } from '../store';
-import { getChildRows, type Tables } from '../tables';
 import { createAppSelector } from './createAppSelector';
 
-const summaryCache = new WeakMap<Invoice, InvoiceSummary>();
-
-/** Returns the same summary until the invoice or one of its payments changes. */
-export function getInvoiceSummary(invoice: Invoice, paymentTable: Tables['payments']): InvoiceSummary {
-  const payments = getChildRows(paymentTable, invoice.id);
-  let summary = summaryCache.get(invoice);
-  if (summary?.payments !== payments) {
-    summary = summarizeInvoice(invoice, payments);
-    summaryCache.set(invoice, summary);
-  }
-  return summary;
-}
-
-export function selectInvoiceSummary({ tables }: RootState, invoiceId: string): InvoiceSummary | undefined {
-  const invoice = tables.invoices.byId.get(invoiceId);
-  return invoice && getInvoiceSummary(invoice, tables.payments);
+export function selectInvoiceSummary(state: RootState, invoiceId: string): InvoiceSummary | undefined {
+  return state.summaries.invoices.get(invoiceId);
 }
 
 /** Every invoice, in no particular order. */
-export const selectInvoiceSummaries = createAppSelector(
-  [state => state.tables.invoices, state => state.tables.payments],
-  (invoices, payments) =>
-    Array.from(invoices.byId.values()).map(invoice => getInvoiceSummary(invoice, payments)),
+export const selectInvoiceSummaries = createAppSelector([state => state.summaries.invoices], invoices =>
+  Array.from(invoices.values()),
 );
 
 /** Drafts and open invoices, earliest due date first. */

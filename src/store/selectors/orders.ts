@@ -1,66 +1,24 @@
 import { groupBy } from '../../domain/collections';
-import { type InvoiceSummary, sumBalances } from '../../domain/invoices/invoiceSummary';
+import { sumBalances } from '../../domain/invoices/invoiceSummary';
 import { sumBy } from '../../domain/numbers';
 import { isOpenOrder } from '../../domain/orders/orderStatus';
-import { type OrderSummary, summarizeOrder } from '../../domain/orders/orderSummary';
+import type { OrderSummary } from '../../domain/orders/orderSummary';
 import { normalizeFileNumber } from '../../domain/orders/orderWarnings';
 import { getBookedCents, type PipelineStage } from '../../domain/orders/pipeline';
 import { buildAgenda } from '../../domain/today/agenda';
 import type { Order } from '../../types/api';
 import type { RootState } from '../store';
-import { getChildRows, type Tables } from '../tables';
 import { cacheByObject } from './cacheByObject';
 import { createAppSelector } from './createAppSelector';
-import { getInvoiceSummary, selectOpenInvoices } from './invoices';
+import { selectOpenInvoices } from './invoices';
 
-type OrderTables = Pick<Tables, 'orders' | 'companies' | 'orderFees' | 'invoices' | 'payments'>;
-
-const summaryCache = new WeakMap<Order, OrderSummary>();
-
-/** Returns the same summary until the order, its company, its fees or its invoices change. */
-function getOrderSummary(order: Order, tables: OrderTables): OrderSummary {
-  const company = tables.companies.byId.get(order.companyId);
-  const fees = getChildRows(tables.orderFees, order.id);
-  const invoices = getChildRows(tables.invoices, order.id);
-  const isCurrent = (cached: InvoiceSummary, index: number): boolean =>
-    cached.invoice === invoices[index] &&
-    cached.payments === getChildRows(tables.payments, cached.invoice.id);
-
-  let summary = summaryCache.get(order);
-  if (
-    !summary ||
-    summary.company !== company ||
-    summary.fees !== fees ||
-    summary.invoices.length !== invoices.length ||
-    !summary.invoices.every(isCurrent)
-  ) {
-    const invoiceSummaries = invoices.map(invoice => getInvoiceSummary(invoice, tables.payments));
-    summary = summarizeOrder(order, company, fees, invoiceSummaries);
-    summaryCache.set(order, summary);
-  }
-  return summary;
-}
-
-export function selectOrderSummary({ tables }: RootState, orderId: string): OrderSummary | undefined {
-  const order = tables.orders.byId.get(orderId);
-  return order && getOrderSummary(order, tables);
+export function selectOrderSummary(state: RootState, orderId: string): OrderSummary | undefined {
+  return state.summaries.orders.get(orderId);
 }
 
 /** Every order, earliest first. */
-export const selectOrderSummaries = createAppSelector(
-  [
-    state => state.tables.orders,
-    state => state.tables.companies,
-    state => state.tables.orderFees,
-    state => state.tables.invoices,
-    state => state.tables.payments,
-  ],
-  (orders, companies, orderFees, invoices, payments) => {
-    const tables = { orders, companies, orderFees, invoices, payments };
-    return Array.from(orders.byId.values())
-      .map(order => getOrderSummary(order, tables))
-      .sort((a, b) => a.sortTime - b.sortTime);
-  },
+export const selectOrderSummaries = createAppSelector([state => state.summaries.orders], orders =>
+  Array.from(orders.values()).sort((a, b) => a.sortTime - b.sortTime),
 );
 
 export const selectOpenOrders = createAppSelector([selectOrderSummaries], orders =>
