@@ -24,20 +24,26 @@ export function useSigningPrompts(): Prompt[] {
     onPress: () => navigation.navigate('CheckIn', { orderId: order.id }),
   }));
 
-  const documentPrompts = documentsToReturn.map(({ order: { id, signerNames, dueBackAt } }): Prompt => {
-    const isLate = dueBackAt !== null && Date.parse(dueBackAt) < now;
-    return {
-      key: `documents:${id}`,
-      icon: 'local-shipping',
-      tone: isLate ? 'danger' : 'warning',
-      title: `Return ${getSigningName(signerNames)} documents`,
-      subtitle:
-        dueBackAt === null
-          ? 'Still with you'
-          : `${isLate ? 'Were due' : 'Due'} ${formatDateTimePhrase(dueBackAt, today)}`,
-      onPress: () => navigation.navigate('OrderDetail', { orderId: id, opensDocuments: true }),
-    };
-  });
+  const documentPrompts = documentsToReturn.map(
+    ({ order: { id, signerNames, dueBackAt, documentsStatus } }): Prompt => {
+      const signingName = getSigningName(signerNames);
+      const isLate = dueBackAt !== null && Date.parse(dueBackAt) < now;
+      return {
+        key: `documents:${id}`,
+        icon: 'local-shipping',
+        tone: isLate ? 'danger' : 'warning',
+        title:
+          documentsStatus === 'with_me'
+            ? `Return ${signingName} documents`
+            : `${signingName} documents due back`,
+        subtitle:
+          dueBackAt === null
+            ? 'Still with you'
+            : `${isLate ? 'Were due' : 'Due'} ${formatDateTimePhrase(dueBackAt, today)}`,
+        onPress: () => navigation.navigate('OrderDetail', { orderId: id, opensDocuments: true }),
+      };
+    },
+  );
 
   return [...checkInPrompts, ...documentPrompts];
 }
