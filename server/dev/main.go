@@ -71,7 +71,7 @@ func runServer(ctx context.Context, databaseURL, filesDirectory string) error {
 		return err
 	}
 	previewPort := cmp.Or(os.Getenv("PREVIEW_PORT"), "8081")
-	return app.Serve(ctx, listener, app.Dependencies{
+	return app.Run(ctx, listener, app.Dependencies{
 		Pool:           pool,
 		Mailer:         &standin.Mailer{Logger: slog.Default()},
 		FileStore:      fileStore,

@@ -17,6 +17,7 @@ import (
 	"inkroute.app/server/internal/auth"
 	"inkroute.app/server/internal/config"
 	"inkroute.app/server/internal/files"
+	"inkroute.app/server/internal/files/s3store"
 	"inkroute.app/server/internal/llm"
 	"inkroute.app/server/internal/mail"
 	"inkroute.app/server/internal/postgres"
@@ -42,7 +43,7 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	fileStore, err := files.NewStore(settings.Files)
+	fileStore, err := newFileStore(settings)
 	if err != nil {
 		return err
 	}
@@ -59,7 +60,7 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	return app.Serve(ctx, listener, app.Dependencies{
+	return app.Run(ctx, listener, app.Dependencies{
 		Pool:           pool,
 		Mailer:         mailer,
 		FileStore:      fileStore,
@@ -70,4 +71,11 @@ func runServer(logger *slog.Logger) error {
 		TrustedProxies: settings.TrustedProxies,
 		LanguageModel:  languageModel,
 	})
+}
+
+func newFileStore(settings config.Config) (files.Store, error) {
+	if settings.S3.Bucket != "" {
+		return s3store.New(settings.S3)
+	}
+	return files.NewDirectoryStore(settings.FilesDirectory)
 }

@@ -1,4 +1,4 @@
-// Package app wires the server together. Each entry point calls Serve with its own dependencies.
+// Package app wires the server together. Each entry point calls Run with its own dependencies.
 package app
 
 import (
@@ -15,12 +15,14 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/account"
 	"inkroute.app/server/internal/assistant"
 	"inkroute.app/server/internal/auth"
 	"inkroute.app/server/internal/files"
 	"inkroute.app/server/internal/httpapi"
 	"inkroute.app/server/internal/intake"
 	"inkroute.app/server/internal/invoice"
+	"inkroute.app/server/internal/jobs"
 	"inkroute.app/server/internal/live"
 	"inkroute.app/server/internal/llm"
 	"inkroute.app/server/internal/mail"
@@ -50,6 +52,15 @@ type Dependencies struct {
 	TrustedProxies []string
 	// LanguageModel is nil when the operator runs none.
 	LanguageModel *llm.Client
+}
+
+// Run answers requests on listener and runs the background jobs, until ctx ends or either fails.
+func Run(ctx context.Context, listener net.Listener, dependencies Dependencies) error {
+	cleaner := &jobs.Cleaner{Queries: db.New(dependencies.Pool), FileStore: dependencies.FileStore, Now: dependencies.Now}
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return Serve(ctx, listener, dependencies) })
+	group.Go(func() error { return jobs.Run(ctx, dependencies.Pool, cleaner, dependencies.Logger) })
+	return group.Wait()
 }
 
 // Serve answers requests on listener until ctx ends, then lets the requests in progress finish.
@@ -96,6 +107,7 @@ func newRouter(dependencies Dependencies, hub *live.Hub) (http.Handler, error) {
 		InvoiceSender: &invoice.Sender{
 			Queries: queries, Syncer: recordSyncer, Limiter: limiter, Mailer: dependencies.Mailer, Logger: dependencies.Logger, Now: dependencies.Now,
 		},
+		Accounts:       &account.Service{Pool: dependencies.Pool, FileStore: dependencies.FileStore, Logger: dependencies.Logger},
 		Files:          &files.Service{Store: dependencies.FileStore, Queries: queries, Syncer: recordSyncer, Now: dependencies.Now},
 		Assistant:      &assistant.Assistant{Queries: queries, LanguageModel: dependencies.LanguageModel, Logger: dependencies.Logger, Now: dependencies.Now},
 		Extractor:      intake.NewExtractor(queries, dependencies.LanguageModel, dependencies.Logger),

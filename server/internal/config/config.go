@@ -2,11 +2,12 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/caarlos0/env/v11"
 
-	"inkroute.app/server/internal/files"
+	"inkroute.app/server/internal/files/s3store"
 	"inkroute.app/server/internal/llm"
 	"inkroute.app/server/internal/mail"
 )
@@ -19,8 +20,9 @@ type Config struct {
 	Port           uint16   `env:"PORT" envDefault:"8080"`
 	TokenSecret    string   `env:"TOKEN_SECRET,notEmpty"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	FilesDirectory string   `env:"FILES_DIRECTORY"`
+	S3             s3store.Config
 	SMTP           mail.SMTPConfig
-	Files          files.Config
 	LanguageModel  llm.Config
 }
 
@@ -32,6 +34,9 @@ func Parse(environment map[string]string) (Config, error) {
 	}
 	if len(config.TokenSecret) < minTokenSecretBytes {
 		return Config{}, fmt.Errorf("TOKEN_SECRET has %d bytes, expected at least %d", len(config.TokenSecret), minTokenSecretBytes)
+	}
+	if (config.FilesDirectory == "") == (config.S3.Bucket == "") {
+		return Config{}, errors.New("exactly one of FILES_DIRECTORY and S3_BUCKET must be set")
 	}
 	return config, nil
 }

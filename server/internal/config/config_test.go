@@ -44,3 +44,21 @@ func TestParseRejectsShortTokenSecret(t *testing.T) {
 
 	assert.ErrorContains(t, err, "TOKEN_SECRET has 5 bytes")
 }
+
+func TestParseRequiresFileStore(t *testing.T) {
+	environment := buildEnvironment()
+	delete(environment, "FILES_DIRECTORY")
+
+	_, err := config.Parse(environment)
+
+	assert.ErrorContains(t, err, "exactly one of FILES_DIRECTORY and S3_BUCKET")
+}
+
+func TestParseRejectsTwoFileStores(t *testing.T) {
+	environment := buildEnvironment()
+	environment["S3_BUCKET"] = "inkroute"
+
+	_, err := config.Parse(environment)
+
+	assert.ErrorContains(t, err, "exactly one of FILES_DIRECTORY and S3_BUCKET")
+}

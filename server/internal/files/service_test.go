@@ -88,3 +88,15 @@ func TestOwnerCannotDownloadFileOfAnotherOwner(t *testing.T) {
 
 	apitest.RequireError(t, response, http.StatusNotFound, api.ErrorCodeNotFound)
 }
+
+func TestFileUploadedToS3CanBeDownloadedFromAnotherInstance(t *testing.T) {
+	t.Parallel()
+	withSharedStore := apitest.WithFileStore(startS3Store(t))
+	client := apitest.NewSignedInClient(t, withSharedStore)
+	otherClient := apitest.StartServerOnDatabase(t, client.Server.Pool, withSharedStore).SignIn(t, "dana")
+	id := createAttachment(t, client, pdfContent)
+
+	uploadFile(t, client, id, pdfContent)
+
+	assert.Equal(t, pdfContent, otherClient.Get(t, "/files/"+id).Body)
+}

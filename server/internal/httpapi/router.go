@@ -13,6 +13,7 @@ import (
 	"github.com/klauspost/compress/gzhttp"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/account"
 	"inkroute.app/server/internal/apperror"
 	"inkroute.app/server/internal/assistant"
 	"inkroute.app/server/internal/auth"
@@ -28,6 +29,7 @@ import (
 type Handlers struct {
 	api.StrictServerInterface
 
+	Accounts       *account.Service
 	Assistant      *assistant.Assistant
 	Auth           *auth.Service
 	Extractor      *intake.Extractor
