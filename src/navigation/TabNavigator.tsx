@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { CrashBoundary } from '../components/common';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen name="Menu" component={MenuScreen} />
     </Tabs.Navigator>
   );

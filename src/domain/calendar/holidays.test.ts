@@ -1,4 +1,4 @@
-import { findHoliday } from './holidays';
+import { describeHoliday, findHoliday } from './holidays';
 
 it.each([
   ['2027-01-18', false],
@@ -11,4 +11,13 @@ it.each([
 
 it('finds none on an ordinary day', () => {
   expect(findHoliday('2027-01-20')).toBeUndefined();
+});
+
+it.each([
+  ['2027-01-18', 'Martin Luther King Jr. Day'],
+  ['2027-02-15', 'Presidents’ Day'],
+  ['2027-06-18', 'Juneteenth (observed)'],
+  ['2027-09-06', 'Labor Day'],
+])('describes %s as %s', (date, expectedName) => {
+  expect(describeHoliday(findHoliday(date)!)).toBe(expectedName);
 });

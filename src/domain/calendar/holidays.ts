@@ -10,6 +10,12 @@ export interface Holiday {
 }
 
 const ACTUAL_DATES = { shiftSaturdayHolidays: false, shiftSundayHolidays: false };
+/** The usual names of the holidays whose statutory names are long or unfamiliar. */
+const COMMON_NAMES: Record<string, string> = {
+  'Birthday of Martin Luther King, Jr.': 'Martin Luther King Jr. Day',
+  "Washington's Birthday": 'Presidents’ Day',
+  'Juneteenth National Independence Day': 'Juneteenth',
+};
 const holidaysByYear = new Map<number, Holiday[]>();
 
 /** Returns the federal holiday that falls or is observed on date. */
@@ -17,6 +23,11 @@ export function findHoliday(date: CalendarDate): Holiday | undefined {
   const year = Number(date.slice(0, 4));
   // New Year's Day can be observed on December 31 of the year before.
   return [...listHolidays(year), ...listHolidays(year + 1)].find(holiday => holiday.date === date);
+}
+
+/** Formats as "Juneteenth" or "Independence Day (observed)". */
+export function describeHoliday({ name, isObserved }: Holiday): string {
+  return `${COMMON_NAMES[name] ?? name}${isObserved ? ' (observed)' : ''}`;
 }
 
 function listHolidays(year: number): Holiday[] {
