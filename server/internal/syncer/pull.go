@@ -3,14 +3,12 @@ package syncer
 import (
 	"context"
 	"fmt"
-	"strconv"
 	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"inkroute.app/server/api"
-	"inkroute.app/server/internal/apperror"
 	"inkroute.app/server/internal/postgres/db"
 )
 
@@ -39,11 +37,8 @@ func (s *Syncer) Pull(ctx context.Context, ownerID uuid.UUID, cursor string) (Pa
 }
 
 func (s *Syncer) readPage(ctx context.Context, tx pgx.Tx, ownerID uuid.UUID, cursor string) (Page, error) {
-	latestVersion, err := db.New(tx).GetSyncVersion(ctx, ownerID)
-	if err != nil {
-		return Page{}, describeAccountError(ownerID, err)
-	}
-	startVersion, err := parseCursor(cursor, latestVersion)
+	queries := db.New(tx)
+	startVersion, latestVersion, err := resolveCursor(ctx, queries, ownerID, cursor)
 	if err != nil {
 		return Page{}, err
 	}
@@ -66,7 +61,8 @@ func (s *Syncer) readPage(ctx context.Context, tx pgx.Tx, ownerID uuid.UUID, cur
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return Page{}, err
 	}
-	return Page{Records: records, Cursor: strconv.FormatInt(endVersion, 10), HasMore: endVersion < latestVersion}, nil
+	endCursor, _, err := loadCursor(ctx, queries, ownerID, endVersion)
+	return Page{Records: records, Cursor: endCursor, HasMore: endVersion < latestVersion}, err
 }
 
 // buildPageIndexSQL returns a query for the row count and the highest sync version of the next PageRowCount rows.
@@ -78,19 +74,4 @@ func buildPageIndexSQL(tables map[api.RecordType]*table) string {
 	}
 	return fmt.Sprintf("SELECT count(*), coalesce(max(sync_version), 0) FROM (%s ORDER BY sync_version LIMIT %d) AS page",
 		strings.Join(selects, " UNION ALL "), PageRowCount)
-}
-
-// parseCursor refuses a cursor past latestVersion, which means that the database lost writes the device has seen.
-func parseCursor(cursor string, latestVersion int64) (int64, error) {
-	if cursor == "" {
-		return 0, nil
-	}
-	version, err := strconv.ParseInt(cursor, 10, 64)
-	if err != nil || version < 0 {
-		return 0, apperror.NewForField(api.ErrorCodeInvalidRequest, "since", "is not a cursor from this server")
-	}
-	if version > latestVersion {
-		return 0, apperror.New(api.ErrorCodeCursorAhead, "cursor %d is ahead of sync version %d", version, latestVersion)
-	}
-	return version, nil
 }

@@ -107,6 +107,19 @@ func TestPullRefusesCursorAheadOfServer(t *testing.T) {
 	apitest.RequireError(t, client.Get(t, "/sync?since=99"), http.StatusConflict, api.ErrorCodeCursorAhead)
 }
 
+func TestPullRefusesLostCursorAfterRestoredDatabaseCatchesUp(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	client.MustPush(t, buildMessages(1)...)
+	lostCursor := client.Pull(t, "").Cursor
+	_, err := client.Server.Pool.Exec(t.Context(), "DELETE FROM assistant_messages; DELETE FROM sync_history; UPDATE accounts SET sync_version = 1")
+	require.NoError(t, err)
+	client.MustPush(t, buildMessages(1)...)
+	client.MustPush(t, buildMessages(1)...)
+
+	apitest.RequireError(t, client.Get(t, "/sync?since="+lostCursor), http.StatusConflict, api.ErrorCodeCursorAhead)
+}
+
 func TestPushRefusesCursorAheadOfServer(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)

@@ -16,12 +16,15 @@ import (
 	"inkroute.app/server/internal/postgres/db"
 )
 
+// errReplay rolls back the transaction of a replay, so that it uses no sync version and wakes no device.
+var errReplay = errors.New("the changeset was already accepted")
+
 // Push applies a changeset in one transaction and returns the current state of the rows that it names.
 // A changeset id that was already accepted changes nothing. cursor is the last one that the device pulled.
 func (s *Syncer) Push(ctx context.Context, ownerID uuid.UUID, cursor string, changeset api.Changeset) (RecordSet, error) {
 	var records RecordSet
 	err := s.Write(ctx, ownerID, func(tx *Transaction) error {
-		if _, err := parseCursor(cursor, tx.SyncVersion-1); err != nil {
+		if _, _, err := resolveCursor(ctx, tx.Queries, ownerID, cursor); err != nil {
 			return err
 		}
 		insertedCount, err := tx.Queries.AcceptChangeset(ctx, db.AcceptChangesetParams{OwnerID: ownerID, ID: changeset.ID})
@@ -34,9 +37,12 @@ func (s *Syncer) Push(ctx context.Context, ownerID uuid.UUID, cursor string, cha
 			}
 		}
 		records, err = s.readChangedRows(ctx, tx, changeset.Changes)
+		if err == nil && insertedCount == 0 {
+			return errReplay
+		}
 		return err
 	})
-	if err != nil {
+	if err != nil && !errors.Is(err, errReplay) {
 		return nil, fmt.Errorf("push changeset %s: %w", changeset.ID, translateDatabaseError(err))
 	}
 	return records, nil

@@ -46,6 +46,19 @@ func TestReplayChangesNothingAndReturnsCurrentRows(t *testing.T) {
 	assert.Equal(t, "second", apitest.DecodeOK[api.PushResult](t, response).Records.Orders[0].Notes)
 }
 
+func TestReplayDoesNotMoveCursor(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	changeset := api.Changeset{ID: uuid.New(), UpdatedAt: time.Now(), Changes: buildMessages(1)}
+	client.SendJSON(t, http.MethodPost, "/sync/outbox", changeset)
+	cursor := client.Pull(t, "").Cursor
+
+	response := client.SendJSON(t, http.MethodPost, "/sync/outbox?since="+cursor, changeset)
+
+	require.Equal(t, http.StatusOK, response.StatusCode)
+	assert.Equal(t, cursor, client.Pull(t, cursor).Cursor)
+}
+
 func TestRejectedChangesetWritesNoRow(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)

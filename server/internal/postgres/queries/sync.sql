@@ -1,10 +1,19 @@
 -- name: IncrementSyncVersion :one
-UPDATE accounts SET sync_version = sync_version + 1, clock = greatest(clock, @now)
-WHERE id = @owner_id
-RETURNING sync_version, clock;
+WITH account AS (
+    UPDATE accounts SET sync_version = sync_version + 1, clock = greatest(clock, @now)
+    WHERE id = @owner_id
+    RETURNING id, sync_version, clock
+), history AS (
+    INSERT INTO sync_history (owner_id, sync_version) SELECT id, sync_version FROM account
+)
+SELECT sync_version, clock FROM account;
 
--- name: GetSyncVersion :one
-SELECT sync_version FROM accounts WHERE id = @owner_id;
+-- name: GetSyncState :one
+-- The version at which an account is created has no history row, and gets nonce 0.
+SELECT accounts.sync_version AS latest_version, coalesce(sync_history.nonce, 0)::integer AS nonce
+FROM accounts
+LEFT JOIN sync_history ON sync_history.owner_id = accounts.id AND sync_history.sync_version = @sync_version
+WHERE accounts.id = @owner_id;
 
 -- name: AcceptChangeset :execrows
 INSERT INTO accepted_changesets (owner_id, id) VALUES (@owner_id, @id) ON CONFLICT DO NOTHING;
