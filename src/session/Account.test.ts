@@ -12,6 +12,10 @@ beforeEach(async () => {
 const getStore = (name: string) =>
   phone.services.recordStorage.stores.get(`${MEMORY_SESSION.ownerId}.${name}`)!;
 
+function failWrite() {
+  throw new Error('No space left on device');
+}
+
 it('keeps a full outbox through an expired token', async () => {
   phone.addCompletedOrder();
   phone.services.network.refusal = new ApiError(401, { code: 'unauthorized', message: '' });
@@ -77,10 +81,17 @@ it('refuses storage from a newer release', async () => {
   await expect(phone.restart()).rejects.toThrow('formatVersion is 2');
 });
 
+it('opens on a phone whose storage is full', async () => {
+  phone.addOrder();
+  phone.services.recordStorage.beforeWrite = failWrite;
+
+  await phone.restart();
+
+  expect(phone.listRows('orders')).toHaveLength(1);
+});
+
 it('shows nothing of an action that could not be stored', () => {
-  phone.services.recordStorage.beforeWrite = () => {
-    throw new Error('No space left on device');
-  };
+  phone.services.recordStorage.beforeWrite = failWrite;
 
   expect(() => phone.addOrder()).toThrow('No space');
   expect(phone.listRows('orders')).toEqual([]);

@@ -1,14 +1,14 @@
 import type { AccountApi } from '../services/api';
 import type { Services } from '../services/services';
 import { type AppStore, createStore, type ThunkContext } from '../store/store';
-import { AccountStorage } from '../sync/AccountStorage';
+import { AccountStorage, type WipeReason } from '../sync/AccountStorage';
 import { FileTransfers } from '../sync/FileTransfers';
 import { startLiveUpdates } from '../sync/liveUpdates';
 import { Replica } from '../sync/Replica';
 import { SyncEngine } from '../sync/SyncEngine';
 import type { Session } from '../types/api';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+export type SessionEndReason = WipeReason | 'expired';
 
 /** One signed-in owner on this phone. It wires the store, the storage and the sync parts together. */
 export class Account implements ThunkContext {
@@ -31,7 +31,15 @@ export class Account implements ThunkContext {
     const api = (this.api = services.api.withToken(session.token));
     const store = (this.store = createStore(this));
     this.replica = new Replica(storage, clock, store.dispatch, () => this.requestSync());
-    this.fileTransfers = new FileTransfers({ ownerId: session.ownerId, api, files, storage, store, signal });
+    this.fileTransfers = new FileTransfers({
+      ownerId: session.ownerId,
+      api,
+      files,
+      clock,
+      storage,
+      store,
+      signal,
+    });
     this.syncEngine = new SyncEngine({
       api,
       storage,
@@ -86,24 +94,37 @@ export class Account implements ThunkContext {
 
   /**
    * Closes the account and clears what reason calls for. An expired session keeps everything for the next sign-in.
-   * A sign-out keeps only the outbox and its files. The token goes last, so an interrupted wipe is repeated.
+   * A sign-out keeps only the outbox and its files.
    */
   async endSession(reason: SessionEndReason): Promise<void> {
     this.close();
-    if (reason === 'accountDeleted') {
-      this.storage.clearOutbox();
-    }
     if (reason !== 'expired') {
-      this.storage.clearConfirmedRows();
-      const unsyncedIds = new Set([
-        ...this.storage.readOutbox().flatMap(entry => entry.changeset.changes.map(change => change.id)),
-        ...this.storage.readUploads().map(upload => upload.attachmentId),
-      ]);
-      await this.fileTransfers.removeFiles(attachmentId => !unsyncedIds.has(attachmentId));
-      await this.services.files.clearTemporaryFiles();
-      await this.services.push.cancelAll();
+      await this.wipeData(reason);
     }
     await this.services.sessionStorage.clearSession();
+  }
+
+  /** Returns the reason of an endSession call that was interrupted, and that the caller must repeat. */
+  getInterruptedEndReason(): SessionEndReason | undefined {
+    return this.storage.readPendingWipe();
+  }
+
+  private async wipeData(reason: WipeReason): Promise<void> {
+    const keepsOutbox = reason === 'signedOut';
+    const unsyncedIds = new Set([
+      ...this.replica.getOutbox().flatMap(entry => entry.changeset.changes.map(change => change.id)),
+      ...this.storage.readUploads().map(upload => upload.attachmentId),
+    ]);
+    this.storage.writePendingWipe(reason);
+    this.storage.clearConfirmedRows();
+    await this.fileTransfers.removeFiles(attachmentId => !(keepsOutbox && unsyncedIds.has(attachmentId)));
+    await this.services.files.clearTemporaryFiles();
+    await this.services.push.cancelAll();
+    if (keepsOutbox) {
+      this.storage.removePendingWipe();
+    } else {
+      this.storage.clearOutbox();
+    }
   }
 
   private requestSync(): void {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services/services';
@@ -23,7 +23,12 @@ export interface SessionControls {
 export function useSessionLifecycle(services: Services): SessionControls {
   const [state, setState] = useState<SessionState>({ status: 'opening' });
   const signedInAccount = state.status === 'signedIn' ? state.account : null;
-  const reportStorageFailure = useCallback(() => setState({ status: 'storageFailed' }), []);
+  // React can skip rendering an account that is replaced at once, so the effect below does not see each one.
+  const lastOpenedAccount = useRef<Account>(null);
+  const reportStorageFailure = useCallback(() => {
+    lastOpenedAccount.current?.close();
+    setState({ status: 'storageFailed' });
+  }, []);
 
   const closeAccount = useCallback(
     (account: Account, reason: SessionEndReason) =>
@@ -39,6 +44,13 @@ export function useSessionLifecycle(services: Services): SessionControls {
         return;
       }
       const account: Account = await Account.open(services, session, reason => closeAccount(account, reason));
+      lastOpenedAccount.current?.close();
+      lastOpenedAccount.current = account;
+      const interruptedEndReason = account.getInterruptedEndReason();
+      if (interruptedEndReason) {
+        await closeAccount(account, interruptedEndReason);
+        return;
+      }
       setState({ status: 'signedIn', account });
       account.startAutomaticSync();
       account.loadJournal().catch(reportStorageFailure);

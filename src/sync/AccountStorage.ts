@@ -12,15 +12,17 @@ export const JOURNAL_TYPES: readonly RecordType[] = ['journalDrafts', 'journalEn
 interface PullState {
   cursor: string;
   lastSyncedAt: number | null;
-  /** True once the server has reported that it lost writes this phone has seen. */
-  isCursorAhead: boolean;
 }
+
+/** The ends of a session that remove data from the phone. */
+export type WipeReason = 'signedOut' | 'accountDeleted';
 
 /**
  * One owner's data on this phone, as JSON under these keys:
  *
  * - records and journal stores: `<type>:<id>` for each confirmed row, and `pullState`;
- * - outbox store: `entry:<sequence>`, `upload:<attachmentId>`, `alias:<companyId>`, `clockOffset` and `formatVersion`.
+ * - outbox store: `entry:<sequence>`, `upload:<attachmentId>`, `alias:<companyId>`, `clockOffset`, `pendingWipe`
+ *   and `formatVersion`.
  */
 export class AccountStorage {
   private constructor(
@@ -31,11 +33,12 @@ export class AccountStorage {
 
   static async open(storage: RecordStorage, ownerId: string): Promise<AccountStorage> {
     const outboxStore = await storage.openStore(`${ownerId}.outbox`);
-    const formatVersion = readJson<number>(outboxStore, 'formatVersion') ?? STORAGE_FORMAT_VERSION;
-    if (formatVersion !== STORAGE_FORMAT_VERSION) {
+    const formatVersion = readJson<number>(outboxStore, 'formatVersion');
+    if (formatVersion === undefined) {
+      writeJson(outboxStore, 'formatVersion', STORAGE_FORMAT_VERSION);
+    } else if (formatVersion !== STORAGE_FORMAT_VERSION) {
       throw new Error(`Stored formatVersion is ${formatVersion}, expected ${STORAGE_FORMAT_VERSION}`);
     }
-    writeJson(outboxStore, 'formatVersion', formatVersion);
     const recordStore = await storage.openStore(`${ownerId}.records`);
     return new AccountStorage(recordStore, await storage.openStore(`${ownerId}.journal`), outboxStore);
   }
@@ -61,9 +64,7 @@ export class AccountStorage {
   }
 
   readPullState(): PullState {
-    return (
-      readJson(this.recordStore, 'pullState') ?? { cursor: '', lastSyncedAt: null, isCursorAhead: false }
-    );
+    return readJson(this.recordStore, 'pullState') ?? { cursor: '', lastSyncedAt: null };
   }
 
   writePullState(pullState: PullState): void {
@@ -95,6 +96,11 @@ export class AccountStorage {
     return readByPrefix(this.outboxStore, 'upload:');
   }
 
+  /** Leaves out the uploads of deleted attachments, which are kept only in case the deletion is undone. */
+  readActiveUploads(): PendingUpload[] {
+    return this.readUploads().filter(upload => !this.readRow('attachments', upload.attachmentId)?.deletedAt);
+  }
+
   writeUpload(upload: PendingUpload): void {
     writeJson(this.outboxStore, `upload:${upload.attachmentId}`, upload);
   }
@@ -109,6 +115,19 @@ export class AccountStorage {
 
   writeCompanyAlias(duplicateId: string, existingId: string): void {
     writeJson(this.outboxStore, `alias:${duplicateId}`, [duplicateId, existingId]);
+  }
+
+  /** Returns the reason of a wipe that started and did not finish. */
+  readPendingWipe(): WipeReason | undefined {
+    return readJson(this.outboxStore, 'pendingWipe');
+  }
+
+  writePendingWipe(reason: WipeReason): void {
+    writeJson(this.outboxStore, 'pendingWipe', reason);
+  }
+
+  removePendingWipe(): void {
+    this.outboxStore.remove('pendingWipe');
   }
 
   /** Clears the store with the cursor first, so that an interruption leads to a full pull. */

@@ -1,6 +1,7 @@
 import { getBlob, toLocalFile } from '../../dev/memory/blobFileService';
 import { TestDevice } from '../../dev/testing/TestDevice';
-import { NetworkError } from '../services/api';
+import { DAY_MS } from '../domain/dates';
+import { ApiError, NetworkError } from '../services/api';
 import { attachFileToOrder, checkAttachmentCached, loadAttachmentFile } from '../store/actions/attachments';
 import { deleteRows } from '../store/actions/rows';
 
@@ -15,8 +16,11 @@ async function attachFile(content: BlobPart = '%PDF-1.7') {
   return phone.listRows('attachments')[0]!;
 }
 
-async function syncWithFailingUploads() {
-  const upload = jest.spyOn(phone.account.api, 'uploadFile').mockRejectedValue(new NetworkError());
+const deleteAttachment = ({ id }: { id: string }) =>
+  phone.dispatch(deleteRows('attachments', [id], 'a file'));
+
+async function syncWithFailingUploads(error: Error = new NetworkError()) {
+  const upload = jest.spyOn(phone.account.api, 'uploadFile').mockRejectedValue(error);
   await phone.sync();
   upload.mockRestore();
 }
@@ -57,11 +61,62 @@ it('keeps a file that is not uploaded through a sign-out', async () => {
   expect([...phone.server.uploadedFiles.keys()]).toEqual([attachment.id]);
 });
 
-it('removes the file of a deleted attachment', async () => {
+it('counts a file as unsynced as soon as its row is accepted', async () => {
+  await attachFile();
+  jest.spyOn(phone.account.api, 'pullRecords').mockRejectedValue(new NetworkError());
+
+  await phone.account.syncEngine.synchronize();
+
+  expect(phone.state.sync).toMatchObject({ outbox: [], uploads: [{ status: 'waiting' }] });
+});
+
+it('stops counting a refused file once it is deleted', async () => {
   const attachment = await attachFile();
-  phone.dispatch(deleteRows('attachments', [attachment.id], 'a file'));
+  await syncWithFailingUploads(new ApiError(422, { code: 'file_unsupported', message: '' }));
+  deleteAttachment(attachment);
 
   await phone.sync();
+
+  expect(phone.state.sync.uploads).toEqual([]);
+});
+
+it('retries an upload that met a deletion which was then undone', async () => {
+  await attachFile();
+  await syncWithFailingUploads(new ApiError(404, { code: 'not_found', message: '' }));
+
+  await phone.sync();
+
+  expect(phone.server.uploadedFiles.size).toBe(1);
+});
+
+it('removes the uploaded file of a deleted attachment', async () => {
+  const attachment = await attachFile();
+  await phone.sync();
+  deleteAttachment(attachment);
+
+  await phone.sync();
+
+  expect(await phone.dispatch(checkAttachmentCached(attachment))).toBe(false);
+});
+
+it('uploads a file whose deletion is undone after the deletion has synced', async () => {
+  const attachment = await attachFile();
+  const undoDeletion = deleteAttachment(attachment);
+  await phone.sync();
+
+  undoDeletion();
+  await phone.sync();
+
+  expect([...phone.server.uploadedFiles.keys()]).toEqual([attachment.id]);
+});
+
+it('removes the only copy of a deleted attachment after 30 days', async () => {
+  const attachment = await attachFile();
+  deleteAttachment(attachment);
+  await phone.sync();
+
+  phone.services.clock.offsetMs = 31 * DAY_MS;
+  await phone.account.fileTransfers.transferFiles();
 
   expect(await phone.dispatch(checkAttachmentCached(attachment))).toBe(false);
 });

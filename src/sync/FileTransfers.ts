@@ -1,6 +1,8 @@
+import { DAY_MS } from '../domain/dates';
 import { isOpenOrder } from '../domain/orders/orderStatus';
 import { type AccountApi, ApiError, NetworkError } from '../services/api';
 import type { FileService, LocalFile } from '../services/files';
+import type { Services } from '../services/services';
 import type { AppStore } from '../store/store';
 import { syncStateChanged } from '../store/syncSlice';
 import type { Attachment } from '../types/api';
@@ -17,10 +19,14 @@ const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
   'text/plain': 'txt',
 };
 
+/** How long the only copy of a deleted attachment is kept. An Undo can wait that long on an offline device. */
+const DELETED_UPLOAD_RETENTION_MS = 30 * DAY_MS;
+
 interface FileTransferDependencies {
   ownerId: string;
   api: AccountApi;
   files: FileService;
+  clock: Services['clock'];
   storage: AccountStorage;
   store: AppStore;
   signal: AbortSignal;
@@ -78,21 +84,46 @@ export class FileTransfers {
   }
 
   private async runPass(): Promise<void> {
-    const { storage, store } = this.dependencies;
+    const { storage, store, signal } = this.dependencies;
     const { attachments, orders } = store.getState().tables;
-    const uploads = storage.readUploads().filter(upload => upload.status !== 'refused');
+    this.removeObsoleteUploads();
+    const uploads = storage.readActiveUploads().filter(upload => upload.status !== 'refused');
     const documentsOfOpenOrders = [...attachments.byId.values()].filter(attachment => {
       const order = orders.byId.get(attachment.parentId);
       return attachment.uploadedAt !== null && order !== undefined && isOpenOrder(order);
     });
-    await runAll([
-      ...uploads.map(upload => () => this.uploadFile(upload.attachmentId)),
-      ...documentsOfOpenOrders.map(attachment => () => this.getFile(attachment)),
-      () =>
-        this.removeFiles(
-          id => !attachments.byId.has(id) && Boolean(storage.readRow('attachments', id)?.deletedAt),
-        ),
-    ]);
+    await runAll(
+      [
+        ...uploads.map(upload => () => this.uploadFile(upload.attachmentId)),
+        ...documentsOfOpenOrders.map(attachment => () => this.getFile(attachment)),
+        () => this.removeFiles(attachmentId => this.isFileObsolete(attachmentId)),
+      ],
+      signal,
+    );
+  }
+
+  /** Returns true when an attachment is deleted, and an Undo would not need this phone's copy of its content. */
+  private isFileObsolete(attachmentId: string): boolean {
+    const { storage, store } = this.dependencies;
+    return (
+      !store.getState().tables.attachments.byId.has(attachmentId) &&
+      Boolean(storage.readRow('attachments', attachmentId)?.deletedAt) &&
+      !storage.readUploads().some(upload => upload.attachmentId === attachmentId)
+    );
+  }
+
+  private removeObsoleteUploads(): void {
+    const { storage, clock } = this.dependencies;
+    const hasAllRows = storage.readPullState().lastSyncedAt !== null;
+    const expiryTime = clock.now() + storage.readClockOffset() - DELETED_UPLOAD_RETENTION_MS;
+    for (const { attachmentId } of storage.readUploads()) {
+      const row = storage.readRow('attachments', attachmentId);
+      // A row is missing between a sign-out and the next full pull. After that pull, the server has lost it.
+      if (row ? row.deletedAt !== null && Date.parse(row.updatedAt) < expiryTime : hasAllRows) {
+        storage.removeUpload(attachmentId);
+      }
+    }
+    this.publishUploads();
   }
 
   private async uploadFile(attachmentId: string): Promise<void> {
@@ -102,14 +133,11 @@ export class FileTransfers {
       throw new Error(`Attachment ${attachmentId} has not been pulled since sign-in`);
     }
     try {
-      if (attachment.deletedAt === null) {
-        await rejectAfterAbort(api.uploadFile(attachmentId, await this.getLocalFile(attachment)), signal);
-      }
+      await rejectAfterAbort(api.uploadFile(attachmentId, await this.getLocalFile(attachment)), signal);
       this.setUploadStatus(attachmentId, null);
     } catch (error) {
-      const isRefused = error instanceof ApiError && !error.isTransient && error.status !== 401;
       if (!signal.aborted) {
-        this.setUploadStatus(attachmentId, isRefused ? 'refused' : 'retrying');
+        this.setUploadStatus(attachmentId, isRefusal(error) ? 'refused' : 'retrying');
       }
       throw error;
     }
@@ -122,22 +150,32 @@ export class FileTransfers {
 
   /** A null status removes the upload from the queue. */
   private setUploadStatus(attachmentId: string, status: PendingUpload['status'] | null): void {
-    const { storage, store } = this.dependencies;
+    const { storage } = this.dependencies;
     if (status) {
       storage.writeUpload({ attachmentId, status });
     } else {
       storage.removeUpload(attachmentId);
     }
-    store.dispatch(syncStateChanged({ uploads: storage.readUploads() }));
+    this.publishUploads();
+  }
+
+  private publishUploads(): void {
+    const { storage, store } = this.dependencies;
+    store.dispatch(syncStateChanged({ uploads: storage.readActiveUploads() }));
   }
 }
 
-/** Runs steps in order. One failing file does not block the rest, but a lost connection ends the pass. */
-async function runAll(steps: (() => Promise<unknown>)[]): Promise<void> {
+/** Returns true when the server refused the content. A 404 means a deletion on another device, which can be undone. */
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && !error.isTransient && error.status !== 401 && error.status !== 404;
+}
+
+/** Runs steps in order. One failing file does not block the rest, but a lost connection or an abort does. */
+async function runAll(steps: (() => Promise<unknown>)[], signal: AbortSignal): Promise<void> {
   const errors: unknown[] = [];
   for (const runStep of steps) {
     await runStep().catch((error: unknown) => errors.push(error));
-    if (errors.at(-1) instanceof NetworkError) {
+    if (errors.at(-1) instanceof NetworkError || signal.aborted) {
       break;
     }
   }

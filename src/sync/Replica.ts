@@ -16,6 +16,7 @@ import {
   foldLaterEdits,
   type OutboxEntry,
 } from './outbox';
+import { OutboxQueue } from './OutboxQueue';
 import { type RowKey, TablePublisher } from './TablePublisher';
 
 /**
@@ -23,7 +24,7 @@ import { type RowKey, TablePublisher } from './TablePublisher';
  * Every method writes storage first and Redux second, so the screen never shows what a restart would lose.
  */
 export class Replica {
-  private outbox: readonly OutboxEntry[];
+  private readonly outbox: OutboxQueue;
   private readonly companyAliases: Map<string, string>;
   private readonly publisher: TablePublisher;
 
@@ -33,9 +34,9 @@ export class Replica {
     private readonly dispatch: Dispatch,
     private readonly requestSync: () => void,
   ) {
-    this.outbox = storage.readOutbox();
+    this.outbox = new OutboxQueue(storage);
     this.companyAliases = storage.readCompanyAliases();
-    this.publisher = new TablePublisher(storage, () => this.outbox, dispatch);
+    this.publisher = new TablePublisher(storage, this.outbox, dispatch);
   }
 
   /** Loads everything except the journal. */
@@ -44,7 +45,7 @@ export class Replica {
     this.publisher.publishRecords();
     const { lastSyncedAt } = this.storage.readPullState();
     this.dispatch(
-      syncStateChanged({ outbox: this.outbox, uploads: this.storage.readUploads(), lastSyncedAt }),
+      syncStateChanged({ outbox: this.getOutbox(), uploads: this.storage.readActiveUploads(), lastSyncedAt }),
     );
   }
 
@@ -53,7 +54,7 @@ export class Replica {
   }
 
   getOutbox(): readonly OutboxEntry[] {
-    return this.outbox;
+    return this.outbox.listEntries();
   }
 
   /** Saves one user action as one changeset. label names the action on the Sync screen. */
@@ -62,13 +63,10 @@ export class Replica {
     if (changes.length === 0) {
       return;
     }
-    const sequence = (this.outbox.at(-1)?.sequence ?? 0) + 1;
-    const changeset = { id: createId(), updatedAt: this.createStamp(changes), changes };
-    const entry: OutboxEntry = { sequence, label, changeset, rejection: null };
-    this.storage.writeOutboxEntry(entry);
-    this.publishOutbox([...this.outbox, entry], changes);
+    this.outbox.appendEntry(label, { id: createId(), updatedAt: this.createStamp(changes), changes });
+    this.publishOutbox(changes);
 
-    for (const rejectedEntry of this.outbox.filter(other => other.rejection !== null)) {
+    for (const rejectedEntry of this.getOutbox().filter(entry => entry.rejection !== null)) {
       if (changes.some(change => change.id === findRejectedChange(rejectedEntry)?.id)) {
         this.retryEntry(rejectedEntry);
       }
@@ -77,41 +75,72 @@ export class Replica {
   }
 
   /** Queues a rejected entry again, with the user's later edits to the rejected row folded in. */
-  retryEntry(entry: OutboxEntry): void {
-    this.replaceEntry(entry, foldLaterEdits(entry, this.outbox));
+  retryEntry({ sequence }: OutboxEntry): void {
+    const entry = this.outbox.findEntry(sequence);
+    if (entry?.rejection) {
+      this.replaceEntry(entry, foldLaterEdits(entry, this.getOutbox()));
+    }
   }
 
-  /** Swaps the changes of an entry that the server has not accepted. No changes discards the entry. */
-  replaceEntry(entry: OutboxEntry, changes: Change[]): void {
-    if (changes.length === 0) {
-      this.removeEntry(entry);
-    } else {
-      const changeset = { ...entry.changeset, changes };
-      this.saveEntry({ ...entry, changeset, rejection: null }, [...entry.changeset.changes, ...changes]);
+  /** Swaps the changes of an entry, unless it has left the outbox. No changes discards the entry. */
+  replaceEntry({ sequence }: OutboxEntry, changes: Change[]): void {
+    const entry = this.outbox.findEntry(sequence);
+    if (!entry) {
+      return;
     }
+    const { changeset } = entry;
+    if (changes.length === 0) {
+      this.outbox.removeEntry(entry);
+    } else {
+      // The server may have accepted the old id already, and would ignore other changes under it as a replay.
+      const id = isEqual(changes, changeset.changes) ? changeset.id : createId();
+      this.outbox.updateEntry(entry, { changeset: { ...changeset, id, changes }, rejection: null });
+    }
+    this.publishOutbox([...changeset.changes, ...changes]);
     this.requestSync();
   }
 
   /** Stores the reply to a push. The entry leaves the outbox last, so a restart replays it harmlessly. */
-  acceptEntry(entry: OutboxEntry, records: RecordSet): void {
+  acceptEntry(pushedEntry: OutboxEntry, records: RecordSet): void {
+    const { changes } = pushedEntry.changeset;
     this.writeNewerRows(records);
-    for (const change of entry.changeset.changes) {
+    for (const change of changes) {
       if (change.type === 'attachments' && change.operation === 'create') {
         this.storage.writeUpload({ attachmentId: change.id, status: 'waiting' });
+        this.dispatch(syncStateChanged({ uploads: this.storage.readActiveUploads() }));
       }
     }
-    this.removeEntry(entry);
+    const entry = this.findUnchangedEntry(pushedEntry);
+    if (entry) {
+      this.outbox.removeEntry(entry);
+    }
+    this.publishOutbox(changes);
   }
 
-  /** Holds an entry for the user, except that a company created on two devices merges without asking. */
-  rejectEntry(entry: OutboxEntry, rejection: ErrorBody): void {
+  /**
+   * Holds an entry for the user, with two exceptions that need no question: an entry whose rejected row was
+   * edited since is retried with that edit, and a company created on two devices merges.
+   */
+  rejectEntry(pushedEntry: OutboxEntry, rejection: ErrorBody): void {
+    const entry = this.findUnchangedEntry(pushedEntry);
+    if (!entry) {
+      return;
+    }
     const change = findRejectedChange({ ...entry, rejection });
-    if (rejection.code === 'duplicate_company' && rejection.existingId && change?.operation === 'create') {
+    const foldedChanges = foldLaterEdits({ ...entry, rejection }, this.getOutbox());
+    if (!isEqual(foldedChanges, entry.changeset.changes)) {
+      this.replaceEntry(entry, foldedChanges);
+    } else if (
+      rejection.code === 'duplicate_company' &&
+      rejection.existingId &&
+      change?.operation === 'create'
+    ) {
       this.storage.writeCompanyAlias(change.id, rejection.existingId);
       this.companyAliases.set(change.id, rejection.existingId);
       this.rewriteAliasedEntries();
     } else {
-      this.saveEntry({ ...entry, rejection }, []);
+      this.outbox.updateEntry(entry, { rejection });
+      this.publishOutbox([]);
     }
   }
 
@@ -138,15 +167,24 @@ export class Replica {
 
   /** Returns the corrected time, or a time just after the latest stamp of the edited rows if that is later. */
   private createStamp(changes: Change[]): string {
-    const rowTimes = this.publisher
-      .readRowsByKey(changes)
-      .flatMap(update => [...update.rowsById.values()])
-      .map(row => (row ? Date.parse(row.updatedAt) + 1 : 0));
+    const rowTimes = changes
+      .flatMap(({ type, id }) => [
+        this.storage.readRow(type, id)?.updatedAt,
+        this.outbox.listEntriesOfRow(id).at(-1)?.changeset.updatedAt,
+      ])
+      .map(updatedAt => (updatedAt ? Date.parse(updatedAt) + 1 : 0));
     return toInstant(Math.max(this.clock.now() + this.storage.readClockOffset(), ...rowTimes));
   }
 
+  /** Returns undefined when the entry was discarded or replaced while its push was in flight. */
+  private findUnchangedEntry({ sequence, changeset }: OutboxEntry): OutboxEntry | undefined {
+    const entry = this.outbox.findEntry(sequence);
+    return entry?.changeset.id === changeset.id ? entry : undefined;
+  }
+
+  /** The entry that creates the company goes last: after a failed write, its next rejection repeats the rewrite. */
   private rewriteAliasedEntries(): void {
-    for (const entry of this.companyAliases.size > 0 ? this.outbox : []) {
+    for (const entry of this.companyAliases.size > 0 ? [...this.getOutbox()].reverse() : []) {
       const changes = applyCompanyAliases(entry.changeset.changes, this.companyAliases);
       if (!isEqual(changes, entry.changeset.changes)) {
         this.replaceEntry(entry, changes);
@@ -154,22 +192,9 @@ export class Replica {
     }
   }
 
-  private saveEntry(entry: OutboxEntry, affectedRows: RowKey[]): void {
-    this.storage.writeOutboxEntry(entry);
-    const outbox = this.outbox.map(other => (other.sequence === entry.sequence ? entry : other));
-    this.publishOutbox(outbox, affectedRows);
-  }
-
-  private removeEntry({ sequence, changeset }: OutboxEntry): void {
-    this.storage.removeOutboxEntry(sequence);
-    const outbox = this.outbox.filter(entry => entry.sequence !== sequence);
-    this.publishOutbox(outbox, changeset.changes);
-  }
-
-  private publishOutbox(outbox: OutboxEntry[], affectedRows: RowKey[]): void {
-    this.outbox = outbox;
+  private publishOutbox(affectedRows: RowKey[]): void {
     this.publisher.publishRows(affectedRows);
-    this.dispatch(syncStateChanged({ outbox }));
+    this.dispatch(syncStateChanged({ outbox: this.getOutbox() }));
   }
 }
 

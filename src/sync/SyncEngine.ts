@@ -5,9 +5,12 @@ import type { Services } from '../services/services';
 import { type SyncProblem, syncStateChanged } from '../store/syncSlice';
 import type { Instant } from '../types/records';
 import type { AccountStorage } from './AccountStorage';
-import { listSendableEntries, type OutboxEntry } from './outbox';
+import { findSendableEntry, type OutboxEntry } from './outbox';
 import type { Replica } from './Replica';
 import { rejectAfterAbort, RetryingTask } from './RetryingTask';
+
+/** A slower reply was waiting while the app was suspended, so its serverTime is stale. */
+const MAX_ROUND_TRIP_MS = 30_000;
 
 interface SyncEngineDependencies {
   api: AccountApi;
@@ -38,15 +41,9 @@ export class SyncEngine {
   }
 
   private async runPass(): Promise<void> {
-    const { replica, storage, onSynced } = this.dependencies;
-    if (storage.readPullState().isCursorAhead) {
-      throw new ApiError(409, {
-        code: 'cursor_ahead',
-        message: 'The server refused the stored cursor earlier',
-      });
-    }
+    const { replica, onSynced } = this.dependencies;
     let entry: OutboxEntry | undefined;
-    while ((entry = listSendableEntries(replica.getOutbox())[0])) {
+    while ((entry = findSendableEntry(replica.getOutbox()))) {
       await this.pushEntry(entry);
     }
     await this.pullPages();
@@ -54,13 +51,11 @@ export class SyncEngine {
   }
 
   private async pushEntry(entry: OutboxEntry): Promise<void> {
-    const { api, storage, replica, signal } = this.dependencies;
+    const { api, storage, replica } = this.dependencies;
     try {
-      const result = await rejectAfterAbort(
+      const result = await this.receiveReply(
         api.pushChangeset(entry.changeset, storage.readPullState().cursor),
-        signal,
       );
-      this.storeClockOffset(result.serverTime);
       replica.acceptEntry(entry, result.records);
     } catch (error) {
       if (!isRejection(error)) {
@@ -71,39 +66,35 @@ export class SyncEngine {
   }
 
   private async pullPages(): Promise<void> {
-    const { api, storage, replica, clock, dispatch, signal } = this.dependencies;
+    const { api, storage, replica, clock, dispatch } = this.dependencies;
     let pullState = storage.readPullState();
     for (let hasMore = true; hasMore;) {
-      const page = await rejectAfterAbort(api.pullRecords(pullState.cursor), signal);
-      this.storeClockOffset(page.serverTime);
+      const page = await this.receiveReply(api.pullRecords(pullState.cursor));
       replica.storePulledRows(page.records);
       hasMore = page.hasMore;
-      pullState = {
-        ...pullState,
-        cursor: page.cursor,
-        lastSyncedAt: hasMore ? pullState.lastSyncedAt : clock.now(),
-      };
+      pullState = { cursor: page.cursor, lastSyncedAt: hasMore ? pullState.lastSyncedAt : clock.now() };
       storage.writePullState(pullState);
     }
     dispatch(syncStateChanged({ problem: null, lastSyncedAt: pullState.lastSyncedAt }));
   }
 
-  private storeClockOffset(serverTime: Instant): void {
-    const { storage, clock } = this.dependencies;
-    storage.writeClockOffset(Date.parse(serverTime) - clock.now());
+  /** Waits for a request that was just sent, and stores the clock offset that its reply shows. */
+  private async receiveReply<Reply extends { serverTime: Instant }>(request: Promise<Reply>): Promise<Reply> {
+    const { storage, clock, signal } = this.dependencies;
+    const requestTime = clock.now();
+    const reply = await rejectAfterAbort(request, signal);
+    if (clock.now() - requestTime <= MAX_ROUND_TRIP_MS) {
+      storage.writeClockOffset(Date.parse(reply.serverTime) - clock.now());
+    }
+    return reply;
   }
 
   private reportFailure(error: unknown): void {
-    const { storage, dispatch, onUnauthorized } = this.dependencies;
+    const { dispatch, onUnauthorized } = this.dependencies;
     if (error instanceof ApiError && error.status === 401) {
       onUnauthorized(error);
-      return;
-    }
-    const problem = classifyFailure(error);
-    dispatch(syncStateChanged({ problem }));
-    if (problem === 'cursorAhead') {
-      // The stop is stored, because writes from other devices later move the server past this cursor.
-      storage.writePullState({ ...storage.readPullState(), isCursorAhead: true });
+    } else {
+      dispatch(syncStateChanged({ problem: classifyFailure(error) }));
     }
   }
 }

@@ -1,13 +1,12 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
-import { applyChange } from '../domain/changes';
 import { groupBy } from '../domain/collections';
 import { syncStateChanged } from '../store/syncSlice';
 import { RECORD_TYPES, rowsChanged, type TableUpdate } from '../store/tables';
 import type { RecordType } from '../types/api';
 import type { Row } from '../types/records';
 import { type AccountStorage, JOURNAL_TYPES } from './AccountStorage';
-import type { OutboxEntry } from './outbox';
+import type { OutboxQueue } from './OutboxQueue';
 
 const JOURNAL_CHUNK_ROW_COUNT = 1000;
 
@@ -20,7 +19,7 @@ export interface RowKey {
 export class TablePublisher {
   constructor(
     private readonly storage: AccountStorage,
-    private readonly getOutbox: () => readonly OutboxEntry[],
+    private readonly outbox: OutboxQueue,
     private readonly dispatch: Dispatch,
   ) {}
 
@@ -28,7 +27,7 @@ export class TablePublisher {
   publishRecords(): void {
     const idsByType = this.storage.listRowIds('records');
     this.dispatch(rowsChanged(RECORD_TYPES.map(type => this.readRows(type, idsByType[type] ?? []))));
-    this.publishRows(this.getOutbox().flatMap(entry => entry.changeset.changes));
+    this.publishRows(this.outbox.listEntries().flatMap(entry => entry.changeset.changes));
   }
 
   /** Publishes the journal newest first, yielding to the event loop before each chunk. */
@@ -46,29 +45,22 @@ export class TablePublisher {
   }
 
   publishRows(keys: readonly RowKey[]): void {
-    if (keys.length > 0) {
-      this.dispatch(rowsChanged(this.readRowsByKey(keys)));
-    }
-  }
-
-  /** Returns the current state of the rows with these keys, deleted ones included. */
-  readRowsByKey(keys: readonly RowKey[]): TableUpdate[] {
-    return [...groupBy(keys, key => key.type)].map(([type, keysOfType]) =>
+    const updates = [...groupBy(keys, key => key.type)].map(([type, keysOfType]) =>
       this.readRows(
         type,
         keysOfType.map(key => key.id),
       ),
     );
+    if (updates.length > 0) {
+      this.dispatch(rowsChanged(updates));
+    }
   }
 
   private readRows(type: RecordType, ids: string[]): TableUpdate {
     const rowsById = new Map<string, Row | undefined>();
-    ids.forEach(id => rowsById.set(id, this.storage.readRow(type, id)));
-    for (const { changeset } of this.getOutbox()) {
-      for (const change of changeset.changes) {
-        if (change.type === type && rowsById.has(change.id)) {
-          rowsById.set(change.id, applyChange(rowsById.get(change.id), change, changeset.updatedAt));
-        }
+    for (const id of ids) {
+      if (!rowsById.has(id)) {
+        rowsById.set(id, this.outbox.applyPendingChanges(type, id, this.storage.readRow(type, id)));
       }
     }
     return { type, rowsById };

@@ -20,15 +20,12 @@ const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Returns the entries that are not rejected and do not write or reference the rows of a held entry. */
 export function listSendableEntries(outbox: readonly OutboxEntry[]): OutboxEntry[] {
-  const heldIds = new Set<string>();
-  return outbox.filter(({ changeset: { changes }, rejection }) => {
-    const isHeld =
-      rejection !== null || (heldIds.size > 0 && listMentionedIds(changes).some(id => heldIds.has(id)));
-    if (isHeld) {
-      changes.forEach(change => heldIds.add(getWrittenId(change)));
-    }
-    return !isHeld;
-  });
+  return outbox.filter(createSendablePredicate());
+}
+
+/** Returns the first of listSendableEntries, without reading the entries after it. */
+export function findSendableEntry(outbox: readonly OutboxEntry[]): OutboxEntry | undefined {
+  return outbox.find(createSendablePredicate());
 }
 
 /** Returns the change that the server objected to, or the first change when it named none. */
@@ -63,6 +60,19 @@ export function applyCompanyAliases(changes: Change[], aliases: ReadonlyMap<stri
 export function cleanChanges(changes: Change[]): Change[] {
   const effectiveChanges = changes.filter(change => Object.keys(change.values).length > 0);
   return mapStrings(effectiveChanges, text => text.replaceAll('\0', ''));
+}
+
+/** The predicate remembers the held rows, so it must see each entry once, in sequence order. */
+function createSendablePredicate(): (entry: OutboxEntry) => boolean {
+  const heldIds = new Set<string>();
+  return ({ changeset: { changes }, rejection }) => {
+    const isHeld =
+      rejection !== null || (heldIds.size > 0 && listMentionedIds(changes).some(id => heldIds.has(id)));
+    if (isHeld) {
+      changes.forEach(change => heldIds.add(getWrittenId(change)));
+    }
+    return !isHeld;
+  };
 }
 
 /** A journal version counts as a write to its entry, because the next version builds on its hash. */

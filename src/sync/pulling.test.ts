@@ -2,6 +2,8 @@ import { TestDevice } from '../../dev/testing/TestDevice';
 import { ApiError } from '../services/api';
 import { changeOrderStatus } from '../store/actions/orders';
 
+const CURSOR_AHEAD = new ApiError(409, { code: 'cursor_ahead', message: '' });
+
 let phone: TestDevice;
 let tablet: TestDevice;
 beforeEach(async () => {
@@ -51,15 +53,51 @@ it('shows a pending change on top of a newly pulled row', async () => {
   expect(tablet.getRow('orders', orderId).status).toBe('cancelled');
 });
 
-it('stays stopped, with its data, after the server reports its cursor as ahead', async () => {
+it('stops with its data when the server reports its cursor as ahead', async () => {
   phone.addOrder();
-  phone.services.network.refusal = new ApiError(409, { code: 'cursor_ahead', message: '' });
-  await phone.sync();
-  phone.services.network.refusal = null;
+  phone.services.network.refusal = CURSOR_AHEAD;
 
-  await phone.restart();
   await phone.sync();
 
   expect(phone.state.sync).toMatchObject({ problem: 'cursorAhead', outbox: [{ rejection: null }] });
   expect(phone.listRows('orders')).toHaveLength(1);
+});
+
+it('keeps its records when a restored server has lost the session as well as the cursor', async () => {
+  phone.addOrder();
+  await phone.sync();
+  phone.services.network.refusal = new ApiError(401, { code: 'unauthorized', message: '' });
+  await phone.sync();
+  await phone.account.endSession(phone.endReason!);
+
+  phone.services.network.refusal = CURSOR_AHEAD;
+  await phone.restart();
+  await phone.sync();
+
+  expect(phone.state.sync.problem).toBe('cursorAhead');
+  expect(phone.listRows('orders')).toHaveLength(1);
+});
+
+it('resumes once the server knows its cursor again', async () => {
+  phone.services.network.refusal = CURSOR_AHEAD;
+  await phone.sync();
+
+  phone.services.network.refusal = null;
+
+  expect(await phone.sync()).toBe(true);
+});
+
+it('applies a pending edit once a later page brings its row', async () => {
+  const orderId = phone.addOrder();
+  await phone.sync();
+  phone.dispatch(changeOrderStatus(orderId, 'cancelled'));
+  await phone.account.endSession('signedOut');
+  await phone.restart();
+  const { records } = phone.server.pullRecords('');
+  phone.account.replica.storePulledRows({ ...records, orders: [] });
+  expect(phone.listRows('orders')).toEqual([]);
+
+  phone.account.replica.storePulledRows(records);
+
+  expect(phone.getRow('orders', orderId).status).toBe('cancelled');
 });

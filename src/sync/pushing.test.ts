@@ -1,7 +1,9 @@
 import { buildOrderInput } from '../../dev/testing/rowBuilders';
 import { TEST_TIME, TestDevice } from '../../dev/testing/TestDevice';
+import { deleteRow, updateRow } from '../domain/changes';
 import { buildCompanyValues } from '../domain/companies/company';
-import { DAY_MS } from '../domain/dates';
+import { DAY_MS, toInstant } from '../domain/dates';
+import { createId } from '../domain/ids';
 import { ApiError } from '../services/api';
 import { saveCompany } from '../store/actions/companies';
 import { invoiceOrder, markInvoiceSent } from '../store/actions/invoices';
@@ -87,6 +89,32 @@ it('stamps an edit later than the row it edits when the clock moves back', () =>
   expect(listStamps()).toEqual([TEST_TIME, TEST_TIME + 1]);
 });
 
+it('stamps an edit later than a pulled row that an older pending edit covers', async () => {
+  const orderId = phone.addOrder();
+  await phone.sync();
+  editNotes(phone, orderId, 'pending');
+  const { records } = phone.server.pullRecords('');
+  const pulledOrder = { ...records.orders[0]!, updatedAt: toInstant(TEST_TIME + DAY_MS), syncVersion: 99 };
+  phone.account.replica.storePulledRows({ ...records, orders: [pulledOrder] });
+
+  editNotes(phone, orderId, 'later');
+
+  expect(listStamps().at(-1)).toBe(TEST_TIME + DAY_MS + 1);
+});
+
+it('ignores the server time of a reply that arrived while the app was suspended', async () => {
+  phone.account.api.pullRecords = async cursor => {
+    const page = await Promise.resolve(phone.server.pullRecords(cursor));
+    phone.services.clock.offsetMs = DAY_MS;
+    return page;
+  };
+  await phone.sync();
+
+  phone.addOrder();
+
+  expect(listStamps()).toEqual([TEST_TIME + DAY_MS]);
+});
+
 it('strips U+0000 from text', () => {
   expect(phone.getRow('orders', phone.addOrder({ notes: 'a\0b' })).notes).toBe('ab');
 });
@@ -116,6 +144,74 @@ it('merges a company that two devices created, without asking', async () => {
   const companyId = phone.listRows('companies')[0]!.id;
   expect(tablet.listRows('companies')).toMatchObject([{ id: companyId }]);
   expect(tablet.server.listRows('orders')).toMatchObject([{ companyId }, { companyId }, { companyId }]);
+});
+
+it('does not merge a duplicate company that was renamed before it synced', async () => {
+  const tablet = await phone.addSecondDevice();
+  phone.addOrder();
+  await phone.sync();
+  const companyId = tablet.dispatch(saveCompany(buildCompanyValues('Lone Oak Title')));
+  tablet.dispatch(saveCompany(buildCompanyValues('Lone Oak West'), tablet.getRow('companies', companyId)));
+
+  await tablet.sync();
+
+  expect(tablet.server.listRows('companies')).toMatchObject([
+    { name: 'Lone Oak Title' },
+    { name: 'Lone Oak West' },
+  ]);
+});
+
+it('ignores the discard of an entry that has left the outbox', async () => {
+  phone.addOrder();
+  const acceptedEntry = phone.state.sync.outbox[0]!;
+  await phone.sync();
+  phone.addOrder();
+
+  phone.dispatch(discardRejectedEntry(acceptedEntry));
+
+  expect(phone.state.sync.outbox).toHaveLength(1);
+});
+
+describe('while a push is in flight', () => {
+  async function syncWithInterruption(interrupt: () => void) {
+    jest.spyOn(phone.account.api, 'pushChangeset').mockImplementationOnce(async (changeset, cursor) => {
+      interrupt();
+      return phone.server.pushChangeset(changeset, cursor);
+    });
+    await phone.sync();
+  }
+
+  it('keeps an action that follows the discard of the pushed entry', async () => {
+    phone.dispatch(saveCompany(buildCompanyValues('Summit')));
+
+    await syncWithInterruption(() => {
+      phone.dispatch(discardRejectedEntry(phone.state.sync.outbox[0]!));
+      phone.addOrder();
+    });
+
+    expect(phone.server.listRows('orders')).toHaveLength(1);
+  });
+
+  it('sends the changes that replace the pushed entry', async () => {
+    const companyId = phone.dispatch(saveCompany(buildCompanyValues('Summit')));
+    const notesChange = updateRow('companies', phone.getRow('companies', companyId), { notes: 'Net 30' });
+    const entry = phone.state.sync.outbox[0]!;
+
+    await syncWithInterruption(() =>
+      phone.account.replica.replaceEntry(entry, [...entry.changeset.changes, notesChange]),
+    );
+
+    expect(phone.server.listRows('companies')).toMatchObject([{ notes: 'Net 30' }]);
+  });
+
+  it('does not store a discarded entry again when it is rejected', async () => {
+    phone.account.replica.commit('Deleted an order', [deleteRow('orders', createId(), TEST_TIME)]);
+
+    await syncWithInterruption(() => phone.dispatch(discardRejectedEntry(phone.state.sync.outbox[0]!)));
+    await phone.restart();
+
+    expect(phone.state.sync.outbox).toEqual([]);
+  });
 });
 
 it('retries a rejected change with the edit that fixes it', async () => {
