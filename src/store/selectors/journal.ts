@@ -1,0 +1,63 @@
+import { buildJournalItem, type JournalItem, sortJournalItems } from '../../domain/journal/journalItem';
+import type { JournalEntry } from '../../types/api';
+import type { RootState } from '../store';
+import { getChildRows, type Tables } from '../tables';
+import { createAppSelector } from './createAppSelector';
+import { getEntryContent } from './journalContent';
+
+/** Enough to fill the first screens of the list while the rest of the journal is indexed. */
+const RECENT_ENTRY_COUNT = 60;
+
+const itemCache = new WeakMap<JournalEntry, JournalItem>();
+
+/** Returns the same item until the entry or one of its versions changes. */
+export function getJournalItem(entry: JournalEntry, versionTable: Tables['journalVersions']): JournalItem {
+  const versions = getChildRows(versionTable, entry.id);
+  let item = itemCache.get(entry);
+  if (item?.versions !== versions) {
+    item = buildJournalItem(entry, versions, getEntryContent(versionTable, entry.id));
+    itemCache.set(entry, item);
+  }
+  return item;
+}
+
+function listItems(entries: readonly JournalEntry[], versionTable: Tables['journalVersions']): JournalItem[] {
+  return sortJournalItems(entries.map(entry => getJournalItem(entry, versionTable)));
+}
+
+function selectVersionTable(state: RootState): Tables['journalVersions'] {
+  return state.tables.journalVersions;
+}
+
+export function selectJournalItem({ tables }: RootState, entryId: string): JournalItem | undefined {
+  const entry = tables.journalEntries.byId.get(entryId);
+  return entry && getJournalItem(entry, tables.journalVersions);
+}
+
+export const selectJournalEntries = createAppSelector([state => state.tables.journalEntries], entries =>
+  Array.from(entries.byId.values()),
+);
+
+/** Every entry, latest first. It parses each payload that indexJournal has not reached yet. */
+export const selectJournalItems = createAppSelector([selectJournalEntries, selectVersionTable], listItems);
+
+export const selectOrderJournalItems = createAppSelector(
+  [(state, orderId: string) => getChildRows(state.tables.journalEntries, orderId), selectVersionTable],
+  listItems,
+);
+
+const selectRecentEntries = createAppSelector([selectJournalEntries], entries => {
+  const lastNumber = entries.reduce((highest, entry) => Math.max(highest, entry.seq ?? 0), 0);
+  return entries.filter(entry => entry.seq === null || entry.seq > lastNumber - RECENT_ENTRY_COUNT);
+});
+
+/** The entries recorded last whose versions have loaded, latest first. */
+export const selectRecentJournalItems = createAppSelector(
+  [selectRecentEntries, selectVersionTable],
+  (entries, versions) => listItems(entries, versions).filter(item => item.chain.length > 0),
+);
+
+/** The fee of the latest act, which the forms suggest. */
+export function selectUsualActFee(state: RootState): number {
+  return selectRecentJournalItems(state)[0]?.content?.feeCents ?? 0;
+}
