@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, IconTile, ListCard, ListRow, Section } from '../../components/ui';
 import { useBillingPrompts } from './useBillingPrompts';
+import { useJournalPrompts } from './useJournalPrompts';
 import { useSigningPrompts } from './useSigningPrompts';
 
 /** Each source shows this many prompts until the list is expanded, so that none hides the others. */
@@ -10,7 +11,7 @@ const COLLAPSED_PROMPT_COUNT = 3;
 /** What needs the agent now. Today and the Assistant both show it. It is absent when nothing does. */
 export function AttentionList({ title }: { title: string }): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
-  const promptGroups = [useSigningPrompts(), useBillingPrompts()];
+  const promptGroups = [useSigningPrompts(), useBillingPrompts(), useJournalPrompts()];
   const prompts = promptGroups.flatMap(group =>
     isExpanded ? group : group.slice(0, COLLAPSED_PROMPT_COUNT),
   );
