@@ -28,6 +28,15 @@ export class ApiError extends Error {
   }
 }
 
+/** Returns the error for a reply. A proxy in front of the server can send a body that is not an ErrorBody. */
+export function buildApiError(status: number, body: Partial<ErrorBody> | null): ApiError {
+  return new ApiError(status, {
+    code: 'internal',
+    message: 'The reply has no error body',
+    ...(body?.code ? body : {}),
+  });
+}
+
 /** No reply arrived. The server may or may not have handled the request. */
 export class NetworkError extends Error {
   constructor(readonly isTimeout = false) {

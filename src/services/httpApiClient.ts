@@ -10,7 +10,7 @@ import type {
   Session,
   SyncPage,
 } from '../types/api';
-import { type AccountApi, type ApiClient, ApiError, type EventListeners, NetworkError } from './api';
+import { type AccountApi, type ApiClient, buildApiError, type EventListeners, NetworkError } from './api';
 import type { FileService, LocalFile } from './files';
 
 const SIGN_IN_TIMEOUT_MS = 15_000;
@@ -87,9 +87,7 @@ function translateHttpError(error: unknown): unknown {
   if (!error.response || error.response.status < 400) {
     return new NetworkError(error.code === 'ETIMEDOUT');
   }
-  // A proxy in front of the server can reply with a body that is not an ErrorBody.
-  const { status, data } = error.response;
-  return new ApiError(status, { code: 'internal', message: error.message, ...(data?.code ? data : {}) });
+  return buildApiError(error.response.status, error.response.data);
 }
 
 function openEventSocket(baseUrl: string, token: string, listeners: EventListeners): () => void {
