@@ -1,11 +1,16 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
   <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-    <item name="colorPrimary">@color/colorPrimary</item>
+    <item name="colorPrimary">@color/navy</item>
+    <item name="colorAccent">@color/primary</item>
     <item name="android:statusBarColor">@android:color/transparent</item>
     <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
   </style>
-  <style name="Theme.App.SplashScreen" parent="AppTheme">
-    <item name="android:windowBackground">@drawable/splashscreen_logo</item>
+  <style name="BootTheme" parent="Theme.BootSplash">
+    <item name="bootSplashBackground">@color/navy</item>
+    <item name="bootSplashLogo">@drawable/splash_logo</item>
+    <item name="darkContentBarsStyle">false</item>
+    <item name="postBootSplashTheme">@style/AppTheme</item>
   </style>
 </resources>
