@@ -1,4 +1,4 @@
-import type { ChecklistTemplate, DocumentType } from '../../types/api';
+import type { ChecklistItem, ChecklistTemplate, DocumentType, Order } from '../../types/api';
 
 const LOAN_OPENING_STEPS = ['Print two copies', 'Check each signer’s ID', 'Sign and notarize'];
 const RIGHT_TO_CANCEL_STEP = 'Two copies of the right to cancel each';
@@ -27,4 +27,11 @@ export const DEFAULT_CHECKLISTS: Record<DocumentType, string[]> = {
 /** Returns the user's template for docType, or the built-in checklist when there is none. */
 export function getChecklistLabels(templates: Iterable<ChecklistTemplate>, docType: DocumentType): string[] {
   return [...templates].find(template => template.docType === docType)?.labels ?? DEFAULT_CHECKLISTS[docType];
+}
+
+/** An order follows its template until an item is ticked, and keeps its own copy while any is. */
+export function getOrderChecklist(order: Order, templates: Iterable<ChecklistTemplate>): ChecklistItem[] {
+  return order.checklist.some(item => item.done)
+    ? order.checklist
+    : getChecklistLabels(templates, order.docType).map(label => ({ label, done: false }));
 }
