@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { ChipField, TextField, useForm } from '../../components/form';
+import { ChipField, useForm } from '../../components/form';
 import { Button, Sheet, toOptions } from '../../components/ui';
-import { createTextSchema } from '../../domain/fieldSchemas';
+import { trackingNumberSchema } from '../../domain/checkIn/checkInForm';
 import { DOCUMENTS_STATUS_LABELS } from '../../domain/orders/orderLabels';
 import { useAppDispatch } from '../../hooks/useStore';
 import { markDocumentsReturned } from '../../store/actions/orders';
 import type { DocumentsStatus, Order } from '../../types/api';
-import { FIELD_LIMITS } from '../../types/fieldLimits';
+import { TrackingNumberField } from '../checkIn/TrackingNumberField';
 
 const RETURNED_STATUSES: DocumentsStatus[] = ['shipped', 'dropped_off', 'scanned', 'not_required'];
 
 const schema = z.object({
   documentsStatus: z.custom<DocumentsStatus>(),
-  trackingNumber: createTextSchema(FIELD_LIMITS.Order.trackingNumber),
+  trackingNumber: trackingNumberSchema,
 });
 
 interface ReturnDocumentsProps {
@@ -53,12 +53,7 @@ function ReturnDocumentsForm({ order, onClose }: ReturnDocumentsProps): ReactEle
         {...form.bindField('documentsStatus')}
       />
       {form.values.documentsStatus === 'shipped' && (
-        <TextField
-          label="Tracking number"
-          kind="code"
-          placeholder="Optional"
-          {...form.bindField('trackingNumber')}
-        />
+        <TrackingNumberField {...form.bindField('trackingNumber')} />
       )}
       <Button label="Mark as returned" onPress={form.submit} />
     </>
