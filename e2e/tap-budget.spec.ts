@@ -1,3 +1,4 @@
+import { DAY_MS, toInstant } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
 import { addCompany, addInvoice, addOrder } from './support/records';
 
@@ -31,4 +32,28 @@ test('one check pays ten invoices in at most 6 taps from Today', async ({ accoun
 
   await expect(phone.page.getByText('Paid in full')).toHaveCount(10);
   expect(phone.tapCount).toBeLessThanOrEqual(6);
+});
+
+test('a usual check-in takes at most 3 taps from Today', async ({ account, openPhone }) => {
+  await addOrder(account, await addCompany(account));
+  const phone = await openPhone(account);
+
+  await phone.tap('Check in');
+  await phone.expectText('Round trip, estimated');
+  await phone.tap('Dropped off', 'radio');
+  await phone.tap('Save check-in');
+
+  await phone.expectText('Order completed', '45.2-mile trip logged', '1 journal draft');
+  expect(phone.tapCount).toBeLessThanOrEqual(3);
+});
+
+test('Directions takes 1 tap from Today', async ({ account, openPhone }) => {
+  await addOrder(account, await addCompany(account), { startsAt: toInstant(Date.now() + DAY_MS) });
+  const phone = await openPhone(account);
+  const handOff = phone.page.waitForEvent('console', message => message.text().startsWith('Would open'));
+
+  await phone.tap('Directions');
+
+  expect((await handOff).text()).toBe('Would open directions to 418 Larkspur Dr, Round Rock, TX 78664');
+  expect(phone.tapCount).toBe(1);
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createHttpApiClient } from '../../src/services/httpApiClient';
 import type { HtmlPreviewProps, Services } from '../../src/services/services';
 import { toLocalFile } from '../memory/blobFileService';
-import { FakePushGateway } from '../memory/FakePushGateway';
+import { BrowserPushGateway } from './BrowserPushGateway';
 import { createBrowserFiles, saveToDownloads } from './files';
 import { browserPickers } from './pickers';
 import { browserRecordStorage, browserSessionStorage } from './storage';
@@ -28,7 +28,7 @@ export function createBrowserServices(apiUrl: string): Services {
         return () => subscription.abort();
       },
     },
-    push: new FakePushGateway(),
+    push: new BrowserPushGateway(),
     pickers: browserPickers,
     files,
     printer: {

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { Provider } from 'react-redux';
 
+import { useBackgroundTasks } from '../background/useBackgroundTasks';
 import { CrashBoundary, ThemedRoot, useToast } from '../components/common';
 import { useServices } from '../hooks/useServices';
 import { SessionContext } from '../hooks/useSession';
@@ -10,12 +11,14 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SignInFlow } from '../screens/signIn/SignInFlow';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { StorageFailureScreen } from '../screens/sync/StorageFailureScreen';
+import type { Account } from '../session/Account';
 import { useSessionLifecycle } from '../session/useSessionLifecycle';
 import { storePhoneTimezone } from '../store/actions/profile';
 import { selectOptionalProfile } from '../store/selectors/profile';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import { useAppTheme } from '../theme/theme';
 import { RootNavigator } from './RootNavigator';
+import { useReminderNavigation } from './useReminderNavigation';
 
 /** Chooses between sign-in and the account. The splash screen stays up while the stored session opens. */
 export function SessionRouter(): ReactElement {
@@ -25,7 +28,7 @@ export function SessionRouter(): ReactElement {
     <SessionContext value={session}>
       {state.status === 'signedIn' && (
         <Provider store={state.account.store}>
-          <AccountRouter />
+          <AccountRouter account={state.account} />
         </Provider>
       )}
       {state.status === 'signedOut' && (
@@ -42,7 +45,7 @@ export function SessionRouter(): ReactElement {
   );
 }
 
-function AccountRouter(): ReactElement {
+function AccountRouter({ account }: { account: Account }): ReactElement {
   const hasRecords = useAppSelector(state => state.sync.lastSyncedAt !== null);
   const isOnboarded = useAppSelector(state => Boolean(selectOptionalProfile(state)?.onboardedAt));
   const themePreference = useAppSelector(state => selectOptionalProfile(state)?.theme ?? 'system');
@@ -50,13 +53,13 @@ function AccountRouter(): ReactElement {
     <ThemedRoot preference={themePreference}>
       <CrashBoundary canGoBack={false}>
         {!hasRecords && <FirstSyncScreen />}
-        {hasRecords && (isOnboarded ? <OnboardedApp /> : <OnboardingScreen />)}
+        {hasRecords && (isOnboarded ? <OnboardedApp account={account} /> : <OnboardingScreen />)}
       </CrashBoundary>
     </ThemedRoot>
   );
 }
 
-function OnboardedApp(): ReactElement {
+function OnboardedApp({ account }: { account: Account }): ReactElement {
   const dispatch = useAppDispatch();
   const { runAction } = useToast();
   const theme = useAppTheme();
@@ -64,8 +67,10 @@ function OnboardedApp(): ReactElement {
   useEffect(() => {
     void runAction(() => dispatch(storePhoneTimezone()));
   }, [dispatch, runAction]);
+  useBackgroundTasks(account);
+  const { navigationRef, onReady } = useReminderNavigation();
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} onReady={onReady} theme={navigationTheme}>
       <RootNavigator />
     </NavigationContainer>
   );

@@ -11,6 +11,7 @@ import { getServiceDate } from '../../domain/orders/orderStatus';
 import { findOverlappingOrder } from '../../domain/orders/orderWarnings';
 import { formatSignerNames, getSigningName } from '../../domain/orders/signerNames';
 import { formatCount, joinDetails } from '../../domain/text';
+import { useMilesFromHome } from '../../hooks/useMilesFromHome';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOverdueInvoices } from '../../store/selectors/invoices';
@@ -64,11 +65,16 @@ export function ScheduleNotice({
       />
     );
   }
+  return <FreeTimeNotice address={values.address} />;
+}
+
+function FreeTimeNotice({ address }: { address: string }): ReactElement {
+  const miles = useMilesFromHome(address);
   return (
     <Row gap="s">
       <Icon name="event-available" size={18} color="primary" />
       <Text variant="caption" flex={1}>
-        You’re free then
+        {joinDetails('You’re free then', miles !== null && `about ${Math.ceil(miles)} mi from home`)}
       </Text>
     </Row>
   );
