@@ -1,7 +1,8 @@
 import { updateRow } from '../../domain/changes';
 import { toInstant } from '../../domain/dates';
 import { buildRateChanges } from '../../domain/mileage/rates';
-import type { OnboardingInput } from '../../domain/profile/profileForms';
+import type { OnboardingInput, ProfileInput } from '../../domain/profile/profileForms';
+import type { Profile } from '../../types/api';
 import type { RowValues } from '../../types/records';
 import { selectProfile } from '../selectors/profile';
 import type { AppThunk } from '../store';
@@ -9,6 +10,14 @@ import type { AppThunk } from '../store';
 export function updateProfile(values: Partial<RowValues<'profiles'>>): AppThunk {
   return (_dispatch, getState, { replica }) =>
     replica.commit('Changed your settings', [updateRow('profiles', selectProfile(getState()), values)]);
+}
+
+/** profile is the row as it was when the form opened. */
+export function editProfile(profile: Profile, { defaultFee, ...values }: ProfileInput): AppThunk {
+  return (_dispatch, _getState, { replica }) =>
+    replica.commit('Edited your profile', [
+      updateRow('profiles', profile, { ...values, defaultFeeCents: defaultFee }),
+    ]);
 }
 
 /** Stores the phone's zone, in which the server resolves "today" and "this month". */
