@@ -1,3 +1,7 @@
+-- Each index on (owner_id, column) has the predicate "column IS NOT NULL", so only a query that filters on that column
+-- can use it. Without it, whenever the statistics show few rows for each owner, the planner also picks such an index
+-- for a lookup by id, and reads every row of the owner.
+
 -- The columns that every synced table copies with LIKE. This table holds no rows.
 CREATE TABLE record_columns (
     created_at timestamptz NOT NULL DEFAULT now(),
@@ -32,7 +36,7 @@ CREATE TABLE profiles (
     CONSTRAINT profile_id_is_owner_id CHECK (id = owner_id),
     CONSTRAINT profile_is_not_deleted CHECK (deleted_at IS NULL)
 );
-CREATE INDEX ON profiles (owner_id, sync_version);
+CREATE INDEX ON profiles (owner_id, sync_version) WHERE sync_version IS NOT NULL;
 
 CREATE TABLE companies (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -48,8 +52,8 @@ CREATE TABLE companies (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON companies (owner_id, sync_version);
-CREATE INDEX ON companies (owner_id, lower(name));
+CREATE INDEX ON companies (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON companies (owner_id, lower(name)) WHERE lower(name) IS NOT NULL;
 
 CREATE TABLE orders (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -80,8 +84,8 @@ CREATE TABLE orders (
     FOREIGN KEY (owner_id, company_id) REFERENCES companies DEFERRABLE INITIALLY DEFERRED,
     CONSTRAINT scheduled_order_has_starts_at CHECK (status <> 'scheduled' OR starts_at IS NOT NULL)
 );
-CREATE INDEX ON orders (owner_id, sync_version);
-CREATE INDEX ON orders (owner_id, company_id);
+CREATE INDEX ON orders (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON orders (owner_id, company_id) WHERE company_id IS NOT NULL;
 
 CREATE TABLE order_events (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -98,8 +102,8 @@ CREATE TABLE order_events (
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, order_id) REFERENCES orders DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON order_events (owner_id, sync_version);
-CREATE INDEX ON order_events (owner_id, order_id);
+CREATE INDEX ON order_events (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON order_events (owner_id, order_id) WHERE order_id IS NOT NULL;
 
 CREATE TABLE order_fees (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -112,8 +116,8 @@ CREATE TABLE order_fees (
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, order_id) REFERENCES orders DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON order_fees (owner_id, sync_version);
-CREATE INDEX ON order_fees (owner_id, order_id);
+CREATE INDEX ON order_fees (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON order_fees (owner_id, order_id) WHERE order_id IS NOT NULL;
 
 CREATE TABLE attachments (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -128,7 +132,7 @@ CREATE TABLE attachments (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON attachments (owner_id, sync_version);
+CREATE INDEX ON attachments (owner_id, sync_version) WHERE sync_version IS NOT NULL;
 
 CREATE TABLE invoices (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -149,11 +153,11 @@ CREATE TABLE invoices (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, company_id) REFERENCES companies DEFERRABLE INITIALLY DEFERRED,
-    UNIQUE (owner_id, number),
     CONSTRAINT invoice_is_not_deleted CHECK (deleted_at IS NULL)
 );
-CREATE INDEX ON invoices (owner_id, sync_version);
-CREATE INDEX ON invoices (owner_id, company_id);
+CREATE INDEX ON invoices (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON invoices (owner_id, company_id) WHERE company_id IS NOT NULL;
+CREATE UNIQUE INDEX ON invoices (owner_id, number) WHERE number IS NOT NULL;
 CREATE INDEX ON invoices USING gin (jsonb_path_query_array(lines, '$[*].chargeId')) WITH (fastupdate = off);
 
 CREATE TABLE payments (
@@ -169,8 +173,8 @@ CREATE TABLE payments (
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, invoice_id) REFERENCES invoices DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON payments (owner_id, sync_version);
-CREATE INDEX ON payments (owner_id, invoice_id);
+CREATE INDEX ON payments (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON payments (owner_id, invoice_id) WHERE invoice_id IS NOT NULL;
 
 CREATE TABLE trips (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -186,8 +190,8 @@ CREATE TABLE trips (
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, order_id) REFERENCES orders DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON trips (owner_id, sync_version);
-CREATE INDEX ON trips (owner_id, order_id);
+CREATE INDEX ON trips (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON trips (owner_id, order_id) WHERE order_id IS NOT NULL;
 
 CREATE TABLE expenses (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -202,8 +206,8 @@ CREATE TABLE expenses (
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, order_id) REFERENCES orders DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON expenses (owner_id, sync_version);
-CREATE INDEX ON expenses (owner_id, order_id);
+CREATE INDEX ON expenses (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON expenses (owner_id, order_id) WHERE order_id IS NOT NULL;
 
 CREATE TABLE mileage_rates (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -213,7 +217,7 @@ CREATE TABLE mileage_rates (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON mileage_rates (owner_id, sync_version);
+CREATE INDEX ON mileage_rates (owner_id, sync_version) WHERE sync_version IS NOT NULL;
 
 CREATE TABLE checklist_templates (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -223,7 +227,7 @@ CREATE TABLE checklist_templates (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON checklist_templates (owner_id, sync_version);
+CREATE INDEX ON checklist_templates (owner_id, sync_version) WHERE sync_version IS NOT NULL;
 
 CREATE TABLE journal_requirements (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -243,7 +247,7 @@ CREATE TABLE journal_requirements (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON journal_requirements (owner_id, sync_version);
+CREATE INDEX ON journal_requirements (owner_id, sync_version) WHERE sync_version IS NOT NULL;
 
 CREATE TABLE journal_drafts (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -265,8 +269,8 @@ CREATE TABLE journal_drafts (
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, order_id) REFERENCES orders DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON journal_drafts (owner_id, sync_version);
-CREATE INDEX ON journal_drafts (owner_id, order_id);
+CREATE INDEX ON journal_drafts (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON journal_drafts (owner_id, order_id) WHERE order_id IS NOT NULL;
 
 CREATE TABLE journal_entries (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -276,11 +280,11 @@ CREATE TABLE journal_entries (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, order_id) REFERENCES orders DEFERRABLE INITIALLY DEFERRED,
-    UNIQUE (owner_id, seq),
     CONSTRAINT journal_entry_is_not_deleted CHECK (deleted_at IS NULL)
 );
-CREATE INDEX ON journal_entries (owner_id, sync_version);
-CREATE INDEX ON journal_entries (owner_id, order_id);
+CREATE INDEX ON journal_entries (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE INDEX ON journal_entries (owner_id, order_id) WHERE order_id IS NOT NULL;
+CREATE UNIQUE INDEX ON journal_entries (owner_id, seq) WHERE seq IS NOT NULL;
 
 CREATE TABLE journal_versions (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -294,10 +298,10 @@ CREATE TABLE journal_versions (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id),
     FOREIGN KEY (owner_id, entry_id) REFERENCES journal_entries DEFERRABLE INITIALLY DEFERRED,
-    UNIQUE (owner_id, entry_id, version),
     CONSTRAINT journal_version_is_not_deleted CHECK (deleted_at IS NULL)
 );
-CREATE INDEX ON journal_versions (owner_id, sync_version);
+CREATE INDEX ON journal_versions (owner_id, sync_version) WHERE sync_version IS NOT NULL;
+CREATE UNIQUE INDEX ON journal_versions (owner_id, entry_id, version) WHERE entry_id IS NOT NULL;
 
 CREATE TABLE assistant_messages (
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -308,7 +312,7 @@ CREATE TABLE assistant_messages (
     LIKE record_columns INCLUDING DEFAULTS,
     PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON assistant_messages (owner_id, sync_version);
+CREATE INDEX ON assistant_messages (owner_id, sync_version) WHERE sync_version IS NOT NULL;
 
 -- The derived values of an invoice. api/testdata/invoice_totals.json holds the cases shared with the app.
 CREATE VIEW invoice_summaries AS

@@ -48,15 +48,16 @@ func (s *Syncer) readPage(ctx context.Context, tx pgx.Tx, ownerID uuid.UUID, cur
 	}
 
 	var rowCount, endVersion int64
-	if err := tx.QueryRow(ctx, s.pageIndexSQL, ownerID, startVersion).Scan(&rowCount, &endVersion); err != nil {
+	var recordTypes []api.RecordType
+	if err := tx.QueryRow(ctx, s.pageIndexSQL, ownerID, startVersion).Scan(&rowCount, &endVersion, &recordTypes); err != nil {
 		return Page{}, err
 	}
 	if rowCount < PageRowCount {
 		endVersion = latestVersion
 	}
 	batch := &pgx.Batch{}
-	for recordType, table := range s.tables {
-		records.queueRead(batch, recordType, table.byVersionSQL, ownerID, startVersion, endVersion)
+	for _, recordType := range recordTypes {
+		records.queueRead(batch, recordType, s.tables[recordType].byVersionSQL, ownerID, startVersion, endVersion)
 	}
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return Page{}, err
@@ -65,13 +66,17 @@ func (s *Syncer) readPage(ctx context.Context, tx pgx.Tx, ownerID uuid.UUID, cur
 	return Page{Records: records, Cursor: endCursor, HasMore: endVersion < latestVersion}, err
 }
 
-// buildPageIndexSQL returns a query for the row count and the highest sync version of the next PageRowCount rows.
+// buildPageIndexSQL returns a query for the row count, the highest sync version and the record types of the next page.
 func buildPageIndexSQL(tables map[api.RecordType]*table) string {
+	const (
+		tableFormat = `(SELECT sync_version, '%s' AS record_type FROM %s WHERE owner_id = $1 AND sync_version > $2
+			ORDER BY sync_version LIMIT %d)`
+		pageFormat = `SELECT count(*), coalesce(max(sync_version), 0), array_agg(DISTINCT record_type)
+			FROM (%s ORDER BY sync_version FETCH FIRST %d ROWS WITH TIES) AS page`
+	)
 	var selects []string
-	for _, table := range tables {
-		selects = append(selects, fmt.Sprintf(
-			"(SELECT sync_version FROM %s WHERE owner_id = $1 AND sync_version > $2 ORDER BY sync_version LIMIT %d)", table.name, PageRowCount))
+	for recordType, table := range tables {
+		selects = append(selects, fmt.Sprintf(tableFormat, recordType, table.name, PageRowCount))
 	}
-	return fmt.Sprintf("SELECT count(*), coalesce(max(sync_version), 0) FROM (%s ORDER BY sync_version LIMIT %d) AS page",
-		strings.Join(selects, " UNION ALL "), PageRowCount)
+	return fmt.Sprintf(pageFormat, strings.Join(selects, " UNION ALL "), PageRowCount)
 }

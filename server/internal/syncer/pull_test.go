@@ -68,6 +68,20 @@ func TestPageNeverEndsInsideOneSyncVersion(t *testing.T) {
 	assert.False(t, secondPage.HasMore)
 }
 
+func TestPageHasEveryRecordTypeOfItsLastSyncVersion(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	for range 2 {
+		client.MustPush(t, buildMessages(syncer.PageRowCount/2-1)...)
+	}
+	createOrder(t, client)
+
+	records := client.Pull(t, "").Records
+
+	assert.Len(t, records.Companies, 1)
+	assert.Len(t, records.Orders, 1)
+}
+
 func TestPullDoesNotSkipTransactionThatCommitsLate(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)

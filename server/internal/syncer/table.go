@@ -47,11 +47,13 @@ func newTable(recordType string, schema *openapi3.Schema) *table {
 		selections = append(selections, column+" AS "+pgx.Identifier{field}.Sanitize())
 	}
 	source := fmt.Sprintf("FROM %s AS stored, LATERAL (SELECT %s) AS record WHERE stored.owner_id = $1", t.name, strings.Join(selections, ", "))
-	selectArray := "SELECT concat('[', string_agg(row_to_json(record)::text, ','), ']') " + source
+	const selectArray = "SELECT concat('[', string_agg(%s::text, ','), ']') "
 
 	t.rowSQL = "SELECT row_to_json(record), stored.field_updated_at " + source + " AND stored.id = $2"
-	t.byIDsSQL = selectArray + " AND stored.id = ANY($2)"
-	t.byVersionSQL = selectArray + " AND stored.sync_version > $2 AND stored.sync_version <= $3"
+	// A subquery for each id keeps id in the index condition. With "id = ANY($2)", the planner can scan all of the owner's rows.
+	t.byIDsSQL = fmt.Sprintf(selectArray, "(SELECT row_to_json(record) "+source+" AND stored.id = requested.id)") +
+		"FROM (SELECT DISTINCT unnest($2::uuid[]) AS id) AS requested"
+	t.byVersionSQL = fmt.Sprintf(selectArray, "row_to_json(record)") + source + " AND stored.sync_version > $2 AND stored.sync_version <= $3"
 	t.upsertSQL = fmt.Sprintf("INSERT INTO %s SELECT * FROM jsonb_populate_record(NULL::%[1]s, $1) ON CONFLICT (owner_id, id) DO UPDATE SET %s",
 		t.name, strings.Join(assignments, ", "))
 	return t

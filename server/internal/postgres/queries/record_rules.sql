@@ -36,10 +36,12 @@ SELECT billed.id FROM billed
 WHERE billed.owner_id = @owner_id::uuid AND billed.id <> @excluded_id::uuid AND billed.voided_at IS NULL;
 
 -- name: CountOrdersAndFees :one
-SELECT (
-    (SELECT count(*) FROM orders AS o WHERE o.owner_id = @owner_id AND o.id = ANY(@ids::uuid[]))
-    + (SELECT count(*) FROM order_fees AS f WHERE f.owner_id = @owner_id AND f.id = ANY(@ids::uuid[]))
-)::bigint;
+-- A subquery for each id keeps id in the index condition, which "id = ANY(...)" does not guarantee.
+SELECT coalesce(sum(
+    (SELECT count(*) FROM orders AS o WHERE o.owner_id = @owner_id AND o.id = requested.id)
+    + (SELECT count(*) FROM order_fees AS f WHERE f.owner_id = @owner_id AND f.id = requested.id)
+), 0)::bigint
+FROM (SELECT unnest(@ids::uuid[]) AS id) AS requested;
 
 -- name: GetAttachmentParent :one
 SELECT
