@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'rn-swipe-button',
   'uuid',
+  'yaml',
 ];
 
 module.exports = {
