@@ -1,8 +1,12 @@
+import { openExpenseList, pickReceipt } from './support/expenses';
 import { test } from './support/fixtures';
 import { enterOrder } from './support/flows';
 import { addCompany, addInvoice, addOrder } from './support/records';
 
-test('an order made offline reaches a second device after reconnecting', async ({ account, openPhone }) => {
+test('an order and an expense made offline reach a second device after reconnecting', async ({
+  account,
+  openPhone,
+}) => {
   const phone = await openPhone(account);
   const tablet = await openPhone(account);
   await tablet.tap('Orders', 'tab');
@@ -11,10 +15,21 @@ test('an order made offline reaches a second device after reconnecting', async (
 
   await enterOrder(phone, 'Lone Oak Title', 'Ada Okafor');
   await phone.expectText('Saved on this phone. It will sync later.');
+  await phone.tap('More actions');
+  await phone.tap('Add expense');
+  await phone.fill('Amount', '18.40');
+  await phone.fill('Vendor', 'FedEx Office');
+  await pickReceipt(phone);
+  await phone.tap('Save expense');
+  await phone.expectText('FedEx Office', '$18.40');
   await tablet.expectText('No orders yet');
   await phone.setOffline(false);
 
   await tablet.expectText('Ada Okafor');
+  await openExpenseList(tablet);
+  await tablet.expectText('Supplies · Okafor', '$18.40');
+  await tablet.tap(/FedEx Office/);
+  await tablet.expectText(/tap to download$/);
 });
 
 test('a payment that another device already recorded is shown with its reason and can be discarded', async ({

@@ -1,4 +1,7 @@
-import { Stack } from '../../navigation/Stack';
+import { FORM_SCREEN_OPTIONS, Stack } from '../../navigation/Stack';
+import { ExpenseFormScreen } from './ExpenseFormScreen';
+import { MileageAndExpensesScreen } from './MileageAndExpensesScreen';
+import { TripFormScreen } from './TripFormScreen';
 
 export type ExpenseRoutes = {
   MileageAndExpenses: undefined;
@@ -6,4 +9,10 @@ export type ExpenseRoutes = {
   ExpenseForm: { expenseId?: string; orderId?: string };
 };
 
-export const expenseScreens = <Stack.Group>{null}</Stack.Group>;
+export const expenseScreens = (
+  <Stack.Group>
+    <Stack.Screen name="MileageAndExpenses" component={MileageAndExpensesScreen} />
+    <Stack.Screen name="TripForm" component={TripFormScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} options={FORM_SCREEN_OPTIONS} />
+  </Stack.Group>
+);

@@ -1,36 +1,71 @@
 // An order's journal entries, trips and expenses: as totals, and as rows.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Amount, Button, Columns, IconTile, ListCard, ListRow, Section, StatTile } from '../../components/ui';
+import {
+  Amount,
+  Button,
+  Columns,
+  IconTile,
+  KeyValueRow,
+  ListCard,
+  ListRow,
+  Section,
+  Sheet,
+  StatTile,
+  Text,
+} from '../../components/ui';
 import { formatDate } from '../../domain/dates';
-import { sumDeductionCents } from '../../domain/mileage/rates';
+import { computeOrderProfit, type OrderProfit } from '../../domain/expenses/amounts';
+import { EXPENSE_CATEGORY_LABELS } from '../../domain/expenses/categories';
+import { formatMiles, sumMiles } from '../../domain/mileage/miles';
 import { formatMoney, formatShortMoney } from '../../domain/money';
-import { formatNumber, sumBy } from '../../domain/numbers';
-import { getOrderValueCents, type OrderSummary } from '../../domain/orders/orderSummary';
+import { formatNumber } from '../../domain/numbers';
+import type { OrderSummary } from '../../domain/orders/orderSummary';
 import { formatCount } from '../../domain/text';
 import { useAppSelector, useChildRows } from '../../hooks/useStore';
 import { selectMileageRates } from '../../store/selectors/profile';
 
-/** "You keep" is the order's value less its miles, at the mileage rate, and its expenses. */
 export function OrderTotals({ summary }: { summary: OrderSummary }): ReactElement | null {
   const rates = useAppSelector(selectMileageRates);
+  const isJournalLoaded = useAppSelector(state => state.sync.isJournalLoaded);
   const entries = useChildRows('journalEntries', summary.order.id);
   const trips = useChildRows('trips', summary.order.id);
   const expenses = useChildRows('expenses', summary.order.id);
+  const [isProfitOpen, setIsProfitOpen] = useState(false);
   if (entries.length + trips.length + expenses.length === 0) {
     return null;
   }
-  const netCents =
-    getOrderValueCents(summary) -
-    sumDeductionCents(trips, rates) -
-    sumBy(expenses, expense => expense.amountCents);
+  const profit = computeOrderProfit(summary, trips, expenses, rates);
+  // `|| 0` replaces the negative zero of a loss under 50 cents, which would be formatted as "-$0".
+  const profitDollars = Math.round(profit.profitCents / 100) || 0;
   return (
-    <Columns>
-      <StatTile label="Journal" value={formatCount(entries.length, 'act')} />
-      <StatTile label="Trip" value={`${formatNumber(sumBy(trips, trip => trip.miles))} mi`} />
-      <StatTile label="You keep" value={formatShortMoney(Math.round(netCents / 100) * 100)} />
-    </Columns>
+    <>
+      <Columns>
+        <StatTile label="Journal" value={isJournalLoaded ? formatCount(entries.length, 'act') : '–'} />
+        <StatTile label="Trip" value={formatMiles(sumMiles(trips))} />
+        <StatTile
+          label="You keep"
+          value={formatShortMoney(profitDollars * 100)}
+          onPress={() => setIsProfitOpen(true)}
+        />
+      </Columns>
+      {isProfitOpen && <ProfitSheet profit={profit} onClose={() => setIsProfitOpen(false)} />}
+    </>
+  );
+}
+
+function ProfitSheet({ profit, onClose }: { profit: OrderProfit; onClose(): void }): ReactElement {
+  return (
+    <Sheet title="What you keep" onClose={onClose}>
+      <ListCard>
+        <KeyValueRow label="Fees" value={formatMoney(profit.feeCents)} />
+        <KeyValueRow label="Less miles" value={formatMoney(profit.mileageCents)} />
+        <KeyValueRow label="Less expenses" value={formatMoney(profit.expenseCents)} />
+        <KeyValueRow label="You keep" value={formatMoney(profit.profitCents)} />
+      </ListCard>
+      <Text variant="caption">Before tax. Miles count at your mileage rate on the day you drove them.</Text>
+    </Sheet>
   );
 }
 
@@ -80,7 +115,7 @@ export function OrderLinkedRecords({ orderId }: { orderId: string }): ReactEleme
         {expenses.map(expense => (
           <ListRow
             key={expense.id}
-            title={expense.vendor || 'Expense'}
+            title={expense.vendor || EXPENSE_CATEGORY_LABELS[expense.category]}
             subtitle={formatDate(expense.date)}
             leading={<IconTile name="receipt" tone="warning" />}
             trailing={<Amount>{formatMoney(expense.amountCents)}</Amount>}
