@@ -1,14 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { ColorName } from '../../theme/colors';
+import { TOUCH_TARGET_SIZE } from '../../theme/theme';
 import { Box, Row } from './Box';
-import { Text } from './Text';
+import { Amount, Text } from './Text';
+import { Touchable } from './Touchable';
 
 const BAR_AREA_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
 
+interface Bar {
+  label: string;
+  value: number;
+  onPress?(): void;
+}
+
 interface BarChartProps {
-  bars: readonly { label: string; value: number }[];
+  bars: readonly Bar[];
   formatValue(value: number): string;
   highlightedIndex?: number;
   /** Prints each value above its bar. It needs room, so it suits few bars or short values. */
@@ -21,36 +29,98 @@ export function BarChart({
   highlightedIndex = bars.length - 1,
   showsValues,
 }: BarChartProps): ReactElement {
-  const maxValue = Math.max(1, ...bars.map(bar => bar.value));
-  const description = bars.map(bar => `${bar.label}: ${formatValue(bar.value)}`).join(', ');
+  const maxValue = getMaxValue(bars);
   return (
-    <Row
-      accessible
-      role="img"
-      aria-label={description}
-      alignItems="flex-end"
-      gap={bars.length > 6 ? 'xs' : 'm'}
-    >
-      {bars.map((bar, index) => (
-        <Box key={index} flex={1} gap="xs">
+    <Row alignItems="stretch" gap="xxs">
+      {bars.map(({ label, value, onPress }, index) => (
+        <BarColumn key={index} description={`${label}: ${formatValue(value)}`} onPress={onPress}>
           {showsValues && (
-            <Text variant="micro" textAlign="center" numberOfLines={1}>
-              {formatValue(bar.value)}
+            <Text variant="micro" textAlign="center" numberOfLines={1} adjustsFontSizeToFit>
+              {formatValue(value)}
             </Text>
           )}
           <Box
-            height={Math.max(MIN_BAR_HEIGHT, (bar.value / maxValue) * BAR_AREA_HEIGHT)}
+            height={Math.max(MIN_BAR_HEIGHT, (value / maxValue) * BAR_AREA_HEIGHT)}
+            mx="xs"
             borderTopLeftRadius="small"
             borderTopRightRadius="small"
             bg={index === highlightedIndex ? 'primary' : 'primarySoft'}
           />
           <Text variant="caption" textAlign="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {bar.label}
+            {label}
           </Text>
-        </Box>
+        </BarColumn>
       ))}
     </Row>
   );
+}
+
+function BarColumn({
+  description,
+  onPress,
+  children,
+}: {
+  description: string;
+  onPress?(): void;
+  children: ReactNode;
+}): ReactElement {
+  const column = {
+    'aria-label': description,
+    flex: 1,
+    gap: 'xs',
+    justifyContent: 'flex-end',
+    children,
+  } as const;
+  return onPress ? (
+    <Touchable {...column} onPress={() => onPress()} />
+  ) : (
+    <Box {...column} accessible role="img" />
+  );
+}
+
+interface BarListProps {
+  bars: readonly Required<Bar>[];
+  formatValue(value: number): string;
+  color: ColorName;
+}
+
+/** Labelled horizontal bars, scaled to the largest value. */
+export function BarList({ bars, formatValue, color }: BarListProps): ReactElement {
+  const maxValue = getMaxValue(bars);
+  return (
+    <Box>
+      {bars.map(({ label, value, onPress }, index) => (
+        <Touchable
+          key={index}
+          onPress={() => onPress()}
+          minHeight={TOUCH_TARGET_SIZE}
+          justifyContent="center"
+          gap="xs"
+          py="xs"
+        >
+          <Row>
+            <Text color="textSecondary" flex={1} numberOfLines={1}>
+              {label}
+            </Text>
+            <Amount variant="bodyStrong">{formatValue(value)}</Amount>
+          </Row>
+          <Box height={6} borderRadius="round" bg="surfaceMuted">
+            <Box
+              flex={1}
+              width={`${(100 * value) / maxValue}%`}
+              minWidth={6}
+              borderRadius="round"
+              bg={color}
+            />
+          </Box>
+        </Touchable>
+      ))}
+    </Box>
+  );
+}
+
+function getMaxValue(bars: readonly Bar[]): number {
+  return Math.max(1, ...bars.map(bar => bar.value));
 }
 
 interface SegmentBarProps {
