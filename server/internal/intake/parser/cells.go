@@ -1,0 +1,206 @@
+package parser
+
+import (
+	"regexp"
+	"strings"
+	"unicode/utf8"
+)
+
+// cell is one column of a line: a label, a value, or both.
+type cell struct {
+	label label
+	value string
+	// text is the whole cell as written.
+	text                   string
+	startColumn, endColumn int
+	isConsumed             bool
+}
+
+type row struct {
+	cells            []*cell
+	followsBlankLine bool
+}
+
+const (
+	// delimitedCellWidth is the width given to a cell between tabs or pipes, so that equal indexes line up.
+	delimitedCellWidth     = 200
+	maxUnknownLabelWords   = 4
+	minWrappedLineLength   = 26
+	minFullWidthLineLength = 65
+)
+
+var (
+	columnGapPattern = regexp.MustCompile(`  +`)
+	// looseSpacingPattern matches extra spaces after punctuation, which do not separate columns.
+	looseSpacingPattern = regexp.MustCompile(`([.,!?])  (\S)`)
+	colonPattern        = regexp.MustCompile(`:(?:\D|$)|\D:|=`)
+	// partyPattern matches a word for a party, such as "Employer" or "Lessee", which a name of a chat sender is not.
+	partyPattern       = regexp.MustCompile(`(?i)^\pL{4,}(?:er|or|ee)$`)
+	sentenceConnectors = newPhraseSet(`and, of, at, de, la, van, von, the, am, pm, a m, p m`)
+)
+
+func (c *cell) hasLabel() bool    { return c.label.text != "" }
+func (c *cell) isBareLabel() bool { return c.hasLabel() && c.value == "" }
+
+// convertToLabel makes the whole cell a label, when its position shows that it is one.
+func (c *cell) convertToLabel() {
+	if parsed, _ := parseLabel(c.text); parsed.text != "" {
+		c.label, c.value = parsed, ""
+	}
+}
+
+// splitRows returns the lines that have words, with each wrapped sentence joined into one cell.
+func splitRows(lines []string) []row {
+	var rows []row
+	followsBlankLine, previousLine := false, ""
+	for _, line := range lines {
+		if isWordless(line) {
+			followsBlankLine = true
+			continue
+		}
+		line = listMarkerPattern.ReplaceAllStringFunc(line, func(marker string) string { return strings.Repeat(" ", len(marker)) })
+		current := row{cells: splitCells(line), followsBlankLine: followsBlankLine}
+		if len(rows) > 0 && isWrapped(rows[len(rows)-1], previousLine, current) {
+			rows[len(rows)-1].cells[0].appendWrappedText(current.cells[0].text)
+		} else if len(current.cells) > 0 {
+			rows = append(rows, current)
+		}
+		followsBlankLine, previousLine = false, strings.TrimSpace(line)
+	}
+	return rows
+}
+
+// isWrapped reports whether current continues the sentence on previousLine, the last line of previous.
+func isWrapped(previous row, previousLine string, current row) bool {
+	if len(previous.cells) != 1 || len(current.cells) != 1 || previous.cells[0].isBareLabel() || previousLine == "" {
+		return false
+	}
+	next := current.cells[0]
+	isExplicitLabel := next.hasLabel() && (colonPattern.MatchString(next.text) || strings.Contains(next.text, " - "))
+	if isExplicitLabel || next.isBareLabel() && isCapitalized(next.text) || strings.ContainsAny(previousLine[len(previousLine)-1:], ".!?:") {
+		return false
+	}
+	if current.followsBlankLine {
+		return len(previousLine) >= minFullWidthLineLength && isSentenceLike(previousLine) && !next.hasLabel() && !previous.cells[0].hasLabel()
+	}
+	isSentence := isSentenceLike(previous.cells[0].text) && !previous.cells[0].hasLabel()
+	return len(previousLine)+len(strings.Fields(next.text)[0]) >= minWrappedLineLength && (isSentence || startsInLowercase(next.text))
+}
+
+func (c *cell) appendWrappedText(text string) {
+	if !strings.HasSuffix(c.value, "-") || strings.HasSuffix(c.value, " -") {
+		text = " " + text
+	}
+	c.value += text
+	c.text += text
+}
+
+// isSentenceLike reports whether text has several lowercase words, which a name, an address or a date does not.
+func isSentenceLike(text string) bool {
+	lowercaseCount := 0
+	for word := range strings.FieldsSeq(text) {
+		if startsInLowercase(word) && !sentenceConnectors.matchesAll(word) && !strings.Contains(word, "@") {
+			lowercaseCount++
+		}
+		if lowercaseCount >= 2 {
+			return true
+		}
+	}
+	return lowercaseCount == 1 && strings.Count(text, " ") >= 4
+}
+
+func splitCells(line string) []*cell {
+	var cells []*cell
+	addCells := func(text string, startColumn, endColumn int) {
+		for _, part := range splitAtInlineLabels(strings.Join(strings.Fields(text), " ")) {
+			if !isWordless(part) {
+				label, value := splitLabel(part)
+				cells = append(cells, &cell{label: label, value: value, text: part, startColumn: startColumn, endColumn: endColumn})
+			}
+		}
+	}
+	line = strings.TrimRight(line, " \t")
+	if strings.ContainsAny(line, "\t|") {
+		line = strings.ReplaceAll(strings.TrimPrefix(strings.TrimLeft(line, " "), "|"), "|", "\t")
+		for index, text := range strings.Split(line, "\t") {
+			addCells(text, index*delimitedCellWidth, (index+1)*delimitedCellWidth-columnTolerance)
+		}
+		return cells
+	}
+	line = looseSpacingPattern.ReplaceAllString(line, "$1 $2") + "  "
+	start, startColumn := 0, 0
+	for _, gap := range columnGapPattern.FindAllStringIndex(line, -1) {
+		endColumn := startColumn + utf8.RuneCountInString(line[start:gap[0]])
+		addCells(line[start:gap[0]], startColumn, endColumn)
+		start, startColumn = gap[1], endColumn+gap[1]-gap[0]
+	}
+	return cells
+}
+
+// splitAtInlineLabels splits text such as "Date: 1/9 Time: 2 PM" before each label that follows other text.
+func splitAtInlineLabels(text string) []string {
+	const maxInlineLabelWords = 3
+	var parts []string
+	words := strings.Fields(text)
+	partStart, valueStart := 0, 0
+	for index, word := range words {
+		if !strings.HasSuffix(word, ":") {
+			continue
+		}
+		for start := max(valueStart+1, index+1-maxInlineLabelWords); start <= index; start++ {
+			previousWord := words[start-1]
+			followsPunctuation := strings.ContainsAny(previousWord[len(previousWord)-1:], ".,;!?-/") && !labelVocabulary.matchesAll(strings.Join(words[partStart:start], " "))
+			isBoundary := followsPunctuation || valueStart > 0 && isCapitalized(words[start]) && !streetSuffixes.matchesAll(words[start])
+			labelText := strings.Join(words[start:index+1], " ")
+			if _, isKnown := parseLabel(labelText); isKnown && isBoundary && !strings.ContainsAny(labelText, ",;") {
+				parts = append(parts, strings.TrimRight(strings.Join(words[partStart:start], " "), ",;/- "))
+				partStart = start
+				break
+			}
+		}
+		valueStart = index + 1
+	}
+	return append(parts, strings.Join(words[partStart:], " "))
+}
+
+// splitLabel separates the label that text starts with, if any, from its value.
+func splitLabel(text string) (label, string) {
+	if match := colonPattern.FindStringIndex(text); match != nil {
+		colonIndex := match[0] + strings.IndexAny(text[match[0]:], ":=")
+		labelText := text[:colonIndex]
+		if parsed, isKnown := parseLabel(labelText); isKnown || isPlausibleLabel(labelText) {
+			return parsed, strings.TrimSpace(text[colonIndex+1:])
+		}
+	}
+	if parsed, isKnown := parseLabel(text); isKnown {
+		return parsed, ""
+	}
+	if labelText, value, hasDash := strings.Cut(text, " - "); hasDash {
+		if parsed, isKnown := parseLabel(labelText); isKnown {
+			return parsed, value
+		}
+	}
+	return splitUnpunctuatedLabel(text)
+}
+
+// isPlausibleLabel reports whether text before a colon is a label although some of its words are unknown.
+func isPlausibleLabel(text string) bool {
+	text = parenthesisPattern.ReplaceAllString(text, "")
+	wordCount := len(splitWords(text))
+	return wordCount > 0 && wordCount <= maxUnknownLabelWords && !hasDigit(text) && !strings.ContainsAny(text, ",!?") &&
+		len(findOrganizations(text)) == 0 && !isBrandName(text) && (!isProperName(text) || partyPattern.MatchString(text))
+}
+
+// splitUnpunctuatedLabel reads text such as "Property Address 12 Elm St", which copying from a table produces.
+func splitUnpunctuatedLabel(text string) (label, string) {
+	words := strings.SplitN(text, " ", maxUnknownLabelWords+1)
+	for wordCount := len(words) - 1; wordCount > 0 && isCapitalized(text); wordCount-- {
+		labelText, value := strings.Join(words[:wordCount], " "), strings.Join(words[wordCount:], " ")
+		parsed, isKnown := parseLabel(labelText)
+		startsCompanyName := wordCount == 1 && organizationWords.matchesAll(labelText) && parsed.attribute != companyAttribute
+		if isKnown && !startsInLowercase(value) && !isSentenceLike(value) && !startsCompanyName && !strings.Contains(labelText, ",") {
+			return parsed, value
+		}
+	}
+	return label{}, text
+}

@@ -1,0 +1,160 @@
+package parser
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"inkroute.app/server/api"
+)
+
+type addressRole int
+
+// The roles of an address. From uncuedAddress on, a higher role is better evidence of the place of signing.
+const (
+	unrelatedAddress addressRole = iota
+	propertyAddress
+	officeAddress
+	uncuedAddress
+	signerAddress
+	probableAddress
+	meetingAddress
+	signingAddress
+	changedAddress
+)
+
+var (
+	addressRolesBySubject = map[subject]addressRole{
+		signingSubject: signingAddress, signerSubject: signerAddress, clientSubject: uncuedAddress, propertySubject: propertyAddress,
+		hirerSubject: officeAddress, titleCompanySubject: officeAddress,
+		lenderSubject: unrelatedAddress, notarySubject: unrelatedAddress, thirdPartySubject: unrelatedAddress, returnSubject: unrelatedAddress,
+	}
+	meetingCues = newPhraseSet(`meet, meeting, sign at, signing at, signs at, signing is at, signing will be, sign in, signing in, go to, come to,
+		come by, head to, be at, held at, take place, takes place, location, signing address, new address, correct address, staying,
+		lives, live at, living at, resides, residence, their home, his home, her home, my home, our home, their house, his house,
+		her house, my house, their place, his place, her place, his office, her office, their office, at work, he's at, she's at,
+		they're at, we're at, i'm at, is at, are at, appointment, appt, attend`)
+	propertyCues = newPhraseSet(`property, property is at, prop, subject, buying, purchasing, selling, sold, refinancing, sale of, purchase of,
+		refinance of, refi of, refi on, heloc on, loan on, closing on, house on, condo on, moved out, rental, collateral, secured by, vacant`)
+	shippingCues = newPhraseSet(`return, returned, ship, shipped, send, sent, mail, mailed, drop, dropped, deliver, delivered, overnight, fedex, ups,
+		back to, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to, copyright, rights reserved,
+		unsubscribe, powered by, headquarters`)
+	companyAddressLabels = newPhraseSet(`company, firm, business, office, our`)
+	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved`)
+	placeLeadIns         = newPhraseSet(`at, in, to, address, address is, addr, near`)
+
+	atPropertyPhrases = newPhraseSet(`same as property, same as the property, same as subject, at the property, at property, at subject,
+		at the subject, sign there, signing there, meet there, meet them there, meet her there, meet him there`)
+	sameAddressPhrases = newPhraseSet(`same, property, above, subject, on site`)
+	signerHomePhrases  = newPhraseSet(`home, residence, house, mailing, borrower address, borrowers address, signers address`)
+	atOfficePhrases    = newPhraseSet(`our office, our offices, my office, in office, our conference room, title office, escrow office`)
+)
+
+// findSigningAddress returns where the signing takes place. A newer message overrides an older one only with a clear cue.
+func findSigningAddress(passages []*passage, documentType api.DocumentType, owner Owner) string {
+	var best bestCandidate[string]
+	firstByRole := map[addressRole]string{}
+	bestRole := unrelatedAddress
+	for _, p := range passages {
+		if bestRole >= meetingAddress && p.previous == nil && !p.isSubjectLine {
+			break
+		}
+		for _, candidate := range p.addresses {
+			role := classifyAddress(p, candidate, owner)
+			if candidate.hasStreet {
+				firstByRole[role] = cmp.Or(firstByRole[role], candidate.text)
+				bestRole = max(bestRole, role)
+			}
+			if role >= uncuedAddress {
+				best.consider(candidate.text, 2*int(role)+countTrue(candidate.hasState)+20*countTrue(candidate.hasStreet))
+			}
+		}
+	}
+	if bestRole < meetingAddress {
+		if referenced, isReferenced := resolveAddressReference(passages, firstByRole, documentType); isReferenced {
+			return referenced
+		}
+	}
+	return best.value
+}
+
+// resolveAddressReference reads a place of signing that is given as "same as property", "borrower's home" or "our office".
+func resolveAddressReference(passages []*passage, firstByRole map[addressRole]string, documentType api.DocumentType) (text string, isReferenced bool) {
+	statedAddress := cmp.Or(firstByRole[probableAddress], firstByRole[signerAddress], firstByRole[uncuedAddress])
+	for _, p := range passages {
+		isPlaceLabel := p.getSubject() == signingSubject && p.label.attribute == addressAttribute && len(p.addresses) == 0
+		switch {
+		case isPlaceLabel && signerHomePhrases.occursIn(p.masked) && !sameAddressPhrases.occursIn(strings.ReplaceAll(strings.ToLower(p.masked), "same", "")):
+			// A buyer does not live at the property yet, and a seller may have left it.
+			if documentType == api.DocumentTypePurchase || documentType == api.DocumentTypeSeller {
+				return statedAddress, true
+			}
+			return cmp.Or(statedAddress, firstByRole[propertyAddress]), true
+		case isPlaceLabel && sameAddressPhrases.occursIn(p.masked), atPropertyPhrases.occursIn(p.masked) && !negations.occursIn(p.masked):
+			return cmp.Or(firstByRole[propertyAddress], statedAddress), true
+		case atOfficePhrases.occursIn(p.masked) && (isPlaceLabel || appointmentCues.occursIn(p.masked) && !returnCues.occursIn(strings.ReplaceAll(p.masked, "our office", "")) && !unrelatedCues.occursIn(p.masked)):
+			return cmp.Or(firstByRole[probableAddress], firstByRole[officeAddress], firstByRole[uncuedAddress]), true
+		case isPlaceLabel && unsetTimePhrases.occursIn(p.masked):
+			return "", true
+		}
+	}
+	return "", false
+}
+
+func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
+	before := p.getTextBefore(candidate.span)
+	leadIn := p.getLeadIn(candidate.span)
+	labelRole, hasLabelRole := addressRolesBySubject[p.getSubject()]
+	hasLabelRole = p.label.subject == returnSubject ||
+		hasLabelRole && !slices.Contains([]attribute{typeAttribute, identifierAttribute, amountAttribute}, p.label.attribute)
+	switch {
+	case p.isSuperseded(candidate.span) || shippingCues.occursAfter(meetingCues, before) && shippingCues.occursAfter(appointmentCues, before):
+		return unrelatedAddress
+	case propertyCues.occursAfter(meetingCues, before) && !atPropertyPhrases.occursIn(before) && labelRole != signingAddress:
+		return propertyAddress
+	case hasLabelRole && !meetingCues.occursIn(before) || labelRole == signingAddress:
+		return labelRole
+	case !p.isSubjectLine && changePhrases.occursIn(leadIn+getFirstClause(p.getTextAfter(candidate.span))) && isSentenceLike(getLastLine(before)):
+		return changedAddress
+	case meetingCues.occursIn(before) && !p.isSubjectLine:
+		return meetingAddress
+	case isOwnerAddress(candidate, owner) || containsPerson(getFirstClause(getLineAbove(p, candidate.span)), owner.Name):
+		return unrelatedAddress
+	case p.isSubjectLine && candidate.hasStreet:
+		return propertyAddress
+	case p.isInSignature || companyAddressLabels.occursIn(p.label.text) || footerPhrases.matchesStart(p.getTextAfter(candidate.span)):
+		return officeAddress
+	case p.label.attribute == addressAttribute || p.label.attribute == addressPartAttribute:
+		if precedingRole, exists := addressRolesBySubject[p.precedingSubject]; exists && precedingRole < uncuedAddress {
+			return uncuedAddress
+		}
+		return probableAddress
+	case placeLeadIns.matchesEnd(before) || len(p.moments) > 0 && isSentenceLike(getLastLine(before)):
+		return probableAddress
+	case isInLetterhead(p, candidate):
+		return officeAddress
+	default:
+		return uncuedAddress
+	}
+}
+
+func isOwnerAddress(candidate address, owner Owner) bool {
+	street := ToComparisonKey(getFirstClause(candidate.text))
+	return slices.ContainsFunc(owner.Addresses, func(text string) bool { return strings.HasPrefix(ToComparisonKey(text), street) })
+}
+
+// isInLetterhead reports whether candidate directly follows the name of a company or a job title.
+func isInLetterhead(p *passage, candidate address) bool {
+	line := getLineAbove(p, candidate.span)
+	organizations := findOrganizations(line)
+	return !isSentenceLike(line) && len(organizations) > 0 && isWordless(line[organizations[len(organizations)-1].end:]) || jobTitles.matchesEnd(line)
+}
+
+// getLineAbove returns the words before s on its line, or else the nearest line above that has words.
+func getLineAbove(p *passage, s span) string {
+	text := p.getTextBefore(s)
+	if p.previous != nil && p.label.text == "" {
+		text = p.previous.masked + "\n" + text
+	}
+	return getLastLine(strings.TrimRight(text, " \n,-"))
+}

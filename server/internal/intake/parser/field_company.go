@@ -1,0 +1,216 @@
+package parser
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// The scores of one mention of a company.
+const (
+	// excludedCompanyScore marks the lender or the scheduling platform.
+	excludedCompanyScore = -1
+	namedPartyScore      = 2
+	proseMentionScore    = 3
+	senderCompanyScore   = 6
+	hiringCueScore       = 9
+	hiringLabelScore     = 12
+)
+
+var (
+	hiringLeadIns = newPhraseSet(`assignment from, order from, request from, offer from, signing from, message from, confirmation from, job from,
+		hired by, assigned by, requested by, ordered by, booked by, paid by, you by, bill, invoice, invoice to, invoices to, billed to, working with,
+		thank you for choosing`)
+	hiringEndings = newPhraseSet(`has assigned, assigned you, has hired, hired you, has booked, booked you, picked you, has selected, selected you,
+		has confirmed, confirmed you, has sent, sent you, has a signing, has a new, has an order, needs a notary, needs a signing, is requesting,
+		requests, is offering, is looking for, would like, invites you, has invited, has scheduled, will pay, pays you, is paying, engages, here`)
+	introductionLeadIns = newPhraseSet(`with, at, from, of, this is, it's`)
+	platformLeadIns     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from, loan through,
+		financed by, servicer, serviced by, underwritten by, agent for, insured by, branch of`)
+	clientLeadIns = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
+	senderDivider = regexp.MustCompile(`(?i) via | on behalf of |[(|]| - `)
+)
+
+type companyMention struct {
+	name  string
+	score int
+}
+
+// findCompanyName returns the company that hires the notary, in the owner's own spelling if the owner has it.
+func findCompanyName(messages []*message, owner Owner) string {
+	knownCompanies := indexCompanyNames(owner.CompanyNames)
+	var mentions []companyMention
+	for _, message := range messages {
+		if message.isFromOwner {
+			continue
+		}
+		sender := readSenderCompany(message)
+		for _, p := range message.passages {
+			for _, mention := range listCompanyMentions(p, knownCompanies) {
+				if mention.score > 0 && sender.name == "" && message.hasDomainOf(mention.name) {
+					mention.score = max(mention.score, senderCompanyScore+1)
+				}
+				mentions = append(mentions, mention)
+			}
+		}
+		mentions = append(mentions, sender)
+	}
+	var best bestCandidate[string]
+	for _, mention := range mentions[:min(len(mentions), maxCompanyMentionCount)] {
+		if key := ToCompanyKey(mention.name); key != "" && key != ToCompanyKey(owner.BusinessName) && !containsPerson(mention.name, owner.Name) {
+			best.consider(rateCompany(mention, mentions[:min(len(mentions), maxCompanyMentionCount)]))
+		}
+	}
+	return matchOwnerCompany(restoreCase(best.value), owner)
+}
+
+const maxCompanyMentionCount = 40
+
+// rateCompany returns the fullest spelling of the company in mention, and its score in the light of the other mentions.
+func rateCompany(mention companyMention, mentions []companyMention) (name string, score int) {
+	key := ToCompanyKey(mention.name)
+	name, score = mention.name, mention.score
+	senderMentionCount := 0
+	for _, other := range mentions {
+		otherKey := ToCompanyKey(other.name)
+		if !strings.HasPrefix(otherKey, key) {
+			continue
+		}
+		if other.score == excludedCompanyScore && mention.score < senderCompanyScore {
+			return name, 0
+		}
+		if len(otherKey) > len(ToCompanyKey(name)) && other.score > 0 {
+			name = other.name
+		}
+		senderMentionCount += countTrue(other.score >= senderCompanyScore)
+	}
+	if score <= 0 {
+		return name, 0
+	}
+	return name, score + min(senderMentionCount, 2)
+}
+
+// matchOwnerCompany returns the owner's company with the same name apart from case, punctuation and legal suffix.
+func matchOwnerCompany(name string, owner Owner) string {
+	key := ToCompanyKey(name)
+	if index := slices.IndexFunc(owner.CompanyNames, func(known string) bool { return ToCompanyKey(known) == key }); index >= 0 && key != "" {
+		return owner.CompanyNames[index]
+	}
+	return name
+}
+
+func readSenderCompany(m *message) companyMention {
+	name := m.getSenderName()
+	if organizations := findOrganizations(name); len(organizations) > 0 && !platformLeadIns.matchesEnd(name[:organizations[0].start]) {
+		return companyMention{name[organizations[0].start:organizations[0].end], senderCompanyScore}
+	}
+	if name = strings.TrimSpace(senderDivider.Split(name, 2)[0]); isBrandName(name) || m.hasDomainOf(name) && !isProperName(name) {
+		return companyMention{name, proseMentionScore}
+	}
+	return companyMention{}
+}
+
+func listCompanyMentions(p *passage, knownCompanies phraseSet) []companyMention {
+	organizations := findOrganizations(p.getCapitalizedText())
+	var mentions []companyMention
+	if score := scoreCompanyLabel(p); score >= hiringCueScore {
+		// Under a label, a name needs no word such as "Title".
+		name := readLabelledCompanyName(p.masked)
+		isWholeName := len(organizations) == 0 && (!isProperName(name) || !strings.HasSuffix(p.label.text, "by") || !strings.Contains(name, " ")) ||
+			len(organizations) > 0 && organizations[0].end <= len(name) && !introductionLeadIns.occursIn(name[:organizations[0].start])
+		if isWholeName && !isSentenceLike(name) && !placeholders.matchesAll(name) {
+			return []companyMention{{strings.TrimSuffix(name, "."), score}}
+		}
+	}
+	for _, organization := range organizations {
+		mentions = append(mentions, companyMention{p.text[organization.start:organization.end], scoreOrganization(p, organization)})
+	}
+	if len(organizations) > 0 {
+		return mentions
+	}
+	if name := knownCompanies.findFirst(p.masked); name != "" {
+		return []companyMention{{name, cmp.Or(scoreCompanyLabel(p), senderCompanyScore)}}
+	}
+	return listBrandMentions(p)
+}
+
+// readLabelledCompanyName returns the name that value starts with, which can wrap onto a second line.
+func readLabelledCompanyName(value string) string {
+	value, _, _ = strings.Cut(value, string(maskCharacter))
+	if firstLine, rest, _ := strings.Cut(value, "\n"); organizationWords.matchesAll(getFirstLine(rest)) {
+		value = firstLine + " " + rest
+	}
+	return strings.Trim(senderDivider.Split(getFirstClause(value), 2)[0], " -")
+}
+
+var placeholders = newPhraseSet(`none, n a, na, tbd, unknown, private, private client, self, individual`)
+
+// indexCompanyNames leaves out a name that is an everyday phrase, which any text could contain.
+func indexCompanyNames(names []string) phraseSet {
+	index := phraseSet{}
+	for _, name := range names {
+		if words := splitCompanyWords(name); !isCommonWord(strings.Join(words, " ")) && !placeholders.matchesAll(name) {
+			index[words[0]] = append(index[words[0]], words)
+		}
+	}
+	return index
+}
+
+// scoreCompanyLabel returns 0 when the label of p says nothing about a company.
+func scoreCompanyLabel(p *passage) int {
+	isNameValue := p.label.attribute == noAttribute || p.label.attribute == companyAttribute || p.label.attribute == nameAttribute && !strings.Contains(p.label.text, "contact")
+	switch subject := p.getSubject(); {
+	case subject == hirerSubject && (isNameValue || p.label.subject == hirerSubject && p.label.attribute == typeAttribute):
+		return hiringLabelScore
+	case subject == lenderSubject && isNameValue:
+		return excludedCompanyScore
+	case subject == titleCompanySubject || subject == clientSubject:
+		return namedPartyScore
+	case subject == returnSubject || subject == thirdPartySubject || p.label.attribute == addressAttribute:
+		return namedPartyScore - 1
+	case (subject == notarySubject || subject == signerSubject) && isNameValue:
+		return excludedCompanyScore
+	case p.label.attribute == companyAttribute && (p.label.text != "from" || !isProperName(p.masked)):
+		return hiringCueScore
+	case p.label.text != "" && !isCommonWord(p.label.text) && !isSentenceLike(p.text):
+		return namedPartyScore - 1
+	default:
+		return 0
+	}
+}
+
+func scoreOrganization(p *passage, organization span) int {
+	name := p.text[organization.start:organization.end]
+	before, after := getLastLine(p.getTextBefore(organization)), getFirstLine(p.getTextAfter(organization))
+	labelScore := scoreCompanyLabel(p)
+	isSetApart := !isSentenceLike(before+after) || isWordless(before) && strings.IndexAny(strings.TrimSpace(after), ":-]") == 0 ||
+		isWordless(after) && strings.ContainsAny(before[max(0, len(before)-2):], ",-")
+	switch {
+	case platformLeadIns.matchesEnd(before):
+		return excludedCompanyScore
+	case hiringLeadIns.matchesEnd(p.label.text+" "+before) || hiringEndings.matchesStart(after):
+		return hiringCueScore
+	case startsInLowercase(name) && !isSelfIntroduction(before) && !isWordless(before):
+		return 0
+	case lenderWords.occursIn(name) && !tradeWords.occursIn(name) && labelScore >= 0 && labelScore < hiringCueScore:
+		// A lender hires the notary only when the message is its own.
+		return (senderCompanyScore - 1) * countTrue(p.label.text == "" && (p.fillsLine(organization) || isSelfIntroduction(before)))
+	case labelScore != 0:
+		return labelScore
+	case activityWords.matchesEnd(name) && !legalSuffixes.matchesEnd(name) && !p.fillsLine(organization) && !introductionLeadIns.matchesEnd(before) && !strings.HasPrefix(after, ":"):
+		return namedPartyScore * countTrue(!p.isSubjectLine && isSetApart)
+	case clientLeadIns.matchesEnd(before):
+		return namedPartyScore
+	case isSetApart || isSelfIntroduction(before):
+		return senderCompanyScore - countTrue(!tradeWords.occursIn(name))
+	default:
+		return proseMentionScore * countTrue(tradeWords.occursIn(name))
+	}
+}
+
+// isSelfIntroduction reports whether text ends like "this is Bree at".
+func isSelfIntroduction(text string) bool {
+	words := strings.Fields(strings.NewReplacer(" here ", " ", " over ", " ").Replace(text))
+	return len(words) >= 2 && introductionLeadIns.matchesEnd(text) && (isProperName(restoreCase(words[len(words)-2])) || selfIntroductions.matchesEnd(text))
+}

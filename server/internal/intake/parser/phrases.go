@@ -1,0 +1,162 @@
+package parser
+
+import (
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+// phraseSet matches whole words and phrases, ignoring case and punctuation. Its key is the first word of a phrase.
+type phraseSet map[string][][]string
+
+var symbolWords = strings.NewReplacer("we're", "we are", "'", "", "#", " number ", "@", " at ", "&", " and ", "+", " plus ", "w/", " with ")
+
+// newPhraseSet takes comma-separated lists of phrases.
+func newPhraseSet(lists ...string) phraseSet {
+	set := phraseSet{}
+	for phrase := range strings.SplitSeq(strings.Join(lists, ","), ",") {
+		words := splitWords(phrase)
+		set[words[0]] = append(set[words[0]], words)
+	}
+	return set
+}
+
+// splitWords returns the lowercase words of text. A masked value becomes the word "_".
+func splitWords(text string) []string {
+	text = strings.ToLower(text)
+	if strings.ContainsAny(text, "'#@&+/") {
+		text = symbolWords.Replace(text)
+	}
+	words := strings.FieldsFunc(text, func(r rune) bool { return !unicode.IsLetter(r) && !unicode.IsDigit(r) && r != maskCharacter })
+	for index, word := range words {
+		if word[0] == maskCharacter {
+			words[index] = word[:1]
+		}
+	}
+	return words
+}
+
+// measurePrefix returns the word count of the longest phrase that words start with.
+func (s phraseSet) measurePrefix(words []string) int {
+	if len(words) == 0 {
+		return 0
+	}
+	wordCount := 0
+	for _, phrase := range s[words[0]] {
+		if len(phrase) <= len(words) && slices.Equal(phrase, words[:len(phrase)]) {
+			wordCount = max(wordCount, len(phrase))
+		}
+	}
+	return wordCount
+}
+
+// findLastEnd returns the index after the last word that belongs to a phrase, or 0 when words hold none.
+func (s phraseSet) findLastEnd(words []string) int {
+	end := 0
+	for index := range words {
+		if wordCount := s.measurePrefix(words[index:]); wordCount > 0 {
+			end = max(end, index+wordCount)
+		}
+	}
+	return end
+}
+
+// findFirst returns the first phrase in text, or "".
+func (s phraseSet) findFirst(text string) string {
+	words := splitWords(text)
+	for index := range words {
+		if wordCount := s.measurePrefix(words[index:]); wordCount > 0 {
+			return strings.Join(words[index:index+wordCount], " ")
+		}
+	}
+	return ""
+}
+
+func (s phraseSet) occursIn(text string) bool {
+	return s.findLastEnd(splitWords(text)) > 0
+}
+
+// occursAfter reports whether text has a phrase of s that no phrase of other follows.
+func (s phraseSet) occursAfter(other phraseSet, text string) bool {
+	words := splitWords(text)
+	end := s.findLastEnd(words)
+	return end > 0 && end >= other.findLastEnd(words)
+}
+
+func (s phraseSet) matchesStart(text string) bool {
+	return s.measurePrefix(splitWords(text)) > 0
+}
+
+func (s phraseSet) matchesEnd(text string) bool {
+	return s.matchesEndBefore(nil, text)
+}
+
+// matchesEndBefore reports whether text ends with a phrase of s followed by any number of fillers.
+func (s phraseSet) matchesEndBefore(fillers phraseSet, text string) bool {
+	words := splitWords(text)
+	end := s.findLastEnd(words)
+	return end > 0 && fillers.coversWords(words[end:])
+}
+
+// matchesAll reports whether text consists of one or more phrases of s.
+func (s phraseSet) matchesAll(text string) bool {
+	words := splitWords(text)
+	return len(words) > 0 && s.coversWords(words)
+}
+
+func (s phraseSet) coversWords(words []string) bool {
+	for len(words) > 0 {
+		wordCount := s.measurePrefix(words)
+		if wordCount == 0 {
+			return false
+		}
+		words = words[wordCount:]
+	}
+	return true
+}
+
+// phraseRule gives a value to text that has one of its phrases.
+type phraseRule[Value any] struct {
+	value   Value
+	phrases phraseSet
+}
+
+// applyFirstRule returns the value of the first rule with a phrase in text, or the zero value.
+func applyFirstRule[Value any](rules []phraseRule[Value], text string) Value {
+	words := splitWords(text)
+	for _, rule := range rules {
+		if rule.phrases.findLastEnd(words) > 0 {
+			return rule.value
+		}
+	}
+	var zero Value
+	return zero
+}
+
+func hasDigit(text string) bool {
+	return strings.ContainsAny(text, "0123456789")
+}
+
+func isCapitalized(text string) bool {
+	first, _ := utf8.DecodeRuneInString(text)
+	return unicode.IsUpper(first)
+}
+
+func startsInLowercase(text string) bool {
+	first, _ := utf8.DecodeRuneInString(text)
+	return unicode.IsLower(first)
+}
+
+func isWordless(text string) bool {
+	return len(splitWords(text)) == 0
+}
+
+func getFirstLine(text string) string {
+	line, _, _ := strings.Cut(text, "\n")
+	return line
+}
+
+func getLastLine(text string) string {
+	return text[strings.LastIndexByte(text, '\n')+1:]
+}

@@ -1,0 +1,44 @@
+package parser
+
+import "inkroute.app/server/api"
+
+const openingByteCount = 300
+
+var (
+	signingVocabulary = newPhraseSet(`sign, signs, signed, signing, signings, signer, signers, notary, notaries, settlement, settlements, abstract, notarize, notarized,
+		notarizing, notarization, closing, closings, closer, borrower, borrowers, escrow, title, scanbacks, docs`)
+	fileWords = newPhraseSet(`file, gf`)
+	// otherMailOpenings announce mail that a notary receives and that is not an order.
+	otherMailOpenings = newPhraseSet(`remittance, payment sent, payment received, payment notification, payment confirmation,
+		payment advice, payment has been, payment was, has been paid, was paid, you've been paid, sent you a payment, payout,
+		past due, statement of account, monthly statement, receipt, check was mailed, mailed your check, 1099, w 9,
+		as paid, newsletter, weekly, live class, online course, webinar, seminar, workshop, annual conference, training, register now, renew, renewal, expires soon, will expire,
+		password, verification code, has shipped, was delivered, has been delivered, out for delivery, subscription, coupon, promo, join our`)
+)
+
+// isOrder reports whether fields are enough evidence that text offers or confirms a signing.
+func isOrder(text string, fields api.ExtractedFields) bool {
+	hasSigner := len(fields.SignerNames) > 0
+	keyFactCount := countTrue(hasSigner, fields.Address != nil, fields.StartsAt != nil, fields.FileNumber != nil)
+	factCount := keyFactCount + countTrue(fields.AppointmentDate != nil, fields.FeeCents != nil, fields.DocType != nil)
+	switch {
+	case otherMailOpenings.occursIn(text[:min(len(text), openingByteCount)]):
+		return fields.Address != nil && (hasSigner || fields.FileNumber != nil) && factCount >= 4
+	case fields.DocType != nil || signingVocabulary.occursIn(text):
+		return keyFactCount > 0 || factCount >= 3
+	default:
+		return fields.FileNumber != nil && factCount >= 2 && fileWords.occursIn(text) ||
+			(fields.FileNumber != nil || fields.FeeCents != nil) && keyFactCount >= 2 && factCount >= 3 ||
+			keyFactCount >= 3 && !isSentenceLike(text)
+	}
+}
+
+func countTrue(conditions ...bool) int {
+	count := 0
+	for _, condition := range conditions {
+		if condition {
+			count++
+		}
+	}
+	return count
+}

@@ -1,0 +1,274 @@
+package parser
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// address is a street address, or only a city and state when hasStreet is false.
+type address struct {
+	span
+	text      string
+	hasStreet bool
+	hasState  bool
+}
+
+// addressToken is a word of a passage. separator is the punctuation and space before it.
+type addressToken struct {
+	span
+	text, separator string
+}
+
+const (
+	maxAddressTokenCount = 16
+	maxCityWordCount     = 3
+	maxStreetWordCount   = 5
+	directionList        = `n, s, e, w, ne, nw, se, sw, north, south, east, west`
+)
+
+var (
+	addressTokenPattern = regexp.MustCompile(`\([^()\d]*\)|#? ?[\pL\d_][\pL\d_'-]*`)
+	zipPattern          = regexp.MustCompile(`^\d{5}(?:-\d{4})?$`)
+	houseNumberPattern  = regexp.MustCompile(`^(?:[NSEW]\d+)?[NSEW]?\d{1,6}(?:-\d{1,3}|-?[A-Za-z])?$`)
+	ordinalPattern      = regexp.MustCompile(`(?i)^\d+(?:st|nd|rd|th)$`)
+	stateCodes          = newPhraseSet(`al, ak, az, ar, ca, co, ct, de, dc, fl, ga, gu, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi, mn, ms,
+		mo, mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, vi, wa, wv, wi, wy`)
+	stateNames = newPhraseSet(`alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia, hawaii,
+		idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland, massachusetts, michigan, minnesota, mississippi,
+		missouri, montana, nebraska, nevada, hampshire, jersey, mexico, york, carolina, dakota, ohio, oklahoma, oregon,
+		pennsylvania, island, tennessee, texas, utah, vermont, virginia, washington, wisconsin, wyoming`)
+	streetSuffixes = newPhraseSet(`st, street, ave, av, avenue, rd, road, dr, drive, ln, lane, blvd, boulevard, ct, court, cir, circle, way, wy,
+		pl, place, pkwy, parkway, hwy, highway, ter, terr, terrace, trl, trail, loop, plaza, plz, sq, square, pike, run, path, pass, row,
+		cv, cove, xing, crossing, bend, alley, fwy, freeway, expy, expressway, tpke, turnpike, broadway, walk, trace, ridge, knoll, mews`)
+	directions = newPhraseSet(directionList)
+	unitWords  = newPhraseSet(`apt, apartment, unit, suite, ste, room, rm, bldg, building, floor, fl, flr, lot, space, spc, trlr, number, no, box, pmb, tower`)
+	// numberedRoadWords precede a number that is a part of the street name, as in "County Road 12" and "W 7460 S".
+	numberedRoadWords = newPhraseSet(directionList, `hwy, highway, route, rte, rt, road, rd, fm, rm, cr, sr, us, loop, interstate, ih`)
+	marketRoads       = newPhraseSet(`farm to, ranch to`)
+	addressParticles  = newPhraseSet(`in, of, the, de, del, la, las, los, el`)
+	addressStopWords  = newPhraseSet(`_, at, is, to, for, on, from, with, and, or, near, by, be, are, was, a, an, my, his, her, their, our, your,
+		you, it, we, i, pages, pgs, miles, mi, minutes, min, hours, signers, signing, docs, refi, heloc`)
+)
+
+// scanAddresses finds each address that ends in a state, and then each street that has none.
+func (p *passage) scanAddresses() []address {
+	var addresses []address
+	for _, readAddress := range []func([]addressToken, int) (address, bool){readAddressAroundState, readAddressFromNumber} {
+		tokens := splitAddressTokens(p.masked)
+		end := 0
+		for index, token := range tokens {
+			if token.start < end {
+				continue
+			}
+			if found, exists := readAddress(tokens, index); exists && found.start >= end {
+				addresses, end = append(addresses, found), found.end
+				p.maskSpan(found.span)
+			}
+		}
+	}
+	slices.SortFunc(addresses, func(a, b address) int { return a.start - b.start })
+	return addresses
+}
+
+func hasCompleteAddress(text string) bool {
+	return slices.ContainsFunc(newPassage(label{}, text).addresses, func(a address) bool { return a.hasStreet && a.hasState })
+}
+
+// splitAddressTokens leaves out remarks in parentheses, which can interrupt an address.
+func splitAddressTokens(text string) []addressToken {
+	var tokens []addressToken
+	previousEnd := 0
+	for _, bounds := range addressTokenPattern.FindAllStringIndex(text, -1) {
+		start, end := bounds[0], bounds[1]
+		if text[start] == ' ' {
+			start++
+		}
+		if text[start] != '(' {
+			tokens = append(tokens, addressToken{span{start, end}, text[start:end], text[previousEnd:start]})
+		}
+		previousEnd = end
+	}
+	return tokens
+}
+
+func (t addressToken) continuesAddress() bool {
+	return strings.Trim(t.separator, " ,.\n") == ""
+}
+
+func (t addressToken) startsPart() bool {
+	return strings.ContainsAny(t.separator, ",\n")
+}
+
+// readAddressAroundState reads the address whose state is tokens[stateIndex].
+func readAddressAroundState(tokens []addressToken, stateIndex int) (address, bool) {
+	state := tokens[stateIndex]
+	isCode := len(state.text) == 2 && stateCodes.matchesAll(state.text)
+	if stateIndex == 0 || !isCode && !stateNames.matchesAll(state.text) || !state.continuesAddress() || hasDigit(tokens[stateIndex-1].text) {
+		return address{}, false
+	}
+	end := stateIndex + 1
+	hasZIP := end < len(tokens) && zipPattern.MatchString(tokens[end].text) && tokens[end].continuesAddress()
+	if hasZIP {
+		end++
+	} else if isCode && state.text != strings.ToUpper(state.text) || !state.startsPart() || hasStateWithin(tokens[end:]) {
+		return address{}, false
+	}
+	if start := findHouseNumber(tokens, stateIndex); start >= 0 {
+		return buildAddress(tokens[start:end], true, stateIndex-start), true
+	}
+	start := stateIndex - 1
+	for start > 0 && stateIndex-start < maxCityWordCount && tokens[start].separator == " " && isCityWord(tokens[start-1].text) {
+		start--
+	}
+	isCity := isCityWord(tokens[start].text) || hasZIP && !isCommonWord(tokens[start].text) && !isCommonWord(state.text)
+	// The city alone would be a wrong value for an address whose street could not be read.
+	followsStreet := start > 0 && tokens[start].continuesAddress() && streetSuffixes.matchesAll(tokens[start-1].text) && isCapitalized(tokens[start-1].text)
+	return buildAddress(tokens[start:end], false, stateIndex-start), isCity && !followsStreet
+}
+
+// hasStateWithin reports whether a state and ZIP code follow soon, as they do after "Washington" in "Washington, DC 20001".
+func hasStateWithin(tokens []addressToken) bool {
+	for _, token := range tokens[:min(len(tokens), maxStreetWordCount)] {
+		if !token.continuesAddress() || !isCityWord(token.text) && !stateCodes.matchesAll(token.text) && !hasDigit(token.text) {
+			return false
+		}
+		if zipPattern.MatchString(token.text) {
+			return true
+		}
+	}
+	return false
+}
+
+func isCityWord(word string) bool {
+	return isCapitalized(word) && !hasDigit(word) && (!isCommonWord(word) || cityHomographs.matchesAll(word))
+}
+
+var cityHomographs = newPhraseSet(`new, city, old, home, mobile, state`)
+
+// findHouseNumber walks back from the state to the number that starts the address, and returns -1 when there is none.
+func findHouseNumber(tokens []addressToken, stateIndex int) int {
+	numberIndex := -1
+	for index := stateIndex - 1; index >= max(0, stateIndex-maxAddressTokenCount); index-- {
+		token := tokens[index]
+		previousWord := ""
+		if index > 0 && !token.startsPart() && token.continuesAddress() {
+			previousWord = tokens[index-1].text
+		}
+		isUnit := unitWords.matchesAll(previousWord) || token.text[0] == '#'
+		switch {
+		case !tokens[index+1].continuesAddress():
+			return numberIndex
+		case isUnit || ordinalPattern.MatchString(token.text) || marketRoads.matchesAll(previousWord+" "+token.text):
+		case houseNumberPattern.MatchString(token.text):
+			if stateIndex-index > 2 && !tokens[index+1].startsPart() {
+				numberIndex = index
+			}
+			if !numberedRoadWords.matchesAll(previousWord) {
+				return numberIndex
+			}
+		case addressStopWords.matchesAll(token.text) && (len(token.text) > 1 || !isCapitalized(token.text)):
+			return numberIndex
+		case startsInLowercase(token.text) && isCapitalized(tokens[stateIndex-1].text) && !isAddressVocabulary(token.text):
+			return numberIndex
+		}
+	}
+	return numberIndex
+}
+
+func isAddressVocabulary(word string) bool {
+	return addressParticles.matchesAll(word) || unitWords.matchesAll(word) || streetSuffixes.matchesAll(word) || directions.matchesAll(word)
+}
+
+// readAddressFromNumber reads a street that starts at tokens[start], with the unit, city and ZIP code that follow it.
+func readAddressFromNumber(tokens []addressToken, start int) (address, bool) {
+	if !houseNumberPattern.MatchString(tokens[start].text) {
+		return address{}, false
+	}
+	end := 0
+	for index := start + 1; index < min(len(tokens), start+maxStreetWordCount+1); index++ {
+		token := tokens[index]
+		if token.startsPart() || !token.continuesAddress() || addressStopWords.matchesAll(token.text) || token.text == "in" {
+			break
+		}
+		if houseNumberPattern.MatchString(token.text) {
+			if !numberedRoadWords.matchesAll(tokens[index-1].text) || zipPattern.MatchString(token.text) {
+				break
+			}
+			end = index + 1
+		}
+		if streetSuffixes.matchesAll(token.text) && index > start+1 || end == index && directions.matchesAll(token.text) {
+			end = index + 1
+		}
+	}
+	if end == 0 {
+		return address{}, false
+	}
+	end += measureUnit(tokens[end:])
+	end += measureCity(tokens[end:], startsInLowercase(tokens[start+1].text))
+	if end < len(tokens) && tokens[end].continuesAddress() && zipPattern.MatchString(tokens[end].text) {
+		end++
+	}
+	return buildAddress(tokens[start:end], true, -1), true
+}
+
+// measureUnit returns the number of tokens in the unit that tokens start with.
+func measureUnit(tokens []addressToken) int {
+	switch {
+	case len(tokens) == 0 || !tokens[0].continuesAddress():
+		return 0
+	case tokens[0].text[0] == '#':
+		return 1
+	case len(tokens) > 1 && unitWords.matchesAll(tokens[0].text) && (hasDigit(tokens[1].text) || len(tokens[1].text) == 1):
+		return 2 + measureUnit(tokens[2:])
+	default:
+		return 0
+	}
+}
+
+// measureCity returns the number of tokens in the city that tokens start with, including an "in" before it.
+func measureCity(tokens []addressToken, allowsLowercase bool) int {
+	start := 0
+	if len(tokens) > 0 && strings.EqualFold(tokens[0].text, "in") {
+		start = 1
+	}
+	end := start
+	for ; end < min(len(tokens), start+maxCityWordCount); end++ {
+		token := tokens[end]
+		word := token.text
+		if allowsLowercase && !addressStopWords.matchesAll(word) {
+			word = strings.ToUpper(word)
+		}
+		isStateCode := end > start && word == strings.ToUpper(token.text) && isCapitalized(token.text) && stateCodes.matchesAll(word)
+		if !token.continuesAddress() || !isCityWord(word) && !isStateCode || strings.Contains(token.separator, "\n") || end > start && token.separator != " " {
+			break
+		}
+	}
+	if end == start {
+		return 0
+	}
+	return end
+}
+
+// buildAddress writes tokens on one line. stateIndex is -1 for an address without a state.
+func buildAddress(tokens []addressToken, hasStreet bool, stateIndex int) address {
+	var text strings.Builder
+	needsComma := false
+	for index, token := range tokens {
+		if index != stateIndex && strings.EqualFold(token.text, "in") {
+			needsComma = true
+			continue
+		}
+		isZIP := index == len(tokens)-1 && zipPattern.MatchString(token.text)
+		if index > 0 && (needsComma || token.startsPart() && !isZIP || index == stateIndex && len(token.text) == 2) {
+			text.WriteString(",")
+		}
+		word := restoreCase(token.text)
+		if len(word) == 2 && (index == stateIndex || index == len(tokens)-1 && stateCodes.matchesAll(word) && !streetSuffixes.matchesAll(word)) {
+			word = strings.ToUpper(word)
+		}
+		text.WriteString(" " + word)
+		needsComma = false
+	}
+	return address{span{tokens[0].start, tokens[len(tokens)-1].end}, strings.TrimSpace(text.String()), hasStreet, stateIndex >= 0}
+}
