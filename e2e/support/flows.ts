@@ -19,6 +19,7 @@ export async function completeOnboarding(phone: Phone) {
 
 export async function openOrderForm(phone: Phone) {
   await phone.tap('Add an order');
+  await phone.tap('Type it in');
 }
 
 /** Ends on the detail screen of the new order. */

@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <Box position="absolute" top={-18} left="50%" borderRadius="round" style={centerStyle}>
         <Touchable
           aria-label="Add an order"
-          onPress={() => navigation.navigate('OrderForm', {})}
+          onPress={() => navigation.navigate('NewOrder')}
           width={CENTER_BUTTON_SIZE}
           height={CENTER_BUTTON_SIZE}
           alignItems="center"

@@ -20,18 +20,30 @@ const DURATION_OPTIONS = [15, 30, 45, 60, 90, 120, 180].map(value => ({
 }));
 const FEE_HINTS = { lastOrder: 'Their last fee', default: 'Your default fee', user: undefined };
 
-/** orderId is the order being edited, if any. */
+interface OrderFieldsProps {
+  form: Form<OrderFormValues>;
+  /** The order being edited, if any. */
+  orderId: string | undefined;
+  /** False while the fee is a suggestion, which follows the chosen company. */
+  isFeeAgreed: boolean;
+  /** Highlights each field for which it returns a handler. */
+  getConfirmHandler?(name: keyof OrderFormValues): (() => void) | undefined;
+}
+
 export function OrderFields({
   form,
   orderId,
-}: {
-  form: Form<OrderFormValues>;
-  orderId: string | undefined;
-}): ReactElement {
+  isFeeAgreed,
+  getConfirmHandler,
+}: OrderFieldsProps): ReactElement {
   const store = useAppStore();
-  const { values, bindField, setValues } = form;
+  const { values, setValues } = form;
+  const bindField: typeof form.bindField = name => ({
+    ...form.bindField(name),
+    onConfirm: getConfirmHandler?.(name),
+  });
   const [feeSource, setFeeSource] = useState<keyof typeof FEE_HINTS>(() =>
-    orderId ? 'user' : selectSuggestedFee(store.getState(), values.company?.id).source,
+    isFeeAgreed ? 'user' : selectSuggestedFee(store.getState(), values.company?.id).source,
   );
   const isFeeInvoiced = useAppSelector(state =>
     selectOrderSummary(state, orderId ?? '')?.charges.some(charge => !charge.fee && charge.invoice),

@@ -33,7 +33,7 @@ export function OrderFormScreen({ navigation, route: { params } }: ScreenProps<'
       navigationButton="close"
       footer={<Button label="Save order" onPress={form.submit} />}
     >
-      <OrderFields form={form} orderId={initialOrder?.id} />
+      <OrderFields form={form} orderId={initialOrder?.id} isFeeAgreed={Boolean(initialOrder)} />
     </Screen>
   );
 }

@@ -110,7 +110,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
         <EmptyState
           title="No signings yet"
           message="Paste a confirmation or pick a PDF or a screenshot, and we’ll fill in the order."
-          action={{ label: 'New Order', icon: 'add', onPress: () => navigation.navigate('OrderForm', {}) }}
+          action={{ label: 'New Order', icon: 'add', onPress: () => navigation.navigate('NewOrder') }}
         />
       )}
     </Screen>

@@ -10,32 +10,46 @@ import type { OrderInput } from '../../domain/orders/orderForm';
 import { ORDER_FEE_LABELS } from '../../domain/orders/orderLabels';
 import { getServiceDate, ORDER_STATUS_LABELS } from '../../domain/orders/orderStatus';
 import { getSigningName } from '../../domain/orders/signerNames';
-import type { DocumentsStatus, Order, OrderFeeKind, OrderStatus } from '../../types/api';
+import type { Change, DocumentsStatus, Order, OrderFeeKind, OrderSource, OrderStatus } from '../../types/api';
 import type { AppThunk, RootState } from '../store';
 import { resolveCompanyChoice } from './companies';
 import { requireRow } from './requireRow';
 
+interface OrderOrigin {
+  orderId?: string;
+  source?: OrderSource;
+  attachmentChanges?: Change[];
+}
+
 /** Creates an order, and its company if that is new. Returns the order id. */
-export function createOrder({ company, ...details }: OrderInput): AppThunk<string> {
+export function createOrder(
+  { company, ...details }: OrderInput,
+  { orderId = createId(), source = 'manual', attachmentChanges = [] }: OrderOrigin = {},
+): AppThunk<string> {
   return (_dispatch, getState, { replica, services }) => {
-    const orderId = createId();
     const { companyId, changes } = resolveCompanyChoice(getState(), company);
     replica.commit(`Added the ${getSigningName(details.signerNames)} order`, [
       ...changes,
-      ...buildNewOrderChanges(orderId, { ...details, companyId }, 'manual', services.clock.now()),
+      ...buildNewOrderChanges(orderId, { ...details, companyId }, source, services.clock.now()),
+      ...attachmentChanges,
     ]);
     return orderId;
   };
 }
 
 /** initialOrder is the order as the form first showed it. */
-export function editOrder(initialOrder: Order, { company, ...details }: OrderInput): AppThunk {
+export function editOrder(
+  initialOrder: Order,
+  { company, ...details }: OrderInput,
+  attachmentChanges: Change[] = [],
+): AppThunk {
   return (_dispatch, getState, { replica, services }) => {
     const order = getOrder(getState(), initialOrder.id);
     const { companyId, changes } = resolveCompanyChoice(getState(), company);
     replica.commit(`Edited the ${getSigningName(details.signerNames)} order`, [
       ...changes,
       ...buildOrderEditChanges(initialOrder, order, { ...details, companyId }, services.clock.now()),
+      ...attachmentChanges,
     ]);
   };
 }

@@ -1,0 +1,69 @@
+import { strToU8 } from 'fflate';
+
+import { toInstant } from '../../domain/dates';
+import { createId } from '../../domain/ids';
+import type { OrderInput } from '../../domain/orders/orderForm';
+import { getFileSource, hasExtractedFields } from '../../domain/orders/orderImport';
+import { UserError } from '../../domain/UserError';
+import type { PickedFile } from '../../services/files';
+import type { ExtractedFields, Order } from '../../types/api';
+import { FIELD_LIMITS } from '../../types/fieldLimits';
+import type { AppThunk } from '../store';
+import { storeAttachment } from './attachments';
+import { createOrder, editOrder } from './orders';
+import { getPhoneTimezone } from './profile';
+
+const PASTED_TEXT_FILE_NAME = 'Confirmation.txt';
+
+/** What the user imports an order from. */
+export type Confirmation = { text: string } | { file: PickedFile };
+
+/** Returns the order fields that the server finds in confirmation. Nothing is saved. */
+export function readConfirmation(
+  confirmation: Confirmation,
+  signal: AbortSignal,
+): AppThunk<Promise<ExtractedFields>> {
+  return async (_dispatch, _getState, { api, services }) => {
+    if ('file' in confirmation && confirmation.file.byteCount > FIELD_LIMITS.Attachment.byteCount) {
+      throw new UserError('That file is larger than the 50 MB limit. Try a screenshot of its first page.');
+    }
+    const fields = await api.extractOrder(
+      { source: confirmation, timezone: getPhoneTimezone(), referenceTime: toInstant(services.clock.now()) },
+      signal,
+    );
+    if (!hasExtractedFields(fields)) {
+      throw new UserError('We found no signing details in it. Check that it’s the right one.');
+    }
+    return fields;
+  };
+}
+
+/** Creates an order, or updates initialOrder, with confirmation attached in the same changeset. Returns the order id. */
+export function saveImportedOrder(
+  input: OrderInput,
+  confirmation: Confirmation,
+  initialOrder?: Order,
+): AppThunk<Promise<string>> {
+  return async dispatch => {
+    const orderId = initialOrder?.id ?? createId();
+    const file =
+      'file' in confirmation ? confirmation.file : await dispatch(writeTextFile(confirmation.text));
+    const { change } = await dispatch(storeAttachment(file, 'order', orderId));
+    if (initialOrder) {
+      dispatch(editOrder(initialOrder, input, [change]));
+    } else {
+      const source = 'file' in confirmation ? getFileSource(file.mimeType) : 'text';
+      dispatch(createOrder(input, { orderId, source, attachmentChanges: [change] }));
+    }
+    return orderId;
+  };
+}
+
+function writeTextFile(text: string): AppThunk<Promise<PickedFile>> {
+  return async (_dispatch, _getState, { services }) => {
+    const bytes = strToU8(text);
+    const writer = await services.files.createTemporaryFile(PASTED_TEXT_FILE_NAME, 'text/plain');
+    await writer.append(bytes);
+    return { ...(await writer.close()), byteCount: bytes.length };
+  };
+}
