@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FONTS, useAppTheme } from '../../theme/theme';
 
@@ -10,6 +10,8 @@ export function BareInput({ style, ...props }: TextInputProps & { ref?: Ref<Text
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      // iOS colours its cursor with selectionColor.
+      selectionColor={Platform.select({ ios: colors.primary })}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
       {...props}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
 import { Box } from './Box';
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -42,6 +43,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xl}
           contentContainerStyle={contentStyle}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >
@@ -50,6 +52,7 @@ export function Screen({
       ) : (
         <Box flex={1}>{children}</Box>
       )}
+      {Boolean(footer) && !isScrollable && <KeyboardSpacer bottomInset={insets.bottom} />}
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <Box

@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
 import { Box, Row } from './Box';
 import { IconButton } from './IconButton';
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -24,23 +24,18 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): ReactElement {
   const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const paddingBottom = Math.max(keyboardHeight, isFullHeight ? 0 : insets.bottom);
+  // On iOS, Paper's Modal adds a view that ignores flex, so the sheet needs its height in points.
+  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.xl;
+  const paddingBottom = isFullHeight ? 0 : insets.bottom;
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        style={[styles.wrapper, { paddingTop: spacing.xl }]}
-        contentContainerStyle={[styles.container, isFullHeight && styles.fullHeight]}
-      >
+      <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Dismiss" style={styles.wrapper}>
         <Box
           role="dialog"
           aria-label={title}
-          flexGrow={1}
-          flexShrink={1}
+          height={isFullHeight ? maxHeight : undefined}
+          maxHeight={maxHeight}
           bg="background"
           borderTopLeftRadius="sheet"
           borderTopRightRadius="sheet"
@@ -61,14 +56,11 @@ export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): R
               </Box>
             </ScrollView>
           )}
+          <KeyboardSpacer bottomInset={paddingBottom} />
         </Box>
       </Modal>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { flexShrink: 1 },
-  fullHeight: { flex: 1 },
-});
+const styles = StyleSheet.create({ wrapper: { justifyContent: 'flex-end', marginBottom: 0 } });

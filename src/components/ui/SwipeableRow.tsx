@@ -9,6 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 76;
+/** The library's default of 2 points takes an unsteady tap, or the start of a scroll, for a swipe. */
+const SWIPE_ACTIVATION_DISTANCE = 12;
 
 interface SwipeableRowProps {
   /** A list reuses this component for other items, and the row closes when this key changes. */
@@ -65,6 +67,8 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
         rightOpenValue={-ACTION_WIDTH * actions.length}
         disableRightSwipe
         disableLeftSwipe={actions.length === 0}
+        directionalDistanceChangeThreshold={SWIPE_ACTIVATION_DISTANCE}
+        recalculateHiddenLayout
         closeOnRowPress={false}
         swipeGestureBegan={() => setIsRevealed(true)}
         onRowDidClose={() => setIsRevealed(false)}
