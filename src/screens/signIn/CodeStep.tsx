@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, TextInput } from 'react-native';
 
 import { describeError, useToast } from '../../components/common';
 import { FieldError } from '../../components/form';
@@ -26,6 +26,18 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     },
     onError: showError,
   });
+
+  // Sign-in is outside the navigator, so Android's back button would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onChangeEmail]);
 
   function enterCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
