@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
 import { Box, Row } from './Box';
@@ -25,7 +25,7 @@ export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): R
   const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   // On iOS, Paper's Modal adds a view that ignores flex, so the sheet needs its height in points.
-  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.xl;
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   const paddingBottom = isFullHeight ? 0 : insets.bottom;
   useEffect(() => Keyboard.dismiss(), []);
   return (
