@@ -83,6 +83,8 @@ func checkJournalVersion(ctx context.Context, write *rowWrite, version api.Journ
 		return apperror.NewForField(api.ErrorCodeJournalChainBroken, "prevHash", "does not continue the latest version")
 	case version.Hash != journal.ComputeHash(version.PrevHash, version.Payload):
 		return apperror.NewForField(api.ErrorCodeJournalChainBroken, "hash", "is not the SHA-256 of prevHash and payload")
+	case version.Version > 1 && version.Reason == nil:
+		return apperror.NewForField(api.ErrorCodeInvalidRecord, "reason", "is required after version 1")
 	}
 	return checkJournalPayload(version)
 }
