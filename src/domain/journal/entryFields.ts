@@ -14,7 +14,7 @@ export type EntryFields = Omit<JournalPayload, 'entryId' | 'version' | 'recorded
 export const ACT_TYPE_LABELS: Record<ActType, string> = {
   acknowledgment: 'Acknowledgment',
   jurat: 'Jurat',
-  oath: 'Oath or affirmation',
+  oath: 'Oath',
   copy_cert: 'Copy certification',
   other: 'Other act',
 };

@@ -34,8 +34,8 @@ export function buildNotice(
   }
   return {
     isConfirmed: true,
-    title: `You checked ${formatPossessive(stateCode)} rules on ${checkDate}`,
-    message,
+    title: `You checked ${formatPossessive(stateCode)} rules`,
+    message: `On ${checkDate}. ${message}`,
   };
 }
 

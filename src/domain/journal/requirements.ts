@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
-import type { RequirementAnswer } from '../../types/api';
+import type { Change, RequirementAnswer } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 import type { CalendarDate, RowValues } from '../../types/records';
+import { upsertRow } from '../changes';
 import { listKeys } from '../collections';
 import { countDaysBetween } from '../dates';
 import { createNumberSchema, createTextSchema, moneySchema } from '../fieldSchemas';
+import { deriveId } from '../ids';
 import { formatPlainMoney } from '../money';
 import { formatCount } from '../text';
 import { formatTypedDate, optionalTypedDateSchema } from './typedDate';
@@ -109,6 +111,16 @@ export function buildDefaultRequirements(stateCode: string): Requirements {
     commissionExpiresOn: null,
     confirmedOn: null,
   };
+}
+
+/** Sets only values on the one row of a state, so that answers given on two devices both survive. */
+export function buildRequirementsChanges(
+  ownerId: string,
+  stateCode: string,
+  values: Partial<Requirements>,
+): Change[] {
+  const id = deriveId(ownerId, `journalRequirements:${stateCode}`);
+  return upsertRow('journalRequirements', id, buildDefaultRequirements(stateCode), values);
 }
 
 /** Formats as "2 of 7". "Not sure" does not count as an answer. */

@@ -5,16 +5,15 @@ import { z } from 'zod';
 import type { CalendarDate } from '../../types/records';
 import { toCalendarDate } from '../dates';
 
-const DATE_PATTERNS = ['M/d/yy', 'M/d/yyyy', 'yyyy/M/d'];
-/** Two-digit years resolve to within 50 years of this date. */
-const REFERENCE_DATE = new Date(2030, 0, 1);
+const DATE_PATTERNS = ['M/d/yyyy', 'yyyy/M/d'];
+/** A two-digit year is refused: the digits of the month "08/2029" would read as August 20. */
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 
-/** Parses text such as "08/14/2029", "8-14-29" or "08142029". Returns null when it is not a date. */
+/** Parses text such as "08/14/2029", "8-14-2029" or "08142029". Returns null when it is not a date. */
 export function parseTypedDate(text: string): CalendarDate | null {
   const normalizedText = insertDateSlashes(text.trim().replace(/[\s./-]+/g, '/'));
-  const date = DATE_PATTERNS.map(pattern => parse(normalizedText, pattern, REFERENCE_DATE)).find(
+  const date = DATE_PATTERNS.map(pattern => parse(normalizedText, pattern, 0)).find(
     candidate =>
       isValid(candidate) && candidate.getFullYear() >= MIN_YEAR && candidate.getFullYear() <= MAX_YEAR,
   );

@@ -5,11 +5,11 @@ import { computeVersionHash, GENESIS_HASH, isConfirmedVersion } from './versionC
 export type Mismatch = 'brokenChain' | 'missingVersion' | 'serverDiffers' | 'renumbered' | 'alteredPhoto';
 
 export const MISMATCH_MESSAGES: Record<Mismatch, string> = {
-  brokenChain: 'A version was changed or removed after it was recorded.',
+  brokenChain: 'A recorded version was changed or removed.',
   missingVersion: 'A version on this phone is gone from the cloud copy.',
   serverDiffers: 'The cloud copy differs from the one on this phone.',
   renumbered: 'The cloud copy has a different entry number.',
-  alteredPhoto: 'A photo was changed or removed after it was recorded.',
+  alteredPhoto: 'A recorded photo was changed or removed.',
 };
 
 /** Consecutive entry numbers, inclusive. */

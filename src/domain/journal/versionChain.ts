@@ -15,7 +15,7 @@ export function computeVersionHash(prevHash: string, payload: string): string {
 
 /** Removes U+0000 and unpaired surrogates, which PostgreSQL cannot store as they are. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replace(/[\0\ud800-\udfff]/gu, '');
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1');
 }
 
 /** Serializes content once, with RFC 8785. Those bytes are what is stored, synced and hashed from then on. */

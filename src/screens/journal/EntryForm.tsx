@@ -64,7 +64,7 @@ export function EntryForm({ initialValues, amendedFields, onSubmit }: EntryFormP
         />
       </Section>
       <Section title="Notarial act">
-        <TextField label="Document" kind="name" placeholder="Deed of Trust" {...form.bindField('docTitle')} />
+        <TextField label="Document" kind="name" placeholder="Its title" {...form.bindField('docTitle')} />
         <ChipField label="Act" options={toOptions(ACT_TYPE_LABELS)} {...form.bindField('actType')} />
         <ActFields {...bindFieldGroup(form, 'act', form.bindField('act'))} feeLabel="Fee" />
       </Section>

@@ -1,19 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChipField, TextField } from '../../components/form';
-import { Banner, Button, Columns, ListCard, toOptions } from '../../components/ui';
-import { ID_TYPE_LABELS, isIdDocument, isIdExpired } from '../../domain/journal/entryFields';
+import { TextField } from '../../components/form';
+import { Banner, Button, Columns, ListCard } from '../../components/ui';
+import { isIdDocument, isIdExpired } from '../../domain/journal/entryFields';
 import type { IdDigitsMode, SignerFormValues } from '../../domain/journal/entryForm';
 import { formatTypedDate, parseTypedDate } from '../../domain/journal/typedDate';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHomeStateRequirements } from '../../store/selectors/journalRequirements';
 import type { CalendarDate } from '../../types/records';
 import type { FieldGroup } from './fieldGroup';
+import { IdTypeField } from './IdTypeField';
 import { RequirementQuestion } from './RequirementQuestion';
 import { SignatureField } from './SignatureField';
 import { TypedDateField } from './TypedDateField';
-
-const ID_TYPE_OPTIONS = toOptions(ID_TYPE_LABELS);
 
 interface SignerFieldsProps extends FieldGroup<SignerFormValues> {
   idDigitsMode: IdDigitsMode;
@@ -38,7 +37,7 @@ export function SignerFields({
   return (
     <>
       <TextField label="Signer’s name" kind="name" {...bindField('signerName')} />
-      <ChipField label="Identified by" options={ID_TYPE_OPTIONS} isScrollable {...bindField('idType')} />
+      <IdTypeField {...bindField('idType')} />
       {hasIdDocument && (
         <>
           {requirements.idDigitsAllowed === 'unanswered' && (
@@ -69,7 +68,7 @@ export function SignerFields({
       {(requirements.electronicOnlyAllowed === 'no' || hadPaperReference || values.paperReference !== '') && (
         <TextField
           label="Book, page and line"
-          placeholder="Book 2, page 14, line 3"
+          placeholder="Where it is in your paper book"
           {...bindField('paperReference')}
         />
       )}

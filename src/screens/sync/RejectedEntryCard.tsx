@@ -5,7 +5,7 @@ import { Box, Button, Card, IconTile, Row, Text } from '../../components/ui';
 import { describeConflict } from '../../domain/journal/conflicts';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { keepConflictingText } from '../../store/actions/journalConflicts';
+import { discardConflictingText, keepConflictingText } from '../../store/actions/journalConflicts';
 import { discardRejectedEntry, retryRejectedEntry } from '../../store/actions/sync';
 import { findRejectedChange, type OutboxEntry } from '../../sync/outbox';
 
@@ -27,7 +27,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }): ReactEleme
       isDestructive: true,
     });
     if (isConfirmed) {
-      dispatch(discardRejectedEntry(entry));
+      dispatch(journalConflict ? discardConflictingText(entry) : discardRejectedEntry(entry));
     }
   }
 

@@ -1,13 +1,13 @@
-import { createRow, upsertRow } from '../../domain/changes';
+import { createRow } from '../../domain/changes';
 import { toInstant } from '../../domain/dates';
-import { createId, deriveId } from '../../domain/ids';
+import { createId } from '../../domain/ids';
 import {
   buildDraftRemovalChanges,
   buildNewEntryChanges,
   buildNextVersion,
 } from '../../domain/journal/entryChanges';
 import { type EntryFields, formatEntryCount } from '../../domain/journal/entryFields';
-import { buildDefaultRequirements, type Requirements } from '../../domain/journal/requirements';
+import { buildRequirementsChanges, type Requirements } from '../../domain/journal/requirements';
 import { getSigningName } from '../../domain/orders/signerNames';
 import type { PickedFile } from '../../services/files';
 import type { Change, JournalDraft, JournalPhoto } from '../../types/api';
@@ -20,13 +20,11 @@ import { requireRow } from './requireRow';
 
 const INDEX_BATCH_SIZE = 250;
 
-/** Sets only values, so that answers given on two devices both survive. */
 export function saveRequirements(stateCode: string, values: Partial<Requirements>): AppThunk {
   return (_dispatch, getState, { replica }) => {
-    const id = deriveId(selectProfile(getState()).id, `journalRequirements:${stateCode}`);
     replica.commit(
       'Updated your journal requirements',
-      upsertRow('journalRequirements', id, buildDefaultRequirements(stateCode), values),
+      buildRequirementsChanges(selectProfile(getState()).id, stateCode, values),
     );
   };
 }
