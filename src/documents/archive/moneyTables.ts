@@ -1,3 +1,4 @@
+import { EXPENSE_CATEGORY_LABELS } from '../../domain/expenses/categories';
 import {
   formatInvoiceNumber,
   getLineAmountCents,
@@ -86,7 +87,7 @@ export function defineMoneyTables(
       listRows: () => sortRows(tables.expenses, row => Date.parse(row.date)),
       columns: {
         Date: row => row.date,
-        Category: row => row.category,
+        Category: row => EXPENSE_CATEGORY_LABELS[row.category],
         Vendor: row => row.vendor,
         Amount: row => formatPlainMoney(row.amountCents),
         Notes: row => row.notes,
