@@ -5,7 +5,14 @@ import { formatPlainMoney } from '../../domain/money';
 import { cacheByObject } from '../../store/selectors/cacheByObject';
 import { getEntryContent, getVersionContent } from '../../store/selectors/journalContent';
 import type { RootState } from '../../store/store';
-import type { JournalDraft, JournalEntry, JournalPayload, JournalRequirements } from '../../types/api';
+import type {
+  JournalDraft,
+  JournalEntry,
+  JournalPayload,
+  JournalRequirements,
+  JournalVersion,
+} from '../../types/api';
+import { FIELD_LIMITS } from '../../types/fieldLimits';
 import {
   buildOrderColumns,
   type CsvColumns,
@@ -15,6 +22,10 @@ import {
   sortRows,
   type TableDefinitions,
 } from './tableDefinition';
+
+/** Sorts an entry that the server has not numbered after all others. */
+const PENDING_SEQ = 2 ** 32;
+const MAX_VERSION = FIELD_LIMITS.JournalVersion.version;
 
 const ACT_COLUMNS: CsvColumns<JournalDraft | JournalPayload> = {
   Performed: act => formatTimeCell(act.performedAt),
@@ -53,10 +64,12 @@ export function defineJournalTables({
   const getLatestContent = cacheByObject((entry: JournalEntry) =>
     getEntryContent(tables.journalVersions, entry.id),
   );
+  const findSeq = (version: JournalVersion): number | null =>
+    tables.journalEntries.byId.get(version.entryId)?.seq ?? null;
   return {
     journalEntries: {
       fileName: 'journal',
-      listRows: () => sortRows(tables.journalEntries, row => row.seq ?? Number.MAX_SAFE_INTEGER),
+      listRows: () => sortRows(tables.journalEntries, row => row.seq ?? PENDING_SEQ),
       columns: {
         Entry: row => row.seq,
         ...joinColumns(PAYLOAD_COLUMNS, getLatestContent),
@@ -65,9 +78,10 @@ export function defineJournalTables({
     },
     journalVersions: {
       fileName: 'journal-versions',
-      listRows: () => sortRows(tables.journalVersions, row => Date.parse(row.createdAt)),
+      listRows: () =>
+        sortRows(tables.journalVersions, row => (findSeq(row) ?? PENDING_SEQ) * MAX_VERSION + row.version),
       columns: {
-        Entry: row => tables.journalEntries.byId.get(row.entryId)?.seq,
+        Entry: findSeq,
         ...joinColumns(PAYLOAD_COLUMNS, getVersionContent),
         'Previous hash': row => row.prevHash,
         Hash: row => row.hash,
