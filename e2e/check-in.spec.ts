@@ -7,7 +7,7 @@ import { addCompany, addOrder } from './support/records';
 /** Noon on Monday, March 2, 2026, in the zone of the tests. */
 const NOON = new Date(2026, 2, 2, 12).getTime();
 
-function startAt(minutesAfterNoon: number) {
+function buildSchedule(minutesAfterNoon: number) {
   return { startsAt: toInstant(NOON + minutesAfterNoon * MINUTE_MS) };
 }
 
@@ -21,7 +21,7 @@ for (const connection of ['online', 'offline']) {
     account,
     openPhone,
   }) => {
-    await addOrder(account, await addCompany(account), startAt(-90));
+    await addOrder(account, await addCompany(account), buildSchedule(-90));
     const phone = await openPhone({ session: account.session, time: NOON });
     await phone.expectText('How did Okafor go?');
     await phone.setOffline(connection === 'offline');
@@ -48,7 +48,7 @@ test('the prompt appears on Today and as a notification that opens the check-in'
   account,
   openPhone,
 }) => {
-  await addOrder(account, await addCompany(account), startAt(-60));
+  await addOrder(account, await addCompany(account), buildSchedule(-60));
   const phone = await openPhone({ session: account.session, time: NOON });
   await phone.expectText('Signing now', /23\smi$/);
   await expect(phone.getControl('Check in')).toBeHidden();
@@ -66,7 +66,7 @@ test('Appointment mode keeps its checklist and leads to an early check-in', asyn
   account,
   openPhone,
 }) => {
-  await addOrder(account, await addCompany(account), { ...startAt(30), signerPhone: '(512) 555-0142' });
+  await addOrder(account, await addCompany(account), { ...buildSchedule(30), signerPhone: '(512) 555-0142' });
   const phone = await openPhone({ session: account.session, time: NOON });
   await phone.tap('Start appointment');
   await phone.expectText('418 Larkspur Dr', 'Last day to cancel: Thu, Mar 5, 2026');
@@ -90,9 +90,9 @@ test('missed check-ins follow one another, and log the legs between the signings
   openPhone,
 }) => {
   const companyId = await addCompany(account);
-  await addOrder(account, companyId, startAt(-240));
+  await addOrder(account, companyId, buildSchedule(-240));
   await addOrder(account, companyId, {
-    ...startAt(-120),
+    ...buildSchedule(-120),
     signerNames: ['Mei Chen'],
     address: '2209 Alder Ct, Pflugerville, TX 78660',
   });

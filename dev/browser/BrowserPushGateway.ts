@@ -3,8 +3,8 @@ import { FakePushGateway } from '../memory/FakePushGateway';
 
 const POLL_INTERVAL_MS = 1000;
 const BANNER_DURATION_MS = 20_000;
-const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; translate: -50%; width: min(94vw, 400px); padding: 12px 16px;
-  border: 0; border-radius: 16px; background: #2b2f36; color: white; font: 14px/20px system-ui;
+const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; translate: -50%; width: min(94vw, 400px);
+  padding: 12px 16px; border: 0; border-radius: 16px; background: #2b2f36; color: white; font: 14px/20px system-ui;
   text-align: left; white-space: pre-line; cursor: pointer;`;
 
 /** Logs each reminder, and fires it as a banner over the preview while the page is open. */

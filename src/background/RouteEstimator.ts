@@ -23,7 +23,7 @@ interface OrderRoute {
  */
 export class RouteEstimator {
   private readonly estimatesByRouteKey = new Map<string, OrderEstimate>();
-  /** Another device's estimate for the same route is left alone, so that two devices never overwrite each other in a loop. */
+  /** Each route is written once, so that two devices never overwrite each other in a loop. */
   private readonly storedRouteKeysByOrderId = new Map<string, string>();
 
   constructor(

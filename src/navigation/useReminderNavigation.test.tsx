@@ -5,15 +5,15 @@ import { checkInOrder } from '../../dev/testing/checkIn';
 import { TestDevice } from '../../dev/testing/TestDevice';
 import type { ReminderKind } from '../domain/reminders/reminder';
 
-const LAUNCH_OPTIONS = { timeout: 30_000 };
-
 let device: TestDevice;
 let orderId: string;
 
 beforeEach(async () => {
   device = await TestDevice.create();
   orderId = device.addOrder();
+  jest.useFakeTimers();
 });
+afterEach(() => jest.useRealTimers());
 
 function launchFromReminder(kind: ReminderKind) {
   device.services.push.tapReminder({ kind, orderId });
@@ -26,7 +26,7 @@ it.each([
 ] as const)('opens the screen of the %s reminder that launched the app', async (kind, expectedText) => {
   launchFromReminder(kind);
 
-  expect(await screen.findByText(expectedText, {}, LAUNCH_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it.each([
@@ -37,5 +37,5 @@ it.each([
 
   launchFromReminder(kind);
 
-  expect(await screen.findByText(expectedText, {}, LAUNCH_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

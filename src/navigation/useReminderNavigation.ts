@@ -15,7 +15,7 @@ interface ReminderNavigation {
   onReady(): void;
 }
 
-/** Opens the screen of a tapped reminder. It subscribes once the navigator is ready, so the launching tap is not lost. */
+/** Opens a tapped reminder's screen. It waits for the navigator, so that the launching tap is not lost. */
 export function useReminderNavigation(): ReminderNavigation {
   const { push } = useServices();
   const navigationRef = useNavigationContainerRef<RootRoutes>();

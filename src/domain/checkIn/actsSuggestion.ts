@@ -2,6 +2,7 @@ import type { DocumentType, Order } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 
 export const MAX_ACT_COUNT = FIELD_LIMITS.OrderEvent.actCount;
+const SAMPLE_SIZE = 5;
 
 const SIGNING_NOUNS: Record<DocumentType, string> = {
   refinance: 'a refinance',
@@ -22,9 +23,14 @@ export function countSigners({ signerNames }: Order): number {
   return Math.max(1, signerNames.length);
 }
 
-/** Returns the median act count of pastSignings, scaled to signerCount, or null without any. */
+/**
+ * Returns the median act count of the last pastSignings with signerCount signers.
+ * Without such a signing it scales the others, and without any it returns null.
+ */
 export function getUsualActCount(pastSignings: readonly PastSigning[], signerCount: number): number | null {
-  const actCounts = pastSignings
+  const matchingSignings = pastSignings.filter(signing => signing.signerCount === signerCount);
+  const actCounts = (matchingSignings.length > 0 ? matchingSignings : pastSignings)
+    .slice(-SAMPLE_SIZE)
     .map(signing => Math.round((signing.actCount / signing.signerCount) * signerCount))
     .sort((a, b) => a - b);
   return actCounts[Math.floor((actCounts.length - 1) / 2)] ?? null;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DocumentsStatus, OrderFeeKind, OrderStatus } from '../../types/api';
+import type { DocumentsStatus, Order, OrderFeeKind, OrderStatus } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 import type { CalendarDate, Instant } from '../../types/records';
 import type { TimeOfDay } from '../dates';
@@ -66,13 +66,11 @@ export function getInitialCheckInValues({
   summary: { order },
   itinerary,
 }: CheckInContext): CheckInFormValues {
-  const usualDocumentsStatus =
-    order.docType === 'general' && order.dueBackAt === null ? 'not_required' : 'with_me';
   return {
     ...suggestRouteChoice(itinerary),
     ...getOutcomeValues('completed'),
     actCount: null,
-    documentsStatus: order.documentsStatus === 'unsigned' ? usualDocumentsStatus : order.documentsStatus,
+    documentsStatus: suggestDocumentsStatus(order),
     trackingNumber: order.trackingNumber,
     hasNewTime: true,
     newDate: null,
@@ -87,6 +85,10 @@ export function getInitialCheckInValues({
 /** A signing is usually moved or cancelled before the agent leaves, and a no-show is found at the door. */
 export function getOutcomeValues(outcome: CheckInOutcome): Pick<CheckInFormValues, 'outcome' | 'hasDriven'> {
   return { outcome, hasDriven: outcome === 'completed' || outcome === 'no_show' };
+}
+
+export function listDocumentsChoices(order: Order): DocumentsStatus[] {
+  return [...new Set<DocumentsStatus>(['shipped', 'dropped_off', 'with_me', suggestDocumentsStatus(order)])];
 }
 
 export function canChargeFees({ outcome, hasDriven }: CheckInFormValues): boolean {
@@ -127,6 +129,14 @@ export function createCheckInSchema(context: CheckInContext): z.ZodType<CheckInI
       isFromPreviousVisit: answers.isFromPreviousVisit,
       feeCentsByKind: { trip: answers.tripFee, print: answers.printFee },
     }));
+}
+
+/** Never assumes that documents went back, because that would stop their deadline alert. */
+function suggestDocumentsStatus({ documentsStatus, docType, dueBackAt }: Order): DocumentsStatus {
+  if (documentsStatus !== 'unsigned') {
+    return documentsStatus;
+  }
+  return docType === 'general' && dueBackAt === null ? 'not_required' : 'with_me';
 }
 
 /** Fills in the suggestions, and empties the hidden fields so that they are neither checked nor saved. */

@@ -1,6 +1,6 @@
 import type { Trip } from '../../types/api';
 import { formatShortDate } from '../dates';
-import { formatNumber } from '../numbers';
+import { formatMiles } from '../mileage/miles';
 import { isSameAddress } from './addresses';
 import type { CheckInContext } from './checkInContext';
 import { roundMiles, type TripLeg, type Waypoint } from './tripLegs';
@@ -19,7 +19,7 @@ interface MilesSuggestion {
 export function suggestMiles(leg: TripLeg, context: CheckInContext): MilesSuggestion {
   const { itinerary, tripsById, loggedMiles, visitDate } = context;
   if (loggedMiles > 0) {
-    return { milesText: '', source: `You already logged ${formatNumber(loggedMiles)} mi` };
+    return { milesText: '', source: `You already logged ${formatMiles(loggedMiles)}` };
   }
   const trip = findLatestTrip(tripsById.values(), leg.origin.address, leg.destination.address);
   const oneWayMiles = trip ? getOneWayMiles(trip) : estimateOneWayMiles(leg, itinerary.home);

@@ -33,9 +33,11 @@ export interface CheckInRows {
 
 export function findCheckInRows({ appointment, drafts }: CheckInPlan, records: OrderRecords): CheckInRows {
   const { fees, invoices } = records.summary;
+  // Another device can have created more drafts than this plan has.
+  const draftIndexCount = drafts.length + records.drafts.length;
   return {
     trips: findCheckInTrips(appointment, records.trips),
-    drafts: findIndexedRows(records.drafts, appointment, 'draft', drafts.length + records.drafts.length),
+    drafts: findIndexedRows(records.drafts, appointment, 'draft', draftIndexCount),
     fees: fees.filter(fee => fee.id === getCheckInRowId(appointment, `fee:${fee.kind}`)),
     invoice: invoices.find(({ invoice }) => invoice.id === getCheckInRowId(appointment, 'invoice')),
   };
@@ -51,13 +53,14 @@ export function listDependentRowIds({ summary, entries }: OrderRecords): string[
   return [...billingRows, ...entries].map(row => row.id);
 }
 
-/** Returns false once the status has changed, or a payment, another invoice or a journal entry has followed. */
+/** Returns false once a status change, a payment, another invoice or a journal entry has followed. */
 export function canUndoCheckIn({ plan, previousRowIds }: SavedCheckIn, records: OrderRecords): boolean {
-  const { status, appointmentNumber } = records.summary.order;
+  const { status, appointmentNumber, documentsStatus } = records.summary.order;
   const expectedRowIds = [...previousRowIds, getCheckInRowId(plan.appointment, 'invoice')];
   return (
     status === plan.orderValues.status &&
     appointmentNumber === plan.orderValues.appointmentNumber &&
+    documentsStatus === plan.orderValues.documentsStatus &&
     listDependentRowIds(records).every(id => expectedRowIds.includes(id))
   );
 }

@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../components/ui';
 import { buildOnMyWayMessage, getLastDayToCancel, hasRightToCancel } from '../../domain/checkIn/appointment';
-import { formatDate, formatShortDate, formatTime } from '../../domain/dates';
+import { formatDate, formatRelativeDateTime, formatShortDate } from '../../domain/dates';
 import { DOCUMENT_TYPE_LABELS } from '../../domain/orders/orderLabels';
 import { getServiceDate, isOpenOrder } from '../../domain/orders/orderStatus';
 import { formatSignerNames, getSigningName } from '../../domain/orders/signerNames';
@@ -31,6 +31,7 @@ import { AppointmentChecklist } from './AppointmentChecklist';
 /** Everything needed on the way to a signing and at its table. */
 export function AppointmentScreen({ navigation, route }: ScreenProps<'Appointment'>): ReactElement {
   const { orderId } = route.params;
+  const today = useToday();
   const order = useRow('orders', orderId);
   const company = useRow('companies', order?.companyId);
   if (!order) {
@@ -43,7 +44,8 @@ export function AppointmentScreen({ navigation, route }: ScreenProps<'Appointmen
   );
   return (
     <Screen
-      title={joinDetails(getSigningName(order.signerNames), order.startsAt && formatTime(order.startsAt))}
+      title={getSigningName(order.signerNames)}
+      overline={order.startsAt ? formatRelativeDateTime(order.startsAt, today) : 'No time yet'}
       navigationButton="close"
       actions={order.signerPhone !== '' && <SignerContactButtons order={order} />}
       footer={footer}

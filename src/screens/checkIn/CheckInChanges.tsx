@@ -111,7 +111,9 @@ export function CheckInChanges({
 function describeOrderState(order: Order, today: CalendarDate): string {
   switch (order.status) {
     case 'completed':
-      return describeDocuments(order.documentsStatus, order.trackingNumber);
+      return order.documentsStatus === 'with_me'
+        ? 'Documents still with you'
+        : describeDocuments(order.documentsStatus, order.trackingNumber);
     case 'no_show':
     case 'cancelled':
       return 'The signing fee isn’t earned';

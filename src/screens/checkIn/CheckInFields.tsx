@@ -3,20 +3,17 @@ import type { ReactElement } from 'react';
 import { DateField, type Form, TextField, TimeField } from '../../components/form';
 import { Card, ChipGroup, Columns, ListCard, SwitchRow, Text, toOptions } from '../../components/ui';
 import type { CheckInContext } from '../../domain/checkIn/checkInContext';
-import { canChargeFees, type CheckInFormValues } from '../../domain/checkIn/checkInForm';
+import {
+  canChargeFees,
+  type CheckInFormValues,
+  listDocumentsChoices,
+} from '../../domain/checkIn/checkInForm';
 import { DOCUMENTS_STATUS_LABELS } from '../../domain/orders/orderLabels';
-import type { DocumentsStatus } from '../../types/api';
+import type { Order } from '../../types/api';
 import { ActCountRow } from './ActCountRow';
 import { DriveFields } from './DriveFields';
 import { TrackingNumberField } from './TrackingNumberField';
 
-const DOCUMENTS_OPTIONS = toOptions<DocumentsStatus>(DOCUMENTS_STATUS_LABELS, [
-  'shipped',
-  'dropped_off',
-  'with_me',
-  'scanned',
-  'not_required',
-]);
 const NEW_TIME_OPTIONS = [
   { value: true, label: 'New time' },
   { value: false, label: 'Not set yet' },
@@ -40,7 +37,7 @@ export function CheckInFields({ form, context }: FormProps & { context: CheckInC
         )}
         {hasDriven && <DriveFields form={form} context={context} />}
       </ListCard>
-      {outcome === 'completed' && <DocumentsCard form={form} />}
+      {outcome === 'completed' && <DocumentsCard form={form} order={context.summary.order} />}
       {canChargeFees(form.values) && <FeesCard form={form} />}
     </>
   );
@@ -49,25 +46,34 @@ export function CheckInFields({ form, context }: FormProps & { context: CheckInC
 function NewTimeCard({ form: { values, bindField, setValues } }: FormProps): ReactElement {
   return (
     <Card gap="s">
-      <Text variant="bodyStrong">When is it now?</Text>
-      <ChipGroup label="When is it now?" options={NEW_TIME_OPTIONS} {...bindField('hasNewTime')} />
+      <Text variant="bodyStrong">When is the new appointment?</Text>
+      <ChipGroup
+        label="When is the new appointment?"
+        options={NEW_TIME_OPTIONS}
+        {...bindField('hasNewTime')}
+      />
       {values.hasNewTime && (
         <Columns>
-          <DateField label="Date" {...bindField('newDate')} />
-          <TimeField label="Time" {...bindField('newTime')} onClear={() => setValues({ newTime: null })} />
+          <DateField label="Date" placeholder="Pick" {...bindField('newDate')} />
+          <TimeField
+            label="Time"
+            placeholder="Pick"
+            {...bindField('newTime')}
+            onClear={() => setValues({ newTime: null })}
+          />
         </Columns>
       )}
     </Card>
   );
 }
 
-function DocumentsCard({ form: { values, bindField } }: FormProps): ReactElement {
+function DocumentsCard({ form: { values, bindField }, order }: FormProps & { order: Order }): ReactElement {
   return (
     <Card gap="s">
       <Text variant="bodyStrong">Where are the documents?</Text>
       <ChipGroup
         label="Where are the documents?"
-        options={DOCUMENTS_OPTIONS}
+        options={toOptions(DOCUMENTS_STATUS_LABELS, listDocumentsChoices(order))}
         {...bindField('documentsStatus')}
       />
       {values.documentsStatus === 'shipped' && <TrackingNumberField {...bindField('trackingNumber')} />}

@@ -41,7 +41,7 @@ export function OutcomeTiles({ value, onChange }: OutcomeTilesProps): ReactEleme
             borderColor={isSelected ? 'primary' : 'border'}
             bg={isSelected ? 'primaryTint' : 'surface'}
           >
-            <Icon name={OUTCOME_ICONS[outcome]} size={20} color={color} />
+            <Icon name={OUTCOME_ICONS[outcome]} size={18} color={color} />
             <Text variant="smallButton" color={color} flexShrink={1} numberOfLines={1} adjustsFontSizeToFit>
               {ORDER_STATUS_LABELS[outcome]}
             </Text>

@@ -4,7 +4,7 @@ import { TestDevice } from '../../../dev/testing/TestDevice';
 import { selectInvoiceSummaries } from '../selectors/invoices';
 import { undoCheckIn } from './checkIn';
 import { invoiceOrder } from './invoices';
-import { changeOrderStatus, editOrder } from './orders';
+import { changeOrderStatus, editOrder, markDocumentsReturned } from './orders';
 import { recordDeposit, recordPaidNow } from './payments';
 
 const ANSWERS = { actCount: 2, arrivalMiles: '24' };
@@ -94,6 +94,10 @@ describe('Undo', () => {
   it.each([
     ['an invoice', (orderId: string) => device.dispatch(invoiceOrder(orderId))],
     ['a journal entry', (orderId: string) => addJournalEntry(device, orderId)],
+    [
+      'returning the documents',
+      (orderId: string) => device.dispatch(markDocumentsReturned(orderId, 'scanned', '')),
+    ],
     ['a status change', (orderId: string) => device.dispatch(changeOrderStatus(orderId, 'cancelled'))],
   ])('is refused after %s', (_name, changeOrder) => {
     const orderId = device.addOrder();

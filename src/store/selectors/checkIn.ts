@@ -7,9 +7,9 @@ import {
 import { findCheckInTrips, type OrderRecords } from '../../domain/checkIn/savedCheckIn';
 import { buildHomeWaypoint, type Visit } from '../../domain/checkIn/tripLegs';
 import { getDayBounds, toCalendarDate } from '../../domain/dates';
-import { sumBy } from '../../domain/numbers';
+import { sumMiles } from '../../domain/mileage/miles';
 import type { OrderSummary } from '../../domain/orders/orderSummary';
-import type { Order, OrderEvent, Trip } from '../../types/api';
+import type { DocumentType, Order, OrderEvent, Trip } from '../../types/api';
 import type { CalendarDate } from '../../types/records';
 import { getChildRows, type Tables } from '../tables';
 import { createAppSelector } from './createAppSelector';
@@ -17,9 +17,6 @@ import { getEntryContent } from './journalContent';
 import { selectOrderDrafts } from './journalDrafts';
 import { selectOrderSummaries, selectOrderSummary } from './orders';
 import { selectProfile } from './profile';
-
-/** The act count is the median of this many of the latest similar signings. */
-const SIMILAR_ORDER_COUNT = 5;
 
 export const selectCheckInContext = createAppSelector(
   [
@@ -37,7 +34,6 @@ export const selectCheckInContext = createAppSelector(
     const visitTime = getVisitTime(order, now);
     const visitDate = toCalendarDate(visitTime);
     const otherVisits = listVisits(tables, summaries, visitDate).filter(visit => visit.order.id !== order.id);
-    const similarOrders = listSimilarOrders(summaries, order);
     return {
       summary,
       appointmentNumber: getUnusedAppointmentNumber(order, listCheckInEvents(tables, order)),
@@ -50,9 +46,9 @@ export const selectCheckInContext = createAppSelector(
         nextVisit: otherVisits.find(visit => visit.time > visitTime),
       },
       tripsById: tables.trips.byId,
-      loggedMiles: sumBy(listManualTrips(tables, order, visitDate), trip => trip.miles),
+      loggedMiles: sumMiles(listManualTrips(tables, order, visitDate)),
       usualActCount: getUsualActCount(
-        similarOrders.flatMap(similarOrder => toPastSigning(tables, similarOrder) ?? []),
+        listPastSignings(tables, summaries, order.docType),
         countSigners(order),
       ),
       journalSignerNames: listJournalSignerNames(tables, order),
@@ -104,13 +100,14 @@ function listManualTrips(tables: Tables, order: Order, date: CalendarDate): Trip
   return trips.filter(trip => !checkInTrips.includes(trip));
 }
 
-/** Returns the latest completed orders of the same document type, latest first, with the same signer count if any has it. */
-function listSimilarOrders(summaries: readonly OrderSummary[], order: Order): Order[] {
-  const ordersOfType = summaries
-    .map(summary => summary.order)
-    .filter(other => other.status === 'completed' && other.docType === order.docType);
-  const closestOrders = ordersOfType.filter(other => countSigners(other) === countSigners(order));
-  return (closestOrders.length > 0 ? closestOrders : ordersOfType).slice(-SIMILAR_ORDER_COUNT).reverse();
+function listPastSignings(
+  tables: Tables,
+  summaries: readonly OrderSummary[],
+  docType: DocumentType,
+): PastSigning[] {
+  return summaries
+    .filter(({ order }) => order.status === 'completed' && order.docType === docType)
+    .flatMap(({ order }) => toPastSigning(tables, order) ?? []);
 }
 
 /** The journal outranks the check-in's answer, because drafts can be added and removed afterwards. */
