@@ -61,6 +61,13 @@ it('drops a reply that arrives after sign-out', async () => {
   expect(getStore('records').size).toBe(0);
 });
 
+it('stores nothing of an action that finishes after the account is deleted', async () => {
+  await phone.account.endSession('accountDeleted');
+
+  expect(() => phone.addOrder()).toThrow('closed');
+  expect(getStore('outbox').size).toBe(0);
+});
+
 it('shows another owner on the same phone nothing of the first', async () => {
   phone.addOrder();
 

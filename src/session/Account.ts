@@ -30,7 +30,7 @@ export class Account implements ThunkContext {
     const { clock, files } = services;
     const api = (this.api = services.api.withToken(session.token));
     const store = (this.store = createStore(this));
-    this.replica = new Replica(storage, clock, store.dispatch, () => this.requestSync());
+    this.replica = new Replica(storage, clock, store.dispatch, () => this.requestSync(), signal);
     this.fileTransfers = new FileTransfers({
       ownerId: session.ownerId,
       api,
@@ -66,7 +66,7 @@ export class Account implements ThunkContext {
   }
 
   loadJournal(): Promise<void> {
-    return this.replica.loadJournal(this.abortController.signal);
+    return this.replica.loadJournal();
   }
 
   /** Syncs now, and from now on after each save, live update and connectivity change. */

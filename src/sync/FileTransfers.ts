@@ -170,7 +170,7 @@ function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && !error.isTransient && error.status !== 401 && error.status !== 404;
 }
 
-/** Runs steps in order. One failing file does not block the rest, but a lost connection or an abort does. */
+/** Runs steps in order. One failing file does not end the pass, but a lost connection or an abort does. */
 async function runAll(steps: (() => Promise<unknown>)[], signal: AbortSignal): Promise<void> {
   const errors: unknown[] = [];
   for (const runStep of steps) {

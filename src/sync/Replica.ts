@@ -17,6 +17,7 @@ import {
   type OutboxEntry,
 } from './outbox';
 import { OutboxQueue } from './OutboxQueue';
+import { throwIfAborted } from './RetryingTask';
 import { type RowKey, TablePublisher } from './TablePublisher';
 
 /**
@@ -33,6 +34,7 @@ export class Replica {
     private readonly clock: Services['clock'],
     private readonly dispatch: Dispatch,
     private readonly requestSync: () => void,
+    private readonly signal: AbortSignal,
   ) {
     this.outbox = new OutboxQueue(storage);
     this.companyAliases = storage.readCompanyAliases();
@@ -49,8 +51,8 @@ export class Replica {
     );
   }
 
-  loadJournal(signal: AbortSignal): Promise<void> {
-    return this.publisher.publishJournal(signal);
+  loadJournal(): Promise<void> {
+    return this.publisher.publishJournal(this.signal);
   }
 
   getOutbox(): readonly OutboxEntry[] {
@@ -59,6 +61,8 @@ export class Replica {
 
   /** Saves one user action as one changeset. label names the action on the Sync screen. */
   commit(label: string, requestedChanges: Change[]): void {
+    // An action that waited for a file or a reply must not write to a phone that was wiped meanwhile.
+    throwIfAborted(this.signal);
     const changes = applyCompanyAliases(cleanChanges(requestedChanges), this.companyAliases);
     if (changes.length === 0) {
       return;

@@ -62,7 +62,7 @@ export async function rejectAfterAbort<Result>(
   }
 }
 
-function throwIfAborted(signal: AbortSignal): void {
+export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) {
     throw new Error('The account was closed');
   }
