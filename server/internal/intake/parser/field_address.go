@@ -32,15 +32,14 @@ var (
 	meetingCues = newPhraseSet(`meet, meeting, sign at, signing at, signs at, signing is at, signing will be, sign in, signing in, go to, come to,
 		come by, head to, be at, held at, take place, takes place, location, signing address, new address, correct address, staying,
 		lives, live at, living at, resides, residence, their home, his home, her home, my home, our home, their house, his house,
-		her house, my house, their place, his place, her place, his office, her office, their office, at work, he's at, she's at,
+		her house, my house, their apartment, his apartment, her apartment, their place, his place, her place, his office, her office, their office, at work, he's at, she's at,
 		they're at, we're at, i'm at, is at, are at, appointment, appt, attend`)
 	propertyCues = newPhraseSet(`property, property is at, prop, subject, buying, purchasing, selling, sold, refinancing, sale of, purchase of,
 		refinance of, refi of, refi on, heloc on, loan on, closing on, house on, condo on, moved out, rental, collateral, secured by, vacant`)
 	shippingCues = newPhraseSet(`return, returned, ship, shipped, send, sent, mail, mailed, drop, dropped, deliver, delivered, overnight, fedex, ups,
-		back to, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to, copyright, rights reserved,
-		unsubscribe, powered by, headquarters`)
+		back to, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to`)
 	companyAddressLabels = newPhraseSet(`company, firm, business, office, our`)
-	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved`)
+	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved, powered by, sent through, sent via, sent by, headquarters`)
 	placeLeadIns         = newPhraseSet(`at, in, to, address, address is, addr, near`)
 
 	atPropertyPhrases = newPhraseSet(`same as property, same as the property, same as subject, at the property, at property, at subject,
@@ -108,9 +107,9 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 	hasLabelRole = p.label.subject == returnSubject ||
 		hasLabelRole && !slices.Contains([]attribute{typeAttribute, identifierAttribute, amountAttribute}, p.label.attribute)
 	switch {
-	case p.isSuperseded(candidate.span) || shippingCues.occursAfter(meetingCues, before) && shippingCues.occursAfter(appointmentCues, before):
+	case p.isSuperseded(candidate.span) || isShippingDestination(before):
 		return unrelatedAddress
-	case propertyCues.occursAfter(meetingCues, before) && !atPropertyPhrases.occursIn(before) && labelRole != signingAddress:
+	case propertyCues.occursAfter(meetingCues, getLastStatement(before)) && !atPropertyPhrases.occursIn(before) && labelRole != signingAddress:
 		return propertyAddress
 	case hasLabelRole && !meetingCues.occursIn(before) || labelRole == signingAddress:
 		return labelRole
@@ -122,7 +121,8 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 		return unrelatedAddress
 	case p.isSubjectLine && candidate.hasStreet:
 		return propertyAddress
-	case p.isInSignature || companyAddressLabels.occursIn(p.label.text) || footerPhrases.matchesStart(p.getTextAfter(candidate.span)):
+	case p.isInSignature || companyAddressLabels.occursIn(p.label.text) ||
+		footerPhrases.occursIn(before) || footerPhrases.matchesStart(p.getTextAfter(candidate.span)):
 		return officeAddress
 	case p.label.attribute == addressAttribute || p.label.attribute == addressPartAttribute:
 		if precedingRole, exists := addressRolesBySubject[p.precedingSubject]; exists && precedingRole < uncuedAddress {
@@ -136,6 +136,11 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 	default:
 		return uncuedAddress
 	}
+}
+
+func isShippingDestination(before string) bool {
+	hasPreposition := placeLeadIns.occursAfter(shippingCues, before) || strings.Contains(before, ":") || shippingCues.matchesEnd(before)
+	return hasPreposition && shippingCues.occursAfter(meetingCues, before) && shippingCues.occursAfter(appointmentCues, before)
 }
 
 func isOwnerAddress(candidate address, owner Owner) bool {

@@ -109,7 +109,8 @@ func pickAppointmentMoments(m *message, isScheduled bool) (day, clock bestCandid
 				day.consider(candidate, score)
 			}
 			if candidate.clock != nil {
-				if score == clock.score && score < genericTimeLabelScore && !candidate.clock.resolve(m.sentAt).Equal(clock.value.clock.resolve(m.sentAt)) {
+				isTiedInProse := score > 0 && score == clock.score && score < genericTimeLabelScore
+				if isTiedInProse && !candidate.clock.resolve(m.sentAt).Equal(clock.value.clock.resolve(m.sentAt)) {
 					disputedScore = score
 				}
 				clock.consider(candidate, score)

@@ -28,6 +28,8 @@ var (
 	introductionLeadIns = newPhraseSet(`with, at, from, of, this is, it's`)
 	platformLeadIns     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from, loan through,
 		financed by, servicer, serviced by, underwritten by, agent for, insured by, branch of`)
+	thirdPartyLeadIns = newPhraseSet(`my lawyer, our lawyer, my attorney, our attorney, his attorney, her attorney, their attorney,
+		their agent, my agent, my realtor, copying, cc'ing`)
 	clientLeadIns = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
 	senderDivider = regexp.MustCompile(`(?i) via | on behalf of |[(|]| - `)
 )
@@ -196,6 +198,8 @@ func scoreOrganization(p *passage, organization span) int {
 	case lenderWords.occursIn(name) && !tradeWords.occursIn(name) && labelScore >= 0 && labelScore < hiringCueScore:
 		// A lender hires the notary only when the message is its own.
 		return (senderCompanyScore - 1) * countTrue(p.label.text == "" && (p.fillsLine(organization) || isSelfIntroduction(before)))
+	case thirdPartyLeadIns.occursIn(before):
+		return 0
 	case labelScore != 0:
 		return labelScore
 	case activityWords.matchesEnd(name) && !legalSuffixes.matchesEnd(name) && !p.fillsLine(organization) && !introductionLeadIns.matchesEnd(before) && !strings.HasPrefix(after, ":"):

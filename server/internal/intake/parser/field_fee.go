@@ -54,7 +54,7 @@ var (
 	conditionCues = newPhraseSet(`cancel, cancels, cancelled, canceled, cancellation, no show, no shows, no sign, non sign, not sign, doesn't sign,
 		refuse, refuses, refusal, adjourned, rescind, rescinds, incomplete, not close, not fund, falls through, error, errors, mistake, mistakes,
 		missed, missing, penalty, chargeback, deduct, deducted, deduction, docked, reduce, reduces, reduction, reduced by, be reduced, forfeit,
-		are charged, be charged, late fee, late scans, failure, if needed, if required, if requested, if applicable`)
+		are charged, be charged, late fee, late scans, late arrival, print only, trip only, travel only, first trip, last time, refer, referral, failure, if needed, if required, if requested, if applicable`)
 	unitPriceEndings = newPhraseSet(`per, each, ea, a page, a mile, a signature, a stamp, page, mile, mi, signature, hr, hour, month, mo, year, yr`)
 	raisePhrases     = newPhraseSet(`raise, raised, raising, increase, increased, increasing, bump, bumped, bumping, up, lowered, reduced, adjusted, approved, okayed, agreed`)
 	differenceLeadIn = newPhraseSet(`by`)
@@ -117,6 +117,9 @@ func sumMessageFee(m *message, isReply bool) (base bestCandidate[int], extraCent
 			isInAnotherList := base.score > 0 && passageIndex-lastFeeIndex > maxFeeListGap && !isSentenceLike(p.text) && !notaryFeeLabels.occursIn(p.label.text+" "+p.masked)
 			if role == unrelatedAmount || isInAnotherList && !isChange {
 				continue
+			}
+			if base.score == 0 && passageIndex-lastFeeIndex > maxFeeListGap {
+				extraCents = 0
 			}
 			lastFeeIndex = passageIndex
 			switch {

@@ -24,7 +24,7 @@ const (
 	labelledSignerName
 )
 
-const jobTitleList = `officer, processor, scheduler, coordinator, realtor, broker, agent, attorney, paralegal, assistant, manager, closer,
+const jobTitleList = `officer, processor, scheduler, coordinator, realtor, broker, agent, attorney, lawyer, paralegal, assistant, manager, closer,
 	specialist, notary, notary public, esq, lpo, department, team`
 
 var (

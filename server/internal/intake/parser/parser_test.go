@@ -73,6 +73,8 @@ func TestStartTime(t *testing.T) {
 		"When: 3/16 3:00 PM Eastern":                         "2027-03-16T14:00:00-05:00",
 		"We moved it from Thursday 2pm to Friday 4pm.":       "2027-01-22T16:00:00-06:00",
 		"Order date: 1/19/2027 9:00 AM\nAppt: 1/22 10:30 AM": "2027-01-22T10:30:00-06:00",
+		"9:41\nThe signing is on Friday.":                    "",
+		"Friday 2pm. Friday 4pm.":                            "",
 		"They can sign Friday at 2pm or 4pm.":                "",
 		"Date: 1/22/2027\nTime: TBD":                         "",
 		"Date: 2/30/2027\nTime: 2 PM":                        "",

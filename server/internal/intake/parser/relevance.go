@@ -13,7 +13,7 @@ var (
 		payment advice, payment has been, payment was, has been paid, was paid, you've been paid, sent you a payment, payout,
 		past due, statement of account, monthly statement, receipt, check was mailed, mailed your check, 1099, w 9,
 		as paid, newsletter, weekly, live class, online course, webinar, seminar, workshop, annual conference, training, register now, renew, renewal, expires soon, will expire,
-		password, verification code, has shipped, was delivered, has been delivered, out for delivery, subscription, coupon, promo, join our`)
+		password, verification code, has shipped, was delivered, has been delivered, out for delivery, subscription, coupon, promo, join our, will be closed, holiday hours`)
 )
 
 // isOrder reports whether fields are enough evidence that text offers or confirms a signing.
@@ -25,7 +25,8 @@ func isOrder(text string, fields api.ExtractedFields) bool {
 	case otherMailOpenings.occursIn(text[:min(len(text), openingByteCount)]):
 		return fields.Address != nil && (hasSigner || fields.FileNumber != nil) && factCount >= 4
 	case fields.DocType != nil || signingVocabulary.occursIn(text):
-		return keyFactCount > 0 || factCount >= 3
+		return keyFactCount >= 2 || fields.FileNumber != nil || fields.DocType != nil && factCount >= 2 ||
+			fields.StartsAt != nil && factCount >= 2
 	default:
 		return fields.FileNumber != nil && factCount >= 2 && fileWords.occursIn(text) ||
 			(fields.FileNumber != nil || fields.FeeCents != nil) && keyFactCount >= 2 && factCount >= 3 ||
