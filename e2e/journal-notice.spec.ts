@@ -99,10 +99,10 @@ test('the answer on keeping a journal is printed in the export, with the notice'
   account,
   phone,
 }) => {
-  await addEntry(account);
+  await addEntry(account, { performedAt: '2020-06-01T17:00:00.000Z' });
   await confirmAnswer(phone, 'Must you keep a journal?', 'Yes');
   await phone.tap('Export the journal');
-  await phone.tap('All', 'radio');
+  await phone.tap('Select the whole journal');
 
   const pdfPath = await phone.receiveFile(() => phone.tap('Share PDF'));
 

@@ -6,12 +6,12 @@ import {
   formatEntryCount,
   formatEntryNumber,
 } from '../domain/journal/entryFields';
-import type { ExportRange } from '../domain/journal/exportRange';
 import { buildHistory, describeAmendments, describeHistoryItem } from '../domain/journal/history';
 import type { JournalItem } from '../domain/journal/journalItem';
 import { sanitizeSignature, SIGNATURE_VIEW_BOX } from '../domain/journal/signature';
 import { describeChainStatus, type Mismatch, MISMATCH_MESSAGES } from '../domain/journal/verification';
 import { formatMoney } from '../domain/money';
+import { type DateRange, formatRangeDates } from '../domain/reports/dateRange';
 import { joinDetails } from '../domain/text';
 import type { JournalPayload, Profile } from '../types/api';
 import { html, type SafeHtml } from './html';
@@ -22,9 +22,9 @@ const STYLES = html`<style>
     table-layout: fixed;
     font-size: 10px;
   }
-  .journal td,
-  .journal th {
-    padding: 6px;
+  td,
+  th {
+    padding: 4px 6px;
   }
   .journal tbody {
     break-inside: avoid;
@@ -42,7 +42,7 @@ const STYLES = html`<style>
   .signature {
     display: block;
     width: 100%;
-    max-width: 240px;
+    max-width: 180px;
     fill: none;
     stroke: currentColor;
     stroke-width: 4;
@@ -79,7 +79,7 @@ export function renderJournalRow(
 /** notes is the notice with the notary's own statements. */
 export function renderJournalHtml(
   rows: SafeHtml[],
-  range: ExportRange,
+  range: DateRange,
   notes: string[],
   profile: Profile,
 ): string {
@@ -102,12 +102,7 @@ export function renderJournalHtml(
       </table>
     </section>
   `;
-  return renderPage(
-    profile,
-    'Journal',
-    `${formatDate(range.startDate)} to ${formatDate(range.endDate)}`,
-    content,
-  );
+  return renderPage(profile, 'Journal', formatRangeDates(range), content);
 }
 
 /** Returns one entry with its history. Nothing of any other entry is in it. */
@@ -137,7 +132,7 @@ export function renderEntryHtml(
       </tr>`,
   );
   const page = html`
-    ${STYLES}
+    ${STYLES} ${renderNotes(notes)}
     <section>
       <table>
         ${fieldRows}
@@ -151,7 +146,6 @@ export function renderEntryHtml(
         ${historyRows}
       </table>
     </section>
-    ${renderNotes(notes)}
   `;
   return renderPage(profile, 'Journal', formatEntryNumber(entry.seq), page);
 }

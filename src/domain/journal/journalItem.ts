@@ -1,11 +1,8 @@
 import type { JournalEntry, JournalPayload, JournalVersion } from '../../types/api';
 import type { CalendarDate } from '../../types/records';
-import { groupBy } from '../collections';
 import { toCalendarDate } from '../dates';
-import { filterByQuery, toSearchText } from '../text';
+import { toSearchText } from '../text';
 import { buildChain, isConfirmedVersion } from './versionChain';
-
-const ENTRY_NUMBER_PATTERN = /^(?:entry\s*)?#?(\d+)$/i;
 
 /** An entry with what lists, search and exports need of it. */
 export interface JournalItem {
@@ -41,30 +38,4 @@ export function buildJournalItem(
 export function getSyncRowId({ entry, versions }: JournalItem): string {
   const pendingVersions = versions.filter(version => !isConfirmedVersion(version));
   return pendingVersions.sort((a, b) => a.version - b.version)[0]?.id ?? entry.id;
-}
-
-/** Sorts items in place, latest act first. Acts at one time go by entry number, which a pending entry lacks. */
-export function sortJournalItems(items: JournalItem[]): JournalItem[] {
-  return items.sort(
-    (a, b) =>
-      b.performedTime - a.performedTime ||
-      (b.entry.seq ?? Number.MAX_SAFE_INTEGER) - (a.entry.seq ?? Number.MAX_SAFE_INTEGER),
-  );
-}
-
-/** Finds items by signer, document or exact entry number. */
-export function groupMatchesByDate(
-  items: readonly JournalItem[],
-  query: string,
-): Map<CalendarDate, JournalItem[]> {
-  return groupBy(searchJournalItems(items, query), item => item.performedOn);
-}
-
-function searchJournalItems(items: readonly JournalItem[], query: string): readonly JournalItem[] {
-  const digits = ENTRY_NUMBER_PATTERN.exec(query.trim())?.[1];
-  if (digits === undefined) {
-    return filterByQuery(items, query, item => item.searchText);
-  }
-  const entryNumber = Number(digits);
-  return items.filter(item => item.entry.seq === entryNumber || item.searchText.includes(digits));
 }

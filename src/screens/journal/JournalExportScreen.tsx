@@ -2,31 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { SkeletonList, useToast } from '../../components/common';
-import { DateField } from '../../components/form';
-import {
-  Button,
-  ChipGroup,
-  Columns,
-  IconTile,
-  ListCard,
-  ListRow,
-  Screen,
-  Text,
-  toOptions,
-} from '../../components/ui';
+import { Button, Columns, IconTile, ListCard, ListRow, Screen, Text } from '../../components/ui';
 import { formatEntryCount } from '../../domain/journal/entryFields';
-import {
-  EXPORT_PERIOD_LABELS,
-  type ExportPeriod,
-  type ExportRange,
-  getExportRange,
-  listItemsInRange,
-} from '../../domain/journal/exportRange';
+import { listItemsInRange } from '../../domain/journal/journalDays';
+import { formatRangeDates, getPeriod } from '../../domain/reports/dateRange';
 import { useToday } from '../../hooks/useNow';
 import { useAppDispatch } from '../../hooks/useStore';
 import { shareJournalCsv, shareJournalPdf } from '../../store/actions/journalExport';
+import { RangePicker } from '../reports/RangePicker';
 import { JournalNotice } from './JournalNotice';
-import { useJournalItems } from './useJournalItems';
+import { useJournalDays } from './useJournalDays';
 
 const SHARE_ACTIONS = { pdf: shareJournalPdf, csv: shareJournalCsv };
 
@@ -36,11 +21,10 @@ export function JournalExportScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const today = useToday();
-  const items = useJournalItems();
-  const [selection, setSelection] = useState<ExportPeriod | ExportRange>('thisYear');
-  const period = typeof selection === 'string' ? selection : null;
-  const range = typeof selection === 'string' ? getExportRange(selection, items ?? [], today) : selection;
-  const entryCount = listItemsInRange(items ?? [], range).length;
+  const days = useJournalDays();
+  const [range, setRange] = useState(getPeriod('year', today));
+  const wholeRange = { startDate: days?.at(-1)?.date ?? today, endDate: days?.[0]?.date ?? today };
+  const entryCount = listItemsInRange(days ?? [], range).length;
 
   // Leaving the screen cancels a long export, so that no share sheet opens over another screen.
   const abortControllerRef = useRef<AbortController>(null);
@@ -75,37 +59,22 @@ export function JournalExportScreen(): ReactElement {
       }
     >
       <JournalNotice />
-      <ChipGroup
-        label="Period"
-        options={toOptions(EXPORT_PERIOD_LABELS)}
-        value={period}
-        onChange={setSelection}
-        isScrollable
-      />
-      <Columns>
-        <DateField
-          label="From"
-          value={range.startDate}
-          onChange={startDate => setSelection({ ...range, startDate })}
-        />
-        <DateField
-          label="To"
-          value={range.endDate}
-          error={range.endDate < range.startDate ? 'This is before the first day' : undefined}
-          onChange={endDate => setSelection({ ...range, endDate })}
-        />
-      </Columns>
-      {items ? (
+      <RangePicker today={today} range={range} onChange={setRange} />
+      {days ? (
         <ListCard>
           <ListRow
             title={entryCount > 0 ? formatEntryCount(entryCount) : 'No entries on these dates'}
-            subtitle={
-              entryCount > 0
-                ? 'With their amendments and the requirements notice'
-                : 'Pick other dates to export'
-            }
+            subtitle={formatRangeDates(range)}
             leading={<IconTile name="menu-book" tone={entryCount > 0 ? 'purple' : 'neutral'} />}
           />
+          {(wholeRange.startDate < range.startDate || wholeRange.endDate > range.endDate) && (
+            <Button
+              label="Select the whole journal"
+              variant="plain"
+              size="small"
+              onPress={() => setRange(wholeRange)}
+            />
+          )}
         </ListCard>
       ) : (
         <SkeletonList label="Loading your journal" rowCount={1} />

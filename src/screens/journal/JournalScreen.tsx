@@ -11,18 +11,19 @@ import { SearchField } from '../../components/form';
 import { Button, GroupedList, IconButton, type ListGroup, Screen } from '../../components/ui';
 import { formatDate } from '../../domain/dates';
 import type { DraftGroup } from '../../domain/journal/draftGroup';
-import { groupMatchesByDate, type JournalItem } from '../../domain/journal/journalItem';
+import { type JournalDay, searchJournalDays } from '../../domain/journal/journalDays';
+import type { JournalItem } from '../../domain/journal/journalItem';
 import { getSigningName } from '../../domain/orders/signerNames';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector, useRow } from '../../hooks/useStore';
-import { selectRecentJournalItems } from '../../store/selectors/journal';
+import { selectRecentJournalDays } from '../../store/selectors/journal';
 import { selectDraftGroups } from '../../store/selectors/journalDrafts';
 import type { ScreenProps } from '../../types/navigation';
 import type { CalendarDate } from '../../types/records';
 import { DraftGroupRow } from './DraftGroupRow';
 import { EntryRow } from './EntryRow';
 import { JournalNotice } from './JournalNotice';
-import { useJournalItems } from './useJournalItems';
+import { useJournalDays } from './useJournalDays';
 
 /** More would push the entries off the screen. */
 const COLLAPSED_DRAFT_GROUP_COUNT = 3;
@@ -34,19 +35,22 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
   const [query, setQuery] = useState('');
   const [draftGroupLimit, setDraftGroupLimit] = useState(COLLAPSED_DRAFT_GROUP_COUNT);
   const isSearching = query.trim() !== '';
-  const allItems = useJournalItems(orderId);
+  const allDays = useJournalDays(orderId);
   // The latest entries stand in while a long journal is indexed. A search waits, so that it never misses one.
-  const items = useAppSelector(
-    state => allItems ?? (orderId || isSearching ? null : selectRecentJournalItems(state)),
+  const days = useAppSelector(
+    state => allDays ?? (orderId || isSearching ? null : selectRecentJournalDays(state)),
   );
   const isJournalEmpty = useAppSelector(
     state => state.sync.isJournalLoaded && state.tables.journalEntries.byId.size === 0,
   );
-  const hasNoEntries = isJournalEmpty || allItems?.length === 0;
+  const hasNoEntries = isJournalEmpty || allDays?.length === 0;
   const draftGroups = useAppSelector(selectDraftGroups).filter(
     group => !isSearching && (orderId === undefined || group.orderId === orderId),
   );
-  const dateGroups = useMemo(() => listDateGroups(items ?? [], query, today), [items, query, today]);
+  const dateGroups = useMemo(
+    () => searchJournalDays(days ?? [], query).map(day => toListGroup(day, today)),
+    [days, query, today],
+  );
   const addEntry = (): void => navigation.navigate('JournalEntryForm', { orderId });
 
   function renderEmptyState(): ReactElement {
@@ -61,7 +65,7 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
         />
       );
     }
-    return allItems ? <NoSearchResults query={query} /> : <SkeletonList label="Loading your journal" />;
+    return allDays ? <NoSearchResults query={query} /> : <SkeletonList label="Loading your journal" />;
   }
 
   const actions = (
@@ -121,15 +125,11 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
   );
 }
 
-function listDateGroups(
-  items: readonly JournalItem[],
-  query: string,
-  today: CalendarDate,
-): ListGroup<JournalItem>[] {
-  return Array.from(groupMatchesByDate(items, query), ([date, itemsOfDate]) => ({
+function toListGroup({ date, items }: JournalDay, today: CalendarDate): ListGroup<JournalItem> {
+  return {
     key: date,
     title: () =>
       formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEEE, MMMM d' : 'EEEE, MMMM d, yyyy'),
-    items: itemsOfDate,
-  }));
+    items,
+  };
 }

@@ -8,8 +8,8 @@ import {
 } from '../../../dev/testing/journalActions';
 import { TestDevice } from '../../../dev/testing/TestDevice';
 import { buildHistory } from '../../domain/journal/history';
-import { groupMatchesByDate } from '../../domain/journal/journalItem';
-import { selectJournalItem, selectJournalItems } from '../selectors/journal';
+import { searchJournalDays } from '../../domain/journal/journalDays';
+import { selectJournalItem, selectJournalDays } from '../selectors/journal';
 import { selectHomeStateRequirements } from '../selectors/journalRequirements';
 import { amendEntry, saveRequirements } from './journal';
 import { updateProfile } from './profile';
@@ -131,10 +131,7 @@ describe('the list', () => {
   });
 
   it('groups by the local date of the act, latest first', () => {
-    expect([...groupMatchesByDate(selectJournalItems(phone.state), '').keys()]).toEqual([
-      '2026-12-31',
-      '2026-06-01',
-    ]);
+    expect(selectJournalDays(phone.state).map(day => day.date)).toEqual(['2026-12-31', '2026-06-01']);
   });
 
   it.each([
@@ -145,7 +142,7 @@ describe('the list', () => {
     ['Entry 1', [1]],
     ['4506', [2]],
   ])('finds for %p the entries %j', (query, expectedNumbers) => {
-    const matches = [...groupMatchesByDate(selectJournalItems(phone.state), query).values()].flat();
+    const matches = searchJournalDays(selectJournalDays(phone.state), query).flatMap(day => day.items);
 
     expect(matches.map(item => item.entry.seq)).toEqual(expectedNumbers);
   });

@@ -7,7 +7,7 @@ import {
   recordDrafts,
 } from '../../../dev/testing/journalActions';
 import { TestDevice } from '../../../dev/testing/TestDevice';
-import { selectJournalItem, selectJournalItems } from '../selectors/journal';
+import { selectJournalItem, selectJournalDays } from '../selectors/journal';
 import { selectRejectedEntries } from '../selectors/sync';
 import { keepConflictingText } from './journalConflicts';
 import { verifyEntry, verifyJournal } from './journalVerification';
@@ -58,7 +58,7 @@ describe('two devices record the same draft', () => {
   it('keeps the second device’s text as new entries', async () => {
     await keepTabletText();
 
-    expect(selectJournalItems(phone.state).map(item => item.content?.docTitle)).toEqual([
+    expect(selectJournalDays(phone.state)[0]?.items.map(item => item.content?.docTitle)).toEqual([
       'Tablet affidavit',
       'Tablet deed',
       'Phone deed',

@@ -5,12 +5,13 @@ import { buildJournalCsvRow, JOURNAL_CSV_HEADER } from '../../documents/journalC
 import type { SafeHtml } from '../../documents/html';
 import { renderEntryHtml, renderJournalHtml, renderJournalRow } from '../../documents/journalHtml';
 import { formatEntryCount, formatEntryNumber } from '../../domain/journal/entryFields';
-import { type ExportRange, listItemsInRange } from '../../domain/journal/exportRange';
+import { listItemsInRange } from '../../domain/journal/journalDays';
 import type { JournalItem } from '../../domain/journal/journalItem';
 import { listExportNotes } from '../../domain/journal/notice';
 import { findMismatch, type Mismatch } from '../../domain/journal/verification';
+import type { DateRange } from '../../domain/reports/dateRange';
 import { UserError } from '../../domain/UserError';
-import { selectJournalItem, selectJournalItems } from '../selectors/journal';
+import { selectJournalItem, selectJournalDays } from '../selectors/journal';
 import { selectHomeStateRequirements } from '../selectors/journalRequirements';
 import { selectProfile } from '../selectors/profile';
 import type { AppThunk, RootState } from '../store';
@@ -22,10 +23,10 @@ import { shareAsPdf } from './sharing';
 /** About 200 pages. The phone lays a whole PDF out in memory. */
 const MAX_PDF_ENTRY_COUNT = 2000;
 
-export function shareJournalPdf(range: ExportRange, signal: AbortSignal): AppThunk<Promise<void>> {
+export function shareJournalPdf(range: DateRange, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
-    const items = listItemsInRange(selectJournalItems(state), range);
+    const items = listItemsInRange(selectJournalDays(state), range);
     if (items.length > MAX_PDF_ENTRY_COUNT) {
       throw new UserError(
         `One PDF holds up to ${formatEntryCount(MAX_PDF_ENTRY_COUNT)}. Pick fewer dates, or share a CSV.`,
@@ -41,13 +42,13 @@ export function shareJournalPdf(range: ExportRange, signal: AbortSignal): AppThu
 }
 
 /** The notice follows the entries after a blank line, so that the header stays in the first row. */
-export function shareJournalCsv(range: ExportRange, signal: AbortSignal): AppThunk<Promise<void>> {
+export function shareJournalCsv(range: DateRange, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
     const state = getState();
     const writer = await services.files.createTemporaryFile(getFileName(range, 'csv'), 'text/csv');
     await writer.append(strToU8(formatCsv([JOURNAL_CSV_HEADER])));
     await processInBatches(
-      listItemsInRange(selectJournalItems(state), range),
+      listItemsInRange(selectJournalDays(state), range),
       VERIFICATION_BATCH_SIZE,
       signal,
       batch =>
@@ -79,6 +80,6 @@ function selectExportNotes(state: RootState): string[] {
   return listExportNotes(selectHomeStateRequirements(state));
 }
 
-function getFileName({ startDate, endDate }: ExportRange, extension: string): string {
+function getFileName({ startDate, endDate }: DateRange, extension: string): string {
   return `Journal ${startDate} to ${endDate}.${extension}`;
 }

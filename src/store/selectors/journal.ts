@@ -1,4 +1,5 @@
-import { buildJournalItem, type JournalItem, sortJournalItems } from '../../domain/journal/journalItem';
+import { groupItemsByDay, type JournalDay } from '../../domain/journal/journalDays';
+import { buildJournalItem, type JournalItem } from '../../domain/journal/journalItem';
 import type { JournalEntry } from '../../types/api';
 import type { RootState } from '../store';
 import { getChildRows, type Tables } from '../tables';
@@ -21,8 +22,8 @@ export function getJournalItem(entry: JournalEntry, versionTable: Tables['journa
   return item;
 }
 
-function listItems(entries: readonly JournalEntry[], versionTable: Tables['journalVersions']): JournalItem[] {
-  return sortJournalItems(entries.map(entry => getJournalItem(entry, versionTable)));
+function listDays(entries: readonly JournalEntry[], versionTable: Tables['journalVersions']): JournalDay[] {
+  return groupItemsByDay(entries.map(entry => getJournalItem(entry, versionTable)));
 }
 
 function selectVersionTable(state: RootState): Tables['journalVersions'] {
@@ -39,11 +40,11 @@ export const selectJournalEntries = createAppSelector([state => state.tables.jou
 );
 
 /** Every entry, latest first. It parses each payload that indexJournal has not reached yet. */
-export const selectJournalItems = createAppSelector([selectJournalEntries, selectVersionTable], listItems);
+export const selectJournalDays = createAppSelector([selectJournalEntries, selectVersionTable], listDays);
 
-export const selectOrderJournalItems = createAppSelector(
+export const selectOrderJournalDays = createAppSelector(
   [(state, orderId: string) => getChildRows(state.tables.journalEntries, orderId), selectVersionTable],
-  listItems,
+  listDays,
 );
 
 const selectRecentEntries = createAppSelector([selectJournalEntries], entries => {
@@ -52,12 +53,16 @@ const selectRecentEntries = createAppSelector([selectJournalEntries], entries =>
 });
 
 /** The entries recorded last whose versions have loaded, latest first. */
-export const selectRecentJournalItems = createAppSelector(
+export const selectRecentJournalDays = createAppSelector(
   [selectRecentEntries, selectVersionTable],
-  (entries, versions) => listItems(entries, versions).filter(item => item.chain.length > 0),
+  (entries, versions) =>
+    listDays(
+      entries.filter(entry => versions.byParentId.has(entry.id)),
+      versions,
+    ),
 );
 
 /** The fee of the latest act, which the forms suggest. */
 export function selectUsualActFee(state: RootState): number {
-  return selectRecentJournalItems(state)[0]?.content?.feeCents ?? 0;
+  return selectRecentJournalDays(state)[0]?.items[0]?.content?.feeCents ?? 0;
 }

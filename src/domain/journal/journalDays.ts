@@ -1,0 +1,54 @@
+import type { CalendarDate } from '../../types/records';
+import { groupBy } from '../collections';
+import { type DateRange, isInRange } from '../reports/dateRange';
+import { toSearchText } from '../text';
+import type { JournalItem } from './journalItem';
+
+const ENTRY_NUMBER_PATTERN = /^(?:entry\s*)?#?(\d+)$/i;
+
+/** The acts of one local date, latest first. */
+export interface JournalDay {
+  date: CalendarDate;
+  items: readonly JournalItem[];
+}
+
+/** Returns the days latest first. Sorting within each day takes far fewer comparisons than sorting every item. */
+export function groupItemsByDay(items: readonly JournalItem[]): JournalDay[] {
+  return Array.from(
+    groupBy(items, item => item.performedOn),
+    ([date, itemsOfDay]) => ({ date, items: itemsOfDay.sort(compareItems) }),
+  ).sort((a, b) => (a.date < b.date ? 1 : -1));
+}
+
+/** Finds items by signer, document or exact entry number. */
+export function searchJournalDays(days: readonly JournalDay[], query: string): readonly JournalDay[] {
+  const digits = ENTRY_NUMBER_PATTERN.exec(query.trim())?.[1];
+  if (digits !== undefined) {
+    const entryNumber = Number(digits);
+    return filterDays(days, item => item.entry.seq === entryNumber || item.searchText.includes(digits));
+  }
+  const words = toSearchText(query).split(/\s+/).filter(Boolean);
+  return words.reduce((matches, word) => filterDays(matches, item => item.searchText.includes(word)), days);
+}
+
+/** Returns the items in range earliest first, as a book reads. */
+export function listItemsInRange(days: readonly JournalDay[], range: DateRange): JournalItem[] {
+  return days.flatMap(day => (isInRange(day.date, range) ? day.items : [])).reverse();
+}
+
+function filterDays(
+  days: readonly JournalDay[],
+  isMatch: (item: JournalItem) => boolean,
+): readonly JournalDay[] {
+  return days
+    .map(({ date, items }) => ({ date, items: items.filter(isMatch) }))
+    .filter(day => day.items.length > 0);
+}
+
+/** Acts at one time go by entry number, which a pending entry lacks. */
+function compareItems(a: JournalItem, b: JournalItem): number {
+  return (
+    b.performedTime - a.performedTime ||
+    (b.entry.seq ?? Number.MAX_SAFE_INTEGER) - (a.entry.seq ?? Number.MAX_SAFE_INTEGER)
+  );
+}
