@@ -1,0 +1,58 @@
+package parser
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// minAsideWordCount keeps a short fragment, such as "Acme only", from passing for an aside.
+const minAsideWordCount = 3
+
+var clauseSeparator = regexp.MustCompile(`[,;.!?:—] | - `)
+
+var (
+	wordsBeforeName = strings.Fields("for from with at in about during since does has only just mean")
+	wordsAfterName  = strings.Fields("owe pay balance title escrow")
+)
+
+// scanWithoutAsides leaves out the clauses that only explain why the user asks, as in "my CPA is bugging me, what did I spend?".
+func scanWithoutAsides(question string, context Context) *sentence {
+	whole := scanSentence(question, context)
+	clauses := clauseSeparator.Split(question, -1)
+	if len(whole.unknownWords) == 0 || len(clauses) == 1 {
+		return whole
+	}
+	clauses = slices.DeleteFunc(clauses, func(clause string) bool {
+		return scanSentence(clause, Context{Today: context.Today}).isAsideOf(whole)
+	})
+	remainder := scanSentence(strings.Join(clauses, ", "), context)
+	if remainder.findTopic() == "" || remainder.has(pronoun) || remainder.hasWord("that", "then", "there") {
+		return whole
+	}
+	return remainder
+}
+
+// isAsideOf reports whether s, a clause scanned without names, is a remark about the user that states no condition.
+func (s *sentence) isAsideOf(whole *sentence) bool {
+	holdsName := slices.ContainsFunc(s.unknownWords, func(word string) bool { return !slices.Contains(whole.unknownWords, word) })
+	holdsCondition := holdsName || s.periodCount > 0 || len(s.filters) > 0 || len(s.unsupportedWords) > 0 || s.hasUnknownName()
+	isQuestion := s.has(howMany, howMuch, who, which, when, where, permission, advice) || s.hasWord("what")
+	return len(s.tokens) >= minAsideWordCount && len(s.unknownWords) > 0 && !holdsCondition && !isQuestion &&
+		!s.hasWord("only", "just") && !(s.has(negation) && s.hasWord("count", "counting", "include", "including"))
+}
+
+// isNamePosition reports whether the token at index stands where a name would, as in "from X" and "X owes".
+func (s *sentence) isNamePosition(index int) bool {
+	return (index > 0 && slices.Contains(wordsBeforeName, s.tokens[index-1].word)) ||
+		(index+1 < len(s.tokens) && slices.Contains(wordsAfterName, s.tokens[index+1].word))
+}
+
+func (s *sentence) hasUnknownName() bool {
+	for index, item := range s.tokens {
+		if s.isNamePosition(index) && slices.Contains(s.unknownWords, item.typed) {
+			return true
+		}
+	}
+	return false
+}

@@ -1,0 +1,77 @@
+package parser
+
+import (
+	"slices"
+
+	"inkroute.app/server/internal/assistant/query"
+)
+
+var balanceTopics = []query.Topic{query.Owed, query.Overdue, query.Due, query.Invoices}
+
+// topicsByConcept lists the topics that account for a concept. Under any other topic, the answer would ignore it.
+var topicsByConcept = map[concept][]query.Topic{
+	owed:       append([]query.Topic{query.Signings, query.Uninvoiced, query.Documents}, balanceTopics...),
+	overdue:    {query.Overdue, query.Invoices},
+	billed:     {query.Invoices, query.Uninvoiced, query.Owed, query.DaysToPay, query.Companies},
+	uninvoiced: {query.Uninvoiced, query.Invoices},
+	need:       append([]query.Topic{query.Uninvoiced, query.Documents, query.Schedule, query.Companies}, balanceTopics...),
+	earn:       {query.Income, query.Profit, query.Signings, query.Schedule, query.Uninvoiced, query.ActFees},
+	profit:     {query.Profit},
+	receive:    append([]query.Topic{query.Payments, query.DaysToPay, query.Signings, query.ActFees}, balanceTopics...),
+	spend:      {query.Expenses, query.Profit},
+	miles:      {query.Miles, query.Deduction, query.Schedule},
+	journal:    {query.Journal, query.ActFees},
+	dueBack:    {query.Documents, query.Signings, query.Schedule},
+	future:     {query.Schedule, query.Due, query.Documents, query.Owed, query.Deduction},
+	remaining:  append([]query.Topic{query.Schedule, query.Uninvoiced, query.Documents, query.Signings}, balanceTopics...),
+	longest:    append([]query.Topic{query.Miles, query.DaysToPay}, balanceTopics...),
+	shortest:   {query.Miles, query.DaysToPay},
+	fast:       {query.DaysToPay},
+}
+
+// isExpressedBy reports whether result accounts for every condition in the sentence.
+func (s *sentence) isExpressedBy(result query.Query) bool {
+	switch {
+	case len(s.unsupportedWords) > 0, len(s.ambiguousNames) > 0, s.periodCount > 1:
+		return false
+	case s.has(companySuffix) && !result.Filters.Has(query.Company, query.Vendor, query.DocType):
+		return false
+	case s.isAmountInMiles && result.Topic != query.Miles, !s.amount.IsZero() && result.GroupBy != "":
+		return false
+	default:
+		return result.IsValid() && s.fitsTopic(result) && s.usesNegation(result) && s.usesTimeWords(result)
+	}
+}
+
+// fitsTopic accepts any look-up of a signing, because its answer holds every field.
+func (s *sentence) fitsTopic(result query.Query) bool {
+	if result.Topic == query.Signings && result.Filters.IdentifiesRecord() {
+		return true
+	}
+	return !slices.ContainsFunc(s.concepts, func(item concept) bool {
+		topics, isRestricted := topicsByConcept[item]
+		// One also makes a payment or a trip, and asks how far behind a company is.
+		isIdiom := (item == earn && s.hasWord("make", "made") && !s.hasWord("and")) || (item == miles && s.hasSequence(miles, overdue))
+		return isRestricted && !isIdiom && !slices.Contains(topics, result.Topic)
+	})
+}
+
+func (s *sentence) usesNegation(result query.Query) bool {
+	return !s.has(negation) || result.Topic == query.Uninvoiced || result.Topic == query.Documents || s.asksForUnsentInvoices() ||
+		(s.asksForUnpaid() && (s.has(paid, pay, payment, receive) || s.hasWord("paid", "settled", "caught")))
+}
+
+// usesTimeWords detects the remains of a rate or of a period that was not understood, as in "the last week of May".
+func (s *sentence) usesTimeWords(result query.Query) bool {
+	switch {
+	case s.has(earlierPeriod, laterPeriod):
+		return false
+	case s.has(sequence):
+		isNeighbor := (result.Operation == query.Next || result.Operation == query.Last) && !result.Filters.IdentifiesRecord() && !s.hasWord("that")
+		return isNeighbor || result.Topic == query.DaysToPay || len(result.Filters[query.Company]) > 1
+	case result.GroupBy.IsCalendarUnit():
+		return !s.has(average) && (s.hasSuperlative() || s.has(each, which) || s.hasWord("monthly", "weekly") || (s.has(dayUnit) && s.hasWord("i")))
+	default:
+		return (result.GroupBy == query.Weekday && (s.hasSuperlative() || s.has(each))) || !s.has(weekUnit, monthUnit, quarterUnit, yearUnit, weekday)
+	}
+}

@@ -1,0 +1,126 @@
+package parser_test
+
+import (
+	"encoding/json"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"inkroute.app/server/internal/assistant/parser"
+	"inkroute.app/server/internal/assistant/query"
+)
+
+func buildContext() parser.Context {
+	context := parser.Context{Today: time.Date(2027, time.January, 20, 0, 0, 0, 0, time.UTC), FileNumbers: []string{"LO-26-4410", ""}}
+	for attribute, values := range (query.Filters{
+		query.Company: {"Lone Oak Title", "Brightline Closings, LLC", "Sign & Seal"},
+		query.Signer:  {"José O’Brien", "Bill Young", "Austin Ford"},
+		query.City:    {"Austin", ""},
+	}) {
+		for _, value := range values {
+			context.Names = append(context.Names, query.Name{Attribute: attribute, Value: value, Text: value})
+		}
+	}
+	return context
+}
+
+func TestNamesResolveToFilters(t *testing.T) {
+	loneOak, brightline := query.Filters{query.Company: {"Lone Oak Title"}}, query.Filters{query.Company: {"Brightline Closings, LLC"}}
+	for name, expected := range map[string]query.Filters{
+		"loneoak":                 loneOak,
+		"Oak Title":               loneOak,
+		"bright line":             brightline,
+		"brigthline":              brightline,
+		"Brightline Closings LLC": brightline,
+		"sign and seal":           {query.Company: {"Sign & Seal"}},
+		"the OBriens":             {query.Signer: {"José O’Brien"}},
+		"bill young":              {query.Signer: {"Bill Young"}},
+		"austin":                  {query.Signer: {"Austin Ford"}},
+		"people in austin":        {query.City: {"Austin"}},
+		"file 4410":               {query.FileNumber: {"LO-26-4410"}},
+	} {
+		result := parser.Parse("miles driven for "+name, buildContext())
+
+		assert.Equal(t, expected, result.Query.Filters, name)
+	}
+}
+
+func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
+	for _, question := range []string{
+		"what does Acme owe me",
+		"what did I earn last spring",
+		"what did I earn on February 30",
+		"what did I earn in March and in June",
+		"my income except Lone Oak",
+		"my signings that were not refinances",
+		"how many hospital signings did I do",
+		"my printing miles",
+		"my average monthly income",
+		"for Acme, how much am I owed",
+		"Acme keeps dodging me, how much do they owe",
+	} {
+		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
+	}
+}
+
+func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
+	for question, expected := range map[string]parser.Outcome{
+		"Can I deduct my mileage?":        parser.AdviceRequest,
+		"Should I drop Lone Oak?":         parser.AdviceRequest,
+		"Delete invoice 12":               parser.ActionRequest,
+		"How many miles is a marathon?":   parser.OffTopic,
+		"What's the weather in Austin?":   parser.OffTopic,
+		"Which orders do I need to bill?": parser.Understood,
+	} {
+		assert.Equal(t, expected, parser.Parse(question, buildContext()).Outcome, question)
+	}
+}
+
+func TestFollowUpEqualsTheWholeQuestion(t *testing.T) {
+	context := buildContext()
+	context.Previous = new(parser.Parse("what did I earn from Lone Oak this month", context).Query)
+
+	for followUp, wholeQuestion := range map[string]string{
+		"and last month?":       "what did I earn from Lone Oak last month",
+		"what about brightline": "what did I earn from Brightline this month",
+		"and miles?":            "miles for Lone Oak this month",
+		"all time":              "what did I earn from Lone Oak",
+		"what do they owe me":   "what does Lone Oak owe me",
+		"what am I owed":        "what am I owed",
+		"anything on friday?":   "my schedule for friday",
+	} {
+		expected := parser.Parse(wholeQuestion, buildContext())
+
+		require.Equal(t, parser.Understood, expected.Outcome, wholeQuestion)
+		assert.Equal(t, expected, parser.Parse(followUp, context), followUp)
+	}
+}
+
+// FuzzParse checks that any text parses, that a query survives the round trip through the app,
+// and that adding an unknown company to a question never leaves it understood.
+func FuzzParse(f *testing.F) {
+	for _, question := range []string{
+		"How much am I owed?", "refis for lone oak in twenty twenty six", "INV-0009", "invoices over $1,250.50 due by 2/14/27",
+		"who's my 1:30 tmrw", "between nov 15 and the 3rd of dec", "my CPA is nosy, miles for José O’Brien?", "file LO-26-4410", "",
+	} {
+		f.Add(question, "and last month?")
+	}
+	f.Fuzz(func(t *testing.T, question, followUp string) {
+		context := buildContext()
+		result := parser.Parse(question, context)
+		if result.Outcome != parser.Understood {
+			return
+		}
+		encoded, err := json.Marshal(result.Query)
+		require.NoError(t, err)
+		require.NoError(t, json.Unmarshal(encoded, &context.Previous))
+		require.True(t, context.Previous.IsValid())
+
+		assert.NotEqual(t, parser.Understood, parser.Parse(question+" for Zyxwvut", context).Outcome)
+		if next := parser.Parse(followUp, context); next.Outcome == parser.Understood {
+			assert.True(t, next.Query.IsValid())
+		}
+	})
+}

@@ -1,0 +1,156 @@
+package parser
+
+import (
+	"slices"
+	"strings"
+	"time"
+
+	"inkroute.app/server/internal/assistant/period"
+	"inkroute.app/server/internal/assistant/query"
+)
+
+// sentence is what the words of a question mean, before any rule combines them.
+type sentence struct {
+	tokens   []token
+	today    time.Time
+	concepts []concept
+	filters  query.Filters
+	// pastPeriod and futurePeriod are the two readings of the period. They differ for "friday" or "march".
+	pastPeriod, futurePeriod period.Period
+	periodCount              int
+	amount, dayCount         query.Bounds
+	isAmountInMiles          bool
+	ambiguousNames           []string
+	// unknownWords are outside the vocabulary. unsupportedWords are conditions that no query can express.
+	unknownWords, unsupportedWords []string
+}
+
+// scanSentence assigns every word of text to a name, a number, a period or a concept, or else reports it.
+func scanSentence(text string, context Context) *sentence {
+	s := &sentence{tokens: tokenize(text), today: context.Today, filters: query.Filters{}}
+	s.scanNames(context.Names)
+	s.correctTokens()
+	s.scanWith(readIdiom)
+	s.scanWith(s.readRecordNumber)
+	s.scanWith(s.readBounds)
+	s.scanWith(s.readPeriod)
+	s.scanWith(s.readClockTime)
+	s.scanWith(func(words []string) int { return s.readFileNumber(words, context.FileNumbers) })
+	s.scanWith(s.readPhrase)
+	for _, item := range s.tokens {
+		switch {
+		case item.isConsumed:
+		case hasDigit(item.word):
+			s.unsupportedWords = append(s.unsupportedWords, item.word)
+		default:
+			s.unknownWords = append(s.unknownWords, item.typed)
+		}
+	}
+	return s
+}
+
+// scanWith calls read at each unconsumed token, with the words up to the next consumed one.
+// It consumes as many tokens as read returns.
+func (s *sentence) scanWith(read func(words []string) (wordCount int)) {
+	for start := range s.tokens {
+		var words []string
+		for _, item := range s.tokens[start:] {
+			if item.isConsumed {
+				break
+			}
+			words = append(words, item.word)
+		}
+		if len(words) > 0 {
+			s.consumeTokens(start, read(words))
+		}
+	}
+}
+
+func (s *sentence) consumeTokens(start, count int) {
+	for index := range count {
+		s.tokens[start+index].isConsumed = true
+	}
+}
+
+// readIdiom reads "run me through", whose last word would otherwise start a period.
+func readIdiom(words []string) int {
+	_, wordCount := matchStart(idiomPattern, words)
+	return wordCount
+}
+
+func (s *sentence) readPeriod(words []string) int {
+	pastPeriod, wordCount := period.Parser{Today: s.today}.Parse(words)
+	futurePeriod, futureWordCount := period.Parser{Today: s.today, PrefersFuture: true}.Parse(words)
+	if futureWordCount > wordCount {
+		pastPeriod, wordCount = futurePeriod, futureWordCount
+	} else if futureWordCount < wordCount {
+		futurePeriod = pastPeriod
+	}
+	if wordCount == 0 || isFalsePeriod(words, wordCount) {
+		return 0
+	}
+	if s.periodCount == 0 || s.pastPeriod != pastPeriod {
+		s.periodCount++
+	}
+	s.pastPeriod, s.futurePeriod = pastPeriod, futurePeriod
+	return wordCount
+}
+
+// isFalsePeriod detects the verb in "may I" and the ordinal in "my 2nd signing".
+func isFalsePeriod(words []string, wordCount int) bool {
+	if wordCount == len(words) {
+		return false
+	}
+	lastWord, nextWord := words[wordCount-1], words[wordCount]
+	isBareOrdinal := ordinalPattern.MatchString(strings.Join(words[:wordCount], " "))
+	return (lastWord == "may" && nextWord == "i") ||
+		(isBareOrdinal && slices.Contains([]concept{signing, appointment, invoice, payment, highest, lowest, most, slow, fast}, meanings[nextWord].concept))
+}
+
+// readPhrase reads the longest phrase of the lexicon at the start of words.
+func (s *sentence) readPhrase(words []string) int {
+	for wordCount := min(len(words), maxPhraseWordCount); wordCount > 0; wordCount-- {
+		phrase := strings.Join(words[:wordCount], " ")
+		found, exists := meanings[phrase]
+		switch {
+		case !exists:
+			continue
+		case found.attribute != "":
+			s.filters.Add(found.attribute, found.value)
+		case found.concept == unsupported:
+			s.unsupportedWords = append(s.unsupportedWords, phrase)
+		case found.concept != filler:
+			s.concepts = append(s.concepts, found.concept)
+		}
+		return wordCount
+	}
+	return 0
+}
+
+// has reports whether the sentence contains one of concepts.
+func (s *sentence) has(concepts ...concept) bool {
+	return slices.ContainsFunc(s.concepts, func(item concept) bool { return slices.Contains(concepts, item) })
+}
+
+// hasSequence reports whether one of followers is the next concept after leader.
+func (s *sentence) hasSequence(leader concept, followers ...concept) bool {
+	for index := 1; index < len(s.concepts); index++ {
+		if s.concepts[index-1] == leader && slices.Contains(followers, s.concepts[index]) {
+			return true
+		}
+	}
+	return false
+}
+
+// hasWord reports whether the sentence contains one of words, also inside a phrase.
+func (s *sentence) hasWord(words ...string) bool {
+	return slices.ContainsFunc(s.tokens, func(item token) bool { return slices.Contains(words, item.word) })
+}
+
+func (s *sentence) isPastTense() bool {
+	return s.has(done) || s.hasWord("did", "was", "were", "had", "made", "earned")
+}
+
+func (s *sentence) hasSuperlative() bool {
+	return s.has(highest, lowest, most, least, worst, longest, shortest, slow, fast, busiest)
+}

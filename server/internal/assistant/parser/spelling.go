@@ -1,0 +1,78 @@
+package parser
+
+import (
+	"slices"
+	"strings"
+
+	"github.com/hbollon/go-edlib"
+
+	"inkroute.app/server/internal/assistant/period"
+)
+
+// The shortest words in which one or two arbitrary edits still leave little doubt about the intended word.
+const (
+	minLengthForOneEdit  = 6
+	minLengthForTwoEdits = 9
+)
+
+// countEdits returns the edit distance from typed to expected, or 0 when typed is not a plausible misspelling.
+// In a short word only a swapped, dropped, doubled or adjacent letter is plausible: other edits turn names into keywords.
+func countEdits(typed, expected string) int {
+	lengthDifference := len(expected) - len(typed)
+	if len(typed) < 3 || len(expected) < 3 || lengthDifference > 2 || lengthDifference < -2 {
+		return 0
+	}
+	if typed[0] != expected[0] && (typed[0] != expected[1] || typed[1] != expected[0]) {
+		return 0
+	}
+	distance := edlib.OSADamerauLevenshteinDistance(typed, expected)
+	isShortWordEdit := lengthDifference == 1 || slices.Equal(listLetters(typed), listLetters(expected)) ||
+		(lengthDifference == 0 && len(typed) > 3 && differsByAdjacentKey(typed, expected))
+	if (distance == 1 && (len(typed) >= minLengthForOneEdit || isShortWordEdit)) ||
+		(distance == 2 && max(len(typed), len(expected)) >= minLengthForTwoEdits) {
+		return distance
+	}
+	return 0
+}
+
+func differsByAdjacentKey(typed, expected string) bool {
+	const keyboardRows = "qwertyuiop asdfghjkl zxcvbnm poiuytrewq lkjhgfdsa mnbvcxz"
+	for index := range len(typed) {
+		if typed[index] != expected[index] {
+			return strings.Contains(keyboardRows, typed[index:index+1]+expected[index:index+1])
+		}
+	}
+	return false
+}
+
+func listLetters(word string) []rune {
+	return slices.Compact(slices.Sorted(slices.Values([]rune(word))))
+}
+
+// correctSpelling returns the word of the vocabulary that is nearest to typed. editCount is 0 when there is none.
+func correctSpelling(typed string) (correction string, editCount int) {
+	for _, word := range vocabularyByPriority {
+		for _, form := range []string{word, word + "s"} {
+			if count := countEdits(typed, form); count > 0 && (editCount == 0 || count < editCount) {
+				correction, editCount = word, count
+			}
+		}
+	}
+	return correction, editCount
+}
+
+// correctTokens respells unknown words. Where a name can stand, a correction could hide an unknown company,
+// so only a long keyword or a word of a period is accepted there.
+func (s *sentence) correctTokens() {
+	for index, item := range s.tokens {
+		if item.isKnown || item.isConsumed {
+			continue
+		}
+		correction, editCount := correctSpelling(item.typed)
+		isSafeAnywhere := slices.Contains(period.Keywords, correction) || (len(correction) >= minLengthForOneEdit && !isFiller(correction))
+		isSafeHere := editCount == 1 && correction[0] == item.typed[0] && !s.isNamePosition(index)
+		if isSafeAnywhere || isSafeHere {
+			s.tokens[index].word = correction
+		}
+	}
+}
