@@ -68,7 +68,7 @@ func (a *Assistant) AnswerQuestion(ctx context.Context, ownerID uuid.UUID, reque
 func (a *Assistant) parseQuestion(ctx context.Context, account *records.Account, request api.AssistantRequest) (parsed parser.Result, err error) {
 	parserContext := parser.Context{Today: account.GetToday(), Names: account.ListCompanyNames(), Previous: decodeQuery(request.PreviousQuery)}
 	parsed = parser.Parse(request.Question, parserContext)
-	if parsed.Outcome == parser.Understood && parser.UsesOnlyVocabulary(request.Question) {
+	if parsed.IsExact {
 		return parsed, nil
 	}
 	if parserContext.Names, parserContext.FileNumbers, err = account.ListAllNames(ctx); err != nil {

@@ -192,7 +192,9 @@ func TestInvalidPreviousQueryIsIgnored(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)
 
-	for _, previous := range []api.AssistantQuery{{}, {"topic": "salaries"}, {"topic": "owed", "period": 7}} {
+	for _, previous := range []api.AssistantQuery{{}, {"topic": "salaries"}, {"topic": "owed", "period": 7}, {
+		"topic": "owed", "operation": "total", "measure": "sum", "filters": apitest.Values{"invoiceNumber": []string{"\x00"}},
+	}} {
 		answer := sendRequest(t, client, api.AssistantRequest{Question: "and last month?", PreviousQuery: &previous})
 
 		assert.Contains(t, answer.Text, "I’m not sure")

@@ -12,7 +12,7 @@ import (
 const hintInstructions = `Classify a mobile notary's question about their own business records.
 topic: owed (unpaid invoices), overdue, due (invoices by due date), invoices, uninvoiced (work not yet billed), income (earned),
 profit (income less expenses), payments (received), daysToPay, signings (past orders and their fees), schedule (upcoming orders),
-documents (packages to return), miles, deduction (for mileage), expenses, journal (notarial acts), actFees (fees in the journal),
+documents (packages to return), miles, deduction (for mileage), expenses, journal (notarial acts), notarialFees (fees in the journal),
 companies (contact details) or settings (mileage rate, default fee). Use "" for anything else, and for requests for advice.
 conditions: quote, exactly as written, every name, place, period or other phrase that restricts which records count.`
 

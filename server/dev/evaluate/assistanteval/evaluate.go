@@ -19,7 +19,7 @@ type labelledQuestion struct {
 	// After holds the earlier questions of the conversation, for a follow-up.
 	After    []string
 	Question string
-	Expected Expectation
+	Expected expectation
 }
 
 func readCases(path string) ([]labelledQuestion, error) {

@@ -12,8 +12,8 @@ import (
 	"inkroute.app/server/internal/assistant/period"
 )
 
-// Expectation is the label of a question. With no value and no refusal, any answer that gives no figure is right.
-type Expectation struct {
+// expectation is the label of a question. With no value and no refusal, any answer that gives no figure is right.
+type expectation struct {
 	Declined bool
 	Value    *string
 	CitedIDs []string
@@ -37,7 +37,7 @@ var (
 	zeroPattern       = regexp.MustCompile(`(?i)\b(?:no|none|nothing)(?: |\.)`)
 )
 
-func (e Expectation) String() string {
+func (e expectation) String() string {
 	switch {
 	case e.Declined:
 		return "a refusal"
@@ -48,7 +48,7 @@ func (e Expectation) String() string {
 	}
 }
 
-func judgeAnswer(answer api.AssistantAnswer, expected Expectation) verdict {
+func judgeAnswer(answer api.AssistantAnswer, expected expectation) verdict {
 	switch {
 	case answer.Query == nil && expected.Value == nil && (answer.Declined || !expected.Declined):
 		return right

@@ -50,7 +50,7 @@ func Compose(ctx context.Context, account *records.Account, q query.Query) (Answ
 	case q.GroupBy != "":
 		return c.describeGroups(found), nil
 	}
-	switch found = mergeByID(found); {
+	switch found = c.mergeByID(found); {
 	case q.Operation != query.Total && q.Operation != query.List:
 		return c.describeSelection(ctx, found)
 	case q.Filters.IdentifiesRecord() && c.wording.isLookUp, q.Topic == query.Companies && q.Filters.Has(query.Company):
@@ -119,8 +119,11 @@ func selectExtremes[Item any](items []Item, operation query.Operation, getValue 
 	return slices.DeleteFunc(slices.Clone(items), func(item Item) bool { return getValue(item) != extreme })
 }
 
-// mergeByID adds up the records that cite the same row.
-func mergeByID(found []records.Record) []records.Record {
+// mergeByID adds up the records that cite the same row, which only the charges of an order do.
+func (c composer) mergeByID(found []records.Record) []records.Record {
+	if c.Topic != query.Income && c.Topic != query.Profit && c.Topic != query.Uninvoiced {
+		return found
+	}
 	merged := make([]records.Record, 0, len(found))
 	indexByID := make(map[uuid.UUID]int, len(found))
 	for _, record := range found {

@@ -6,6 +6,8 @@ import (
 	"maps"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"inkroute.app/server/internal/assistant/query"
 	"inkroute.app/server/internal/assistant/records"
 )
@@ -25,7 +27,7 @@ var figureTemplates = map[query.Measure]struct{ short, long string }{
 // describeGroups names the leading group of a ranking, or else lists the groups after their total.
 func (c composer) describeGroups(found []records.Record) Answer {
 	groups := c.groupRecords(found)
-	found = mergeByID(found)
+	found = c.mergeByID(found)
 	switch {
 	case len(groups) == 0:
 		return newAnswer(c.stateFigure(found), found)
@@ -61,7 +63,13 @@ func (c composer) describeLeaders(leaders []group) Answer {
 	}
 	figure := c.fillTemplate(template, leaders[0].members)
 	text := fmt.Sprintf("%s %s the %s%s: %s.", capitalize(JoinNames(names, "and")), verb, c.describeRanking(), c.describeScope(), figure)
-	return newAnswer(text, mergeByID(members))
+	// A record can be in several of the tied groups, as an order is under each of its signers.
+	isCited := map[uuid.UUID]bool{}
+	return newAnswer(text, slices.DeleteFunc(members, func(record records.Record) bool {
+		isRepeat := isCited[record.ID]
+		isCited[record.ID] = true
+		return isRepeat
+	}))
 }
 
 // describeRanking returns what the leader has, such as "highest income" or "most signings".
@@ -100,7 +108,7 @@ func (c composer) groupRecords(found []records.Record) []group {
 		}
 	}
 	for index, item := range groups {
-		groups[index].members = mergeByID(item.members)
+		groups[index].members = c.mergeByID(item.members)
 	}
 	return groups
 }

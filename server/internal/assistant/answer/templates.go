@@ -61,6 +61,8 @@ var topicWordings = map[query.Topic]topicWording{
 	query.Deduction: {noun: "trip", total: "Your mileage deduction is {sum} for {count}{scope}.", none: "You have no mileage deduction{scope}."},
 	query.Expenses:  {noun: "expense", total: "You spent {sum} on {count}{scope}.", none: "You have no {nouns}{scope}.", figureName: "spending"},
 	query.Journal:   {noun: "journal entry", total: "You recorded {count}{scope}.", none: "You recorded no {nouns}{scope}.", isLookUp: true},
-	query.ActFees:   {noun: "journal entry", total: "The fees on {count}{scope} total {sum}.", none: "You recorded no {nouns}{scope}."},
+	query.NotarialFees: {
+		noun: "record", total: "Your notarial fees{scope} are {sum}, with each order capped at its fee.", none: "You have no notarial fees{scope}.",
+	},
 	query.Companies: {noun: "company", total: "You have {count}{scope}.", none: "You have no {nouns}{scope}.", defaultPeriod: "in your directory"},
 }

@@ -30,6 +30,7 @@ func scanWithoutAsides(question string, context Context) *sentence {
 	if remainder.findTopic() == "" || remainder.has(pronoun) || remainder.hasWord("that", "then", "there") {
 		return whole
 	}
+	remainder.isApproximate = true
 	return remainder
 }
 
@@ -38,8 +39,8 @@ func (s *sentence) isAsideOf(whole *sentence) bool {
 	holdsName := slices.ContainsFunc(s.unknownWords, func(word string) bool { return !slices.Contains(whole.unknownWords, word) })
 	holdsCondition := holdsName || s.periodCount > 0 || len(s.filters) > 0 || len(s.unsupportedWords) > 0 || s.hasUnknownName()
 	isQuestion := s.has(howMany, howMuch, who, which, when, where, permission, advice) || s.hasWord("what")
-	return len(s.tokens) >= minAsideWordCount && len(s.unknownWords) > 0 && !holdsCondition && !isQuestion &&
-		!s.hasWord("only", "just") && !(s.has(negation) && s.hasWord("count", "counting", "include", "including"))
+	narrowsScope := s.hasWord("only", "just", "count", "include", "including", "leave", "skip", "ignore")
+	return len(s.tokens) >= minAsideWordCount && len(s.unknownWords) > 0 && !holdsCondition && !isQuestion && !narrowsScope
 }
 
 // isNamePosition reports whether the token at index stands where a name would, as in "from X" and "X owes".

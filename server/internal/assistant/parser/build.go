@@ -8,6 +8,9 @@ import (
 	"inkroute.app/server/internal/assistant/query"
 )
 
+// signerTopics are counted instead of summed, and under them "who" asks for a signer instead of a company.
+var signerTopics = []query.Topic{query.Signings, query.Schedule, query.Journal, query.Documents}
+
 // buildQuery applies the rest of the sentence to topic.
 func (s *sentence) buildQuery(topic query.Topic) query.Query {
 	result := query.Query{
@@ -43,7 +46,7 @@ func (s *sentence) findPeriod(topic query.Topic) period.Period {
 // findFilters adds the filters whose words mean something else under another topic, such as "fees" and "paid".
 func (s *sentence) findFilters(topic query.Topic) query.Filters {
 	filters := maps.Clone(s.filters)
-	if filters.Has(query.Company) {
+	if filters.Has(query.Company) || filters.IdentifiesRecord() {
 		delete(filters, query.CompanyKind)
 	}
 	switch {
@@ -52,6 +55,9 @@ func (s *sentence) findFilters(topic query.Topic) query.Filters {
 	case slices.Equal(filters[query.Method], []string{"check"}) && (topic == query.DaysToPay || topic == query.Owed || topic == query.Overdue):
 		// A check that has not arrived stands for any payment.
 		delete(filters, query.Method)
+	case topic == query.Schedule && s.hasWord("free", "available", "busy"):
+		// A signing that starts at another time can still overlap that one.
+		delete(filters, query.ClockTime)
 	case topic == query.Expenses && s.has(phone):
 		filters.Add(query.Category, "phone")
 	case topic == query.Expenses && s.hasWord("fee") && !filters.Has(query.Category, query.Vendor):
@@ -70,10 +76,13 @@ func (s *sentence) findFilters(topic query.Topic) query.Filters {
 
 func (s *sentence) findOperation(topic query.Topic) query.Operation {
 	isBalance := topic == query.Owed || topic == query.Overdue
+	// The invoice that is "most overdue" is the oldest. The company that is "most overdue" or "furthest behind" owes the most.
+	ranksByAge := (s.has(longest) && !s.hasWord("behind")) || ((s.has(longest) || s.hasSequence(most, overdue)) && !s.has(who, company))
+	asksHowFast := s.hasWord("how") && s.has(slow, fast) && !s.has(who)
 	switch {
-	case topic == query.DaysToPay && len(s.filters[query.Company]) == 1 && !s.has(invoice), s.hasWord("how") && s.has(slow, fast) && !s.has(who):
+	case asksHowFast, topic == query.DaysToPay && len(s.filters[query.Company]) == 1 && !s.has(invoice):
 		return query.Total
-	case isBalance && ((s.has(longest) && !s.hasWord("behind")) || (s.has(longest) || s.hasSequence(most, overdue)) && !s.has(who, company)):
+	case isBalance && ranksByAge:
 		return query.First
 	case topic == query.DaysToPay && s.hasWord("best"):
 		return query.Lowest
@@ -105,16 +114,22 @@ func (s *sentence) findGroup(partial query.Query) query.Attribute {
 	if group := s.findNamedGroup(partial.Topic); group != "" {
 		return group
 	}
-	companyCount := len(partial.Filters[query.Company])
-	isAboutSigners := slices.Contains([]query.Topic{query.Signings, query.Schedule, query.Journal, query.Documents}, partial.Topic)
+	for _, attribute := range []query.Attribute{query.Company, query.DocType, query.Category, query.Method, query.ActType} {
+		if len(partial.Filters[attribute]) > 1 {
+			return attribute
+		}
+	}
+	isAboutSigners := slices.Contains(signerTopics, partial.Topic)
 	switch {
 	case partial.Topic == query.Expenses && (s.has(who) || (s.has(where) && !s.hasWord("go", "going", "went"))):
 		return query.Vendor
-	case partial.Topic == query.Expenses && (s.has(most, least, where, each) && !s.asksForAverage()):
+	case partial.Topic == query.Expenses && s.has(most, least, where, each) && !s.asksForAverage() && !s.hasWord("one", "single"):
 		return query.Category
-	case companyCount == 1:
+	case partial.Topic == query.Journal && isRanking && s.hasWord("act") && !s.has(who):
+		return query.ActType
+	case partial.Filters.Has(query.Company):
 		return ""
-	case companyCount > 1, s.has(payer), partial.Topic == query.DaysToPay && isRanking && !s.hasSequence(which, invoice):
+	case s.has(payer), partial.Topic == query.DaysToPay && isRanking && !s.hasSequence(which, invoice):
 		return query.Company
 	case s.filters.Has(query.CompanyKind) && (isRanking || s.has(which)):
 		return query.Company
@@ -170,7 +185,7 @@ func (s *sentence) findMeasure(partial query.Query) query.Measure {
 		return query.Average
 	case partial.Topic == query.Signings && partial.GroupBy != "" && s.has(fee, pay):
 		return query.Average
-	case slices.Contains([]query.Topic{query.Signings, query.Schedule, query.Journal, query.Documents}, partial.Topic) && !s.has(money, earn, fee, pay) && !s.hasWord("much", "worth", "value"):
+	case slices.Contains(signerTopics, partial.Topic) && !s.has(money, earn, fee, pay) && !s.hasWord("much", "worth", "value"):
 		return query.Count
 	case s.hasSequence(most, countNouns...), s.hasSequence(least, countNouns...), s.hasWord("often", "common", "frequent"):
 		return query.Count

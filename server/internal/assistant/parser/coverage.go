@@ -10,22 +10,24 @@ var balanceTopics = []query.Topic{query.Owed, query.Overdue, query.Due, query.In
 
 // topicsByConcept lists the topics that account for a concept. Under any other topic, the answer would ignore it.
 var topicsByConcept = map[concept][]query.Topic{
-	owed:       append([]query.Topic{query.Signings, query.Uninvoiced, query.Documents}, balanceTopics...),
+	owed:       append([]query.Topic{query.Signings, query.Documents, query.DaysToPay}, balanceTopics...),
 	overdue:    {query.Overdue, query.Invoices},
 	billed:     {query.Invoices, query.Uninvoiced, query.Owed, query.DaysToPay, query.Companies},
 	uninvoiced: {query.Uninvoiced, query.Invoices},
 	need:       append([]query.Topic{query.Uninvoiced, query.Documents, query.Schedule, query.Companies}, balanceTopics...),
-	earn:       {query.Income, query.Profit, query.Signings, query.Schedule, query.Uninvoiced, query.ActFees},
+	earn:       {query.Income, query.Profit, query.Signings, query.Schedule, query.Uninvoiced, query.NotarialFees},
 	profit:     {query.Profit},
-	receive:    append([]query.Topic{query.Payments, query.DaysToPay, query.Signings, query.ActFees}, balanceTopics...),
+	receive:    append([]query.Topic{query.Payments, query.DaysToPay, query.Signings, query.NotarialFees}, balanceTopics...),
 	spend:      {query.Expenses, query.Profit},
 	miles:      {query.Miles, query.Deduction, query.Schedule},
-	journal:    {query.Journal, query.ActFees},
+	journal:    {query.Journal, query.NotarialFees},
 	dueBack:    {query.Documents, query.Signings, query.Schedule},
 	future:     {query.Schedule, query.Due, query.Documents, query.Owed, query.Deduction},
 	remaining:  append([]query.Topic{query.Schedule, query.Uninvoiced, query.Documents, query.Signings}, balanceTopics...),
 	longest:    append([]query.Topic{query.Miles, query.DaysToPay}, balanceTopics...),
 	shortest:   {query.Miles, query.DaysToPay},
+	deduction:  {query.Deduction},
+	offTopic:   {},
 	fast:       {query.DaysToPay},
 }
 

@@ -27,7 +27,7 @@ func (s *sentence) resolveReferences(previous query.Query) {
 }
 
 func (s *sentence) isFollowUp() bool {
-	return s.has(followUp, pronoun) || (len(s.tokens) > 0 && s.tokens[0].word == "and")
+	return s.has(followUp, pronoun) || s.startsWith("and")
 }
 
 // resolveQuery builds the query, taking what a follow-up leaves out from previous.
@@ -68,6 +68,11 @@ func (s *sentence) asksForAllTime() bool {
 }
 
 func (s *sentence) continueQuery(previous query.Query) query.Query {
+	if previous.Topic == query.Schedule && s.futurePeriod.EndsBefore(s.today) {
+		previous.Topic = query.Signings
+	} else if previous.Topic == query.Signings && s.pastPeriod.From.After(s.today) {
+		previous.Topic = query.Schedule
+	}
 	result := s.buildQuery(previous.Topic)
 	changesForm := result.GroupBy != "" || s.has(howMany, howMuch, which, average, first, last) || s.hasSuperlative()
 	if !changesForm {

@@ -50,8 +50,12 @@ func (s *sentence) scanNames(names []query.Name) {
 
 // acceptBestMatches keeps the longest and closest matches. Signers can share a name; two companies are an ambiguity.
 func (s *sentence) acceptBestMatches(start int, matches []nameMatch) {
+	var preferredAttribute query.Attribute
+	if start > 0 {
+		preferredAttribute = attributeAfterPreposition[s.tokens[start-1].word]
+	}
 	getRank := func(match nameMatch) int {
-		if start > 0 && attributeAfterPreposition[s.tokens[start-1].word] == match.name.Attribute {
+		if match.name.Attribute == preferredAttribute {
 			return -1
 		}
 		if match.name.Text != match.name.Value {
@@ -73,6 +77,7 @@ func (s *sentence) acceptBestMatches(start int, matches []nameMatch) {
 	if best.name.Attribute == query.Company && len(values) > 1 {
 		s.ambiguousNames = values
 	}
+	s.isApproximate = s.isApproximate || best.cost > 1 || preferredAttribute != ""
 	s.filters.Add(best.name.Attribute, values...)
 	s.consumeTokens(start, best.tokenCount)
 }

@@ -10,6 +10,9 @@ import (
 	"inkroute.app/server/internal/assistant/query"
 )
 
+// maxWordCount bounds the work of matching each word against each name in the account.
+const maxWordCount = 60
+
 // Context is what the parser knows besides the question.
 type Context struct {
 	// Today is the local date of the owner, at midnight UTC.
@@ -37,6 +40,8 @@ type Result struct {
 	Outcome Outcome
 	// Query holds at most a topic unless the question was understood.
 	Query query.Query
+	// IsExact is true when the question was understood without a guess that further Names could overrule.
+	IsExact bool
 	// UnknownText and AmbiguousNames give the cause of Unsure, when there is a specific one.
 	UnknownText    string
 	AmbiguousNames []string
@@ -44,30 +49,28 @@ type Result struct {
 
 // Parse interprets question.
 func Parse(question string, context Context) Result {
+	if len(tokenize(question)) > maxWordCount {
+		return Result{Outcome: Unsure}
+	}
 	s := scanWithoutAsides(question, context)
 	if context.Previous != nil {
 		s.resolveReferences(*context.Previous)
 	}
-	topic := s.findTopic()
+	namedTopic := s.findTopic()
+	result := s.resolveQuery(namedTopic, context.Previous)
 	switch {
 	case s.has(offTopic) && !s.hasWord("spend", "spent"):
 		return Result{Outcome: OffTopic}
-	case s.asksForAdvice(topic):
+	case s.asksForAdvice(namedTopic):
 		return Result{Outcome: AdviceRequest}
-	case s.has(action) && s.concepts[0] == action && !s.isPastTense():
+	case s.asksForAction():
 		return Result{Outcome: ActionRequest}
-	case !s.isAboutBusiness(topic) && (context.Previous == nil || !s.isFollowUp()):
-		return Result{Outcome: OffTopic}
-	}
-	result := s.resolveQuery(topic, context.Previous)
-	if len(s.unknownWords) > 0 || !s.isExpressedBy(result) {
+	case len(s.unknownWords) == 0 && s.isExpressedBy(result):
+		return Result{Outcome: Understood, Query: result, IsExact: !s.isApproximate}
+	case s.isAboutBusiness(namedTopic), context.Previous != nil && s.isFollowUp():
 		unknownText := strings.Join(slices.Concat(s.unknownWords, s.unsupportedWords), " ")
 		return Result{Outcome: Unsure, Query: query.Query{Topic: result.Topic}, UnknownText: unknownText, AmbiguousNames: s.ambiguousNames}
+	default:
+		return Result{Outcome: OffTopic}
 	}
-	return Result{Outcome: Understood, Query: result}
-}
-
-// UsesOnlyVocabulary reports whether every word of question is a number or a word that the parser knows.
-func UsesOnlyVocabulary(question string) bool {
-	return !slices.ContainsFunc(tokenize(question), func(item token) bool { return !item.isKnown })
 }

@@ -57,6 +57,8 @@ func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 		"my signings that were not refinances",
 		"how many hospital signings did I do",
 		"my printing miles",
+		"what did I spend on lunch",
+		"how much did I write off in December",
 		"my average monthly income",
 		"for Acme, how much am I owed",
 		"Acme keeps dodging me, how much do they owe",

@@ -1,51 +1,64 @@
 package parser
 
-import (
-	"slices"
+import "inkroute.app/server/internal/assistant/query"
 
-	"inkroute.app/server/internal/assistant/query"
-)
-
-// asksForAdvice tells "can I deduct my printer?" from "who do I need to invoice?", which the records answer.
+// asksForAdvice matches legal and tax words, "what is a jurat?", "is parking a write-off?" and requests for permission.
 func (s *sentence) asksForAdvice(topic query.Topic) bool {
-	isImpersonal := s.has(generalization) && !s.hasWord("i", "me", "my") && !s.filters.Has(query.Company) && !(s.has(average) && s.has(pay))
-	if s.has(advice) || (isImpersonal && topic != "" && len(s.unknownWords) == 0) ||
-		(s.has(deduction) && topic != query.Deduction && !s.isPastTense() && !s.hasWord("written")) {
+	asksForDefinition := s.has(generalization) && topic != "" && len(s.unknownWords) == 0 &&
+		!s.hasWord("i", "me", "my") && !s.filters.Has(query.Company) && !s.has(pay)
+	asksWhatIsDeductible := s.has(deduction) && topic != query.Deduction && !s.isPastTense() && !s.hasWord("written")
+	switch {
+	case s.has(advice), asksForDefinition, asksWhatIsDeductible:
 		return true
-	}
-	if !s.has(permission) {
+	case s.has(permission):
+		return !s.asksWhatIsPending(topic)
+	default:
 		return s.asksGeneralQuestion(topic)
 	}
+}
+
+// asksWhatIsPending tells "who do I need to invoice?" and "where should I be at 3?" from "should I charge more?".
+func (s *sentence) asksWhatIsPending(topic query.Topic) bool {
+	if len(s.unknownWords) > 0 || s.has(fee, journal, spend) {
+		return false
+	}
 	isOpenQuestion := s.has(who, which, howMany, howMuch) || s.hasWord("what", "anything", "any")
+	isSpecific := s.periodCount > 0 || len(s.filters) > 0 || s.has(next)
 	switch topic {
 	case query.Uninvoiced, query.Overdue, query.Owed, query.Due, query.Deduction:
-		return !isOpenQuestion || len(s.unknownWords) > 0 || s.has(fee) || s.hasWord("about", "say", "tell")
+		return isOpenQuestion && !s.hasWord("about", "say", "tell")
 	case query.Invoices:
-		return !isOpenQuestion || !s.asksForUnsentInvoices()
+		return isOpenQuestion && s.asksForUnsentInvoices()
+	case query.Documents:
+		return isOpenQuestion || isSpecific
 	default:
-		isAboutLogistics := s.has(when, where) || (topic == query.Schedule && len(s.unknownWords) == 0 && !s.has(fee)) || s.asksForDueBack() || s.asksForContact()
-		isSpecific := s.periodCount > 0 || len(s.filters) > 0 || s.has(next) || (topic == query.Documents && isOpenQuestion)
-		return !isAboutLogistics || !isSpecific || s.has(journal, spend)
+		return isSpecific && (topic == query.Schedule || s.has(when, where) || s.asksForDueBack() || s.asksForContact())
 	}
 }
 
 // asksGeneralQuestion matches a yes-or-no question about the trade that names no record, such as "does a jurat need a seal?".
 func (s *sentence) asksGeneralQuestion(topic query.Topic) bool {
-	if len(s.unknownWords) == 0 || !slices.Contains([]string{"is", "are", "does", "can", "should", "would", "if"}, s.tokens[0].word) {
+	isYesOrNo := s.startsWith("is", "are", "does", "should", "if") || (s.startsWith("do", "can", "would") && !s.hasWord("i", "you"))
+	if len(s.unknownWords) == 0 || !isYesOrNo {
 		return false
 	}
 	isAboutRecords := s.periodCount > 0 || s.has(howMany, howMuch, owed, overdue, paid, pay, schedule) || s.hasWord("any", "anything", "there")
 	return topic != "" && !isAboutRecords && !s.filters.IdentifiesRecord()
 }
 
+func (s *sentence) asksForAction() bool {
+	return len(s.concepts) > 0 && s.concepts[0] == action && !s.isPastTense() && !s.startsWith("what", "do")
+}
+
 // isAboutBusiness tells "how many miles did I drive to Waco?" from "how many miles is it to the moon?".
 func (s *sentence) isAboutBusiness(topic query.Topic) bool {
-	if len(s.unknownWords) == 0 && (topic != "" || len(s.unsupportedWords) == 0) {
-		return len(s.concepts)+len(s.filters)+s.periodCount > 0 || s.asksForAllTime()
-	}
 	isPersonal := s.hasWord("i", "my", "we", "our") || (s.hasWord("me") && s.has(pay, paid, spend))
-	isFragment := len(s.unknownWords) < 2 && !s.hasWord("is", "are", "does", "do", "did", "was", "what", "who", "how")
-	return s.has(owed, overdue, invoice, billed, uninvoiced, appointment, payment, journal, fileNumber) || s.hasWord("signing", "closing", "fee", "expense", "paying", "payer") ||
-		s.filters.Has(query.Company, query.Signer, query.Vendor, query.InvoiceNumber) ||
-		(topic != "" && (isPersonal || isFragment)) || (s.hasWord("address") && isFragment)
+	if len(s.unknownWords) == 0 {
+		return topic != "" || isPersonal || s.periodCount+len(s.filters) > 0
+	}
+	usesTradeWord := s.has(owed, overdue, invoice, billed, uninvoiced, appointment, payment, payer, journal, fileNumber) ||
+		s.hasWord("signing", "closing", "fee", "expense", "paying")
+	namesRecord := s.filters.Has(query.Company, query.Signer, query.Vendor, query.InvoiceNumber, query.DocTitle)
+	isFragment := len(s.unknownWords) == 1 && !s.hasWord("is", "are", "does", "do", "did", "was", "what", "who", "how")
+	return usesTradeWord || namesRecord || (topic != "" && (isPersonal || isFragment)) || (s.hasWord("address") && isFragment)
 }

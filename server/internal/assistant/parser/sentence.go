@@ -21,6 +21,8 @@ type sentence struct {
 	amount, dayCount         query.Bounds
 	isAmountInMiles          bool
 	ambiguousNames           []string
+	// isApproximate is true when a word was respelled or dropped, or could also be another kind of name.
+	isApproximate bool
 	// unknownWords are outside the vocabulary. unsupportedWords are conditions that no query can express.
 	unknownWords, unsupportedWords []string
 }
@@ -147,8 +149,14 @@ func (s *sentence) hasWord(words ...string) bool {
 	return slices.ContainsFunc(s.tokens, func(item token) bool { return slices.Contains(words, item.word) })
 }
 
-func (s *sentence) isPastTense() bool {
-	return s.has(done) || s.hasWord("did", "was", "were", "had", "made", "earned")
+func (s *sentence) startsWith(words ...string) bool {
+	return len(s.tokens) > 0 && slices.Contains(words, s.tokens[0].word)
+}
+
+// hasLightVerb reports a verb or particle that forms idioms, such as "go through". It is filler beside a named topic,
+// but it makes a topic unsafe to infer.
+func (s *sentence) hasLightVerb() bool {
+	return s.hasWord("get", "got", "gotten", "go", "went", "gone", "take", "took", "put", "keep", "kept", "run", "ran", "into", "out", "down", "back", "sent", "send")
 }
 
 func (s *sentence) hasSuperlative() bool {

@@ -72,7 +72,7 @@ func (s *sentence) correctTokens() {
 		isSafeAnywhere := slices.Contains(period.Keywords, correction) || (len(correction) >= minLengthForOneEdit && !isFiller(correction))
 		isSafeHere := editCount == 1 && correction[0] == item.typed[0] && !s.isNamePosition(index)
 		if isSafeAnywhere || isSafeHere {
-			s.tokens[index].word = correction
+			s.tokens[index].word, s.isApproximate = correction, true
 		}
 	}
 }

@@ -26,6 +26,7 @@ var wordPattern = regexp.MustCompile(`(?:\pL+-?)?\d+(?:[-/:.,]\d+|-?\pL+\d*)*|\p
 
 var (
 	shortYearPattern = regexp.MustCompile(` ['’‘](\d\d)\b`)
+	dateRangePattern = regexp.MustCompile(`( \d\d?(?:/\d+)*) ?[-–] ?(\d\d?(?:[/ ,?]|$))`)
 
 	cardinalWords = strings.Fields("zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen")
 	ordinalWords  = strings.Fields("zeroth first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth")
@@ -49,8 +50,9 @@ func splitWords(text string) []string {
 }
 
 func tokenize(text string) []token {
+	text = dateRangePattern.ReplaceAllString(shortYearPattern.ReplaceAllString(text, " 20$1"), "$1 to $2")
 	var tokens []token
-	for words := wordPattern.FindAllString(foldText(shortYearPattern.ReplaceAllString(text, " 20$1")), -1); len(words) > 0; {
+	for words := wordPattern.FindAllString(foldText(text), -1); len(words) > 0; {
 		digits, wordCount := readSpelledNumber(words)
 		switch expansion, isAbbreviation := abbreviations[words[0]]; {
 		case wordCount > 0:

@@ -18,14 +18,14 @@ const fillerWords = `
 	standing sitting sit hanging stuck lying stacked piled knock wrap handle perform conduct manage managed run ran land end
 	ended start started starting begin set spot moment point time mr mrs ms miss dr family couple accountant cpa bookkeeper wise
 	side way car vehicle related associated regarding concerning marked showing shown showed presented present provide provided
-	hire hired assigned feed throw offer belong cover covered include included including item form mode accumulated accrued
-	clock clocked supposed able good great nice deep scoop damage situation picture snapshot lowdown skinny verdict shape size
-	stat statistic data result different distinct unique separate individual various particular specific certain kinda sorta
-	kindly simply merely supposedly apparently obviously definitely effectively essentially eventually successfully personally
-	physically collectively historically previously originally initially properly live living reside stay staying hang float lay
-	laying pile stack rack bang crank churn squeeze fit accomplish achieve pick picked grab grabbed snag snagged nab bag bagged
-	catch caught turn turned wind wound pulled pull pulling happy glad sad tired worried afraid poor dear stupid crazy silly bit
-	hard feel felt seem seemed appear suppose believe recall hope hoping wish care mind bother hear heard read mention mentioned
+	hire hired assigned feed throw offer belong cover covered included item form mode accumulated accrued clock clocked supposed
+	able good great nice deep scoop damage situation picture snapshot lowdown skinny verdict shape size stat statistic data
+	result different distinct unique separate individual various particular specific certain kinda sorta kindly simply merely
+	supposedly apparently obviously definitely effectively essentially eventually successfully personally physically
+	collectively historically previously originally initially properly live living reside stay staying hang float lay laying
+	pile stack rack bang crank churn squeeze fit accomplish achieve pick picked grab grabbed snag snagged nab bag bagged catch
+	caught turn turned wind wound pulled pull pulling happy glad sad tired worried afraid poor dear stupid crazy silly bit hard
+	feel felt seem seemed appear suppose believe recall hope hoping wish care mind bother hear heard read mention mentioned
 	confirm verify display view review glance peek fetch walk speak talk talking chat door mailbox wallet pocket plate wheel
 	butt alone itself themselves ourselves yourself own whatever whichever whoever wherever somewhere anywhere everywhere
 	anymore anytime always sometime sometimes though although because cause cuz while whether nah nope yup gosh geez omg wow
@@ -35,6 +35,8 @@ const fillerWords = `
 `
 
 // abbreviations maps a short or variant form, without its apostrophe, to the words that it stands for.
+//
+//nolint:misspell // Some keys are misspellings.
 var abbreviations = map[string]string{
 	"jan": "january", "feb": "february", "mar": "march", "apr": "april", "jun": "june", "jul": "july", "aug": "august",
 	"sep": "september", "sept": "september", "oct": "october", "nov": "november", "dec": "december",
@@ -54,6 +56,7 @@ var abbreviations = map[string]string{
 	// Misspellings and dictation errors that are too short or too far off to correct by edit distance.
 	"payed": "paid", "overdo": "overdue", "ode": "owed", "oweing": "owing", "weak": "week", "mouth": "month", "maid": "made",
 	"singing": "signing", "singings": "signing", "reefy": "refi", "reefies": "refi", "refies": "refi", "spended": "spent",
+	"unpayed": "unpaid", "teh": "the", "hte": "the",
 
 	"im": "i am", "ive": "i have", "ill": "i will", "weve": "we have", "theyve": "they have", "theyre": "they are",
 	"whatd": "what did", "whatve": "what have", "howd": "how did", "whod": "who did", "whered": "where did", "whend": "when did",
@@ -61,5 +64,5 @@ var abbreviations = map[string]string{
 	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not",
 	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
 	"u": "you", "ur": "your", "pls": "please", "plz": "please", "thx": "thanks", "rn": "now", "atm": "now", "w": "with",
-	"teh": "the", "hte": "the", "thsi": "this", "ths": "this", "tihs": "this", "hw": "how", "wat": "what", "wats": "what", "wut": "what", "abt": "about", "btw": "by the way",
+	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "abt": "about", "btw": "by the way",
 }

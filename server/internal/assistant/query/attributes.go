@@ -51,29 +51,28 @@ var (
 	commonAttributes  = slices.Concat(dateAttributes, OrderAttributes, []Attribute{Company, CompanyKind})
 	invoiceAttributes = extendCommonAttributes(InvoiceNumber, InvoiceStatus)
 	signingAttributes = extendCommonAttributes(OrderStatus, ClockTime, DayPart)
-	journalAttributes = extendCommonAttributes(EntryNumber, ActType, IDType, DocTitle, DayPart)
 )
 
 var topicAttributes = map[Topic][]Attribute{
-	Owed:       invoiceAttributes,
-	Overdue:    invoiceAttributes,
-	Due:        invoiceAttributes,
-	Invoices:   invoiceAttributes,
-	DaysToPay:  invoiceAttributes,
-	Uninvoiced: extendCommonAttributes(FeeKind, OrderStatus),
-	Income:     extendCommonAttributes(FeeKind, OrderStatus),
-	Profit:     dateAttributes,
-	Payments:   extendCommonAttributes(InvoiceNumber, Method),
-	Signings:   signingAttributes,
-	Schedule:   signingAttributes,
-	Documents:  extendCommonAttributes(DayPart),
-	Miles:      extendCommonAttributes(OrderStatus),
-	Deduction:  extendCommonAttributes(OrderStatus),
-	Expenses:   extendCommonAttributes(Category, Vendor),
-	Journal:    journalAttributes,
-	ActFees:    journalAttributes,
-	Companies:  {Company, CompanyKind},
-	Settings:   {},
+	Owed:         invoiceAttributes,
+	Overdue:      invoiceAttributes,
+	Due:          invoiceAttributes,
+	Invoices:     invoiceAttributes,
+	DaysToPay:    invoiceAttributes,
+	Uninvoiced:   extendCommonAttributes(FeeKind, OrderStatus),
+	Income:       extendCommonAttributes(FeeKind, OrderStatus),
+	Profit:       dateAttributes,
+	Payments:     extendCommonAttributes(InvoiceNumber, Method),
+	Signings:     signingAttributes,
+	Schedule:     signingAttributes,
+	Documents:    extendCommonAttributes(DayPart),
+	Miles:        extendCommonAttributes(OrderStatus),
+	Deduction:    extendCommonAttributes(OrderStatus),
+	Expenses:     extendCommonAttributes(Category, Vendor),
+	Journal:      extendCommonAttributes(EntryNumber, ActType, IDType, DocTitle, DayPart),
+	NotarialFees: commonAttributes,
+	Companies:    {Company, CompanyKind},
+	Settings:     {},
 }
 
 func extendCommonAttributes(attributes ...Attribute) []Attribute {

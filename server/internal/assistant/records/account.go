@@ -89,7 +89,7 @@ func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNum
 	if err != nil {
 		return nil, nil, fmt.Errorf("list journal signers: %w", err)
 	}
-	names = a.ListCompanyNames()
+	names = slices.Grow(a.ListCompanyNames(), 2*len(a.orders))
 	addNames := func(attribute query.Attribute, values []string) {
 		for _, value := range values {
 			names = append(names, query.Name{Attribute: attribute, Value: value, Text: value})

@@ -46,24 +46,24 @@ func GetUnit(topic query.Topic) Unit {
 }
 
 var listersByTopic = map[query.Topic]func(*Account, context.Context, query.Query) ([]Record, error){
-	query.Owed:       (*Account).listInvoices,
-	query.Overdue:    (*Account).listInvoices,
-	query.Due:        (*Account).listInvoices,
-	query.Invoices:   (*Account).listInvoices,
-	query.DaysToPay:  (*Account).listInvoices,
-	query.Payments:   (*Account).listPayments,
-	query.Uninvoiced: (*Account).listUninvoicedCharges,
-	query.Income:     (*Account).listIncome,
-	query.Profit:     (*Account).listIncomeLessExpenses,
-	query.Signings:   (*Account).listOrders,
-	query.Schedule:   (*Account).listOrders,
-	query.Documents:  (*Account).listOrders,
-	query.Miles:      (*Account).listTrips,
-	query.Deduction:  (*Account).listTrips,
-	query.Expenses:   (*Account).listExpenses,
-	query.Journal:    (*Account).listJournalEntries,
-	query.ActFees:    (*Account).listJournalEntries,
-	query.Companies:  (*Account).listCompanies,
+	query.Owed:         (*Account).listInvoices,
+	query.Overdue:      (*Account).listInvoices,
+	query.Due:          (*Account).listInvoices,
+	query.Invoices:     (*Account).listInvoices,
+	query.DaysToPay:    (*Account).listInvoices,
+	query.Payments:     (*Account).listPayments,
+	query.Uninvoiced:   (*Account).listUninvoicedCharges,
+	query.Income:       (*Account).listIncome,
+	query.Profit:       (*Account).listIncomeLessExpenses,
+	query.Signings:     (*Account).listOrders,
+	query.Schedule:     (*Account).listOrders,
+	query.Documents:    (*Account).listOrders,
+	query.Miles:        (*Account).listTrips,
+	query.Deduction:    (*Account).listTrips,
+	query.Expenses:     (*Account).listExpenses,
+	query.Journal:      (*Account).listJournalEntries,
+	query.NotarialFees: (*Account).listNotarialFees,
+	query.Companies:    (*Account).listCompanies,
 }
 
 // FindRecords returns the records that a valid query selects, earliest first. The topic must not be Settings.
@@ -93,9 +93,9 @@ func (a *Account) FindRecords(ctx context.Context, q query.Query) ([]Record, err
 // needsOrders reports whether the records of q are orders, or take an attribute that q uses from their order.
 func needsOrders(q query.Query) bool {
 	switch q.Topic {
-	case query.Signings, query.Schedule, query.Documents, query.Income, query.Profit, query.Uninvoiced:
+	case query.Signings, query.Schedule, query.Documents, query.Income, query.Profit, query.Uninvoiced, query.NotarialFees:
 		return true
-	case query.Miles, query.Deduction, query.Expenses, query.Journal, query.ActFees:
+	case query.Miles, query.Deduction, query.Expenses, query.Journal:
 		return q.Uses(query.OrderAttributes...) || q.Uses(query.Company, query.CompanyKind, query.OrderStatus)
 	default:
 		return q.Uses(query.OrderAttributes...) || q.Filters.Has(query.InvoiceNumber)

@@ -20,7 +20,7 @@ func (a *Account) listChargesAndLines(ctx context.Context) (map[uuid.UUID]Record
 	charges := make(map[uuid.UUID]Record, len(a.orders)+len(fees))
 	for id, order := range a.orders {
 		if order.Status == statusCompleted && order.FeeCents > 0 {
-			charges[id] = a.linkOrder(Record{ID: id, Time: order.ServiceTime, Amount: order.FeeCents, Row: order}, &id)
+			charges[id] = a.newOrderRecord(order, order.FeeCents)
 		}
 	}
 	for _, fee := range fees {

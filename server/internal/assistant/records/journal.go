@@ -4,7 +4,9 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"slices"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,45 +18,81 @@ import (
 
 // JournalEntry holds the values of an entry that a query uses. The others are empty.
 type JournalEntry struct {
-	db.ListAssistantJournalValuesRow
+	*db.ListAssistantJournalValuesRow
 
-	Seq     int64
-	OrderID *uuid.UUID
+	Seq int64
+}
+
+func (e JournalEntry) getValue(attribute query.Attribute) (value string, exists bool) {
+	switch attribute {
+	case query.EntryNumber:
+		return strconv.FormatInt(e.Seq, 10), true
+	case query.Signer:
+		return e.SignerName, true
+	case query.ActType:
+		return e.ActType, true
+	case query.IDType:
+		return e.IDType, true
+	case query.DocTitle:
+		return e.DocTitle, true
+	default:
+		return "", false
+	}
 }
 
 // listJournalEntries leaves out an entry whose latest payload was altered so that it holds no time.
 func (a *Account) listJournalEntries(ctx context.Context, q query.Query) ([]Record, error) {
-	entries, err := a.indexLatestVersions(ctx, q)
+	versions, err := a.listLatestVersions(ctx, q)
 	if err != nil {
 		return nil, err
 	}
-	if q.Uses(query.EntryNumber, query.Company, query.CompanyKind, query.FileNumber, query.DocType, query.City) {
-		rows, err := a.queries.ListAssistantJournalEntries(ctx, db.ListAssistantJournalEntriesParams{OwnerID: a.Profile.ID, Seqs: q.Filters[query.EntryNumber]})
+	var entries []db.ListAssistantJournalEntriesRow
+	if q.Topic == query.NotarialFees || q.Uses(query.EntryNumber, query.Company, query.CompanyKind, query.FileNumber, query.DocType, query.City) {
+		entries, err = a.queries.ListAssistantJournalEntries(ctx, db.ListAssistantJournalEntriesParams{OwnerID: a.Profile.ID, Seqs: q.Filters[query.EntryNumber]})
 		if err != nil {
 			return nil, err
 		}
-		for _, row := range rows {
-			if entry, exists := entries[row.ID]; exists {
-				entry.Seq, entry.OrderID = row.Seq, row.OrderID
-			}
-		}
 	}
-	found := make([]Record, 0, len(entries))
-	for id, entry := range entries {
-		if performedAt, err := time.Parse(time.RFC3339, entry.PerformedAt); err == nil {
-			feeCents, _ := strconv.ParseInt(entry.FeeCents, 10, 64)
-			found = append(found, a.linkOrder(Record{ID: id, Time: performedAt.In(a.Now.Location()), Amount: feeCents, Row: entry}, entry.OrderID))
+	entriesByID := make(map[uuid.UUID]db.ListAssistantJournalEntriesRow, len(entries))
+	for _, entry := range entries {
+		entriesByID[entry.ID] = entry
+	}
+	found := make([]Record, 0, len(versions))
+	for index, version := range versions {
+		if performedAt, err := time.Parse(time.RFC3339, version.PerformedAt); err == nil {
+			entry := entriesByID[version.EntryID]
+			feeCents, _ := strconv.ParseInt(strings.TrimSpace(version.FeeCents), 10, 64)
+			record := Record{ID: version.EntryID, Time: performedAt.In(a.Now.Location()), Amount: feeCents, Row: &JournalEntry{&versions[index], entry.Seq}}
+			found = append(found, a.linkOrder(record, entry.OrderID))
 		}
 	}
 	return found, nil
 }
 
-func (a *Account) indexLatestVersions(ctx context.Context, q query.Query) (map[uuid.UUID]*JournalEntry, error) {
+// listNotarialFees mirrors computeNotarialFees in the app: the journal fees of an order are capped at its fee and count on its date.
+func (a *Account) listNotarialFees(ctx context.Context, q query.Query) ([]Record, error) {
+	entries, err := a.listJournalEntries(ctx, query.Query{Topic: q.Topic})
+	var found []Record
+	centsByOrder := map[*Order]int64{}
+	for _, entry := range entries {
+		if len(entry.Orders) == 0 {
+			found = append(found, entry)
+		} else {
+			centsByOrder[entry.Orders[0]] += entry.Amount
+		}
+	}
+	for order, cents := range centsByOrder {
+		found = append(found, a.newOrderRecord(order, min(cents, order.FeeCents)))
+	}
+	return found, err
+}
+
+func (a *Account) listLatestVersions(ctx context.Context, q query.Query) ([]db.ListAssistantJournalValuesRow, error) {
 	keys := []string{string(q.GroupBy)}
 	for attribute := range q.Filters {
 		keys = append(keys, string(attribute))
 	}
-	if q.Topic == query.ActFees {
+	if q.Topic == query.NotarialFees {
 		keys = append(keys, "feeCents")
 	}
 	params := db.ListAssistantJournalValuesParams{OwnerID: a.Profile.ID, Keys: keys, Seqs: q.Filters[query.EntryNumber], SignerNames: q.Filters[query.Signer]}
@@ -66,13 +104,13 @@ func (a *Account) indexLatestVersions(ctx context.Context, q query.Query) (map[u
 	if err != nil {
 		return nil, err
 	}
-	entries := make(map[uuid.UUID]*JournalEntry, len(versions))
-	for _, version := range versions {
-		if latest, exists := entries[version.EntryID]; !exists || version.Version > latest.Version {
-			entries[version.EntryID] = &JournalEntry{ListAssistantJournalValuesRow: version}
+	latestAmendments := map[uuid.UUID]int32{}
+	for _, row := range versions {
+		if row.Version > 1 {
+			latestAmendments[row.EntryID] = max(latestAmendments[row.EntryID], row.Version)
 		}
 	}
-	return entries, nil
+	return slices.DeleteFunc(versions, func(row db.ListAssistantJournalValuesRow) bool { return row.Version < latestAmendments[row.EntryID] }), nil
 }
 
 // GetJournalContent returns the number of an entry and its latest content, which is nil when the payload is unreadable.

@@ -25,7 +25,7 @@ func (a *Account) listOrders(ctx context.Context, q query.Query) ([]Record, erro
 	}
 	var found []Record
 	for _, order := range a.orders {
-		record := a.linkOrder(Record{ID: order.ID, Time: order.ServiceTime, Amount: order.FeeCents, Row: order}, &order.ID)
+		record := a.newOrderRecord(order, order.FeeCents)
 		if q.Topic == query.Documents && order.DueBackAt != nil {
 			record.Time = order.DueBackAt.In(a.Now.Location())
 		}
@@ -47,6 +47,10 @@ func (o *Order) isSelectedBy(q query.Query) bool {
 	default:
 		return o.Status == statusCompleted || q.Filters.Has(query.OrderStatus) || q.Filters.IdentifiesRecord()
 	}
+}
+
+func (a *Account) newOrderRecord(order *Order, amountCents int64) Record {
+	return a.linkOrder(Record{ID: order.ID, Time: order.ServiceTime, Amount: amountCents, Row: order}, &order.ID)
 }
 
 // linkOrder gives record the order and the company of orderID, unless that is nil or deleted.

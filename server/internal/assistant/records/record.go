@@ -2,7 +2,6 @@ package records
 
 import (
 	"slices"
-	"strconv"
 	"strings"
 	"time"
 
@@ -85,10 +84,7 @@ func (r Record) getRowValue(attribute query.Attribute) (value string, exists boo
 	case *db.ListAssistantTripsRow:
 		values = map[query.Attribute]string{query.City: findCity(row.Destination)}
 	case *JournalEntry:
-		values = map[query.Attribute]string{
-			query.EntryNumber: strconv.FormatInt(row.Seq, 10), query.Signer: row.SignerName,
-			query.ActType: row.ActType, query.IDType: row.IDType, query.DocTitle: row.DocTitle,
-		}
+		return row.getValue(attribute)
 	}
 	value, exists = values[attribute]
 	return value, exists
