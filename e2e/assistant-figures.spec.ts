@@ -9,14 +9,14 @@ import { computeCompanyFigures } from '../src/domain/companies/companyFigures';
 import { addCalendarDays, formatDate, toCalendarDate } from '../src/domain/dates';
 import { createId } from '../src/domain/ids';
 import { listIncomeEntries } from '../src/domain/invoices/income';
-import { buildRateChanges, sumDeductionCents } from '../src/domain/mileage/rates';
+import { buildRateChanges } from '../src/domain/mileage/rates';
 import { parseMoney } from '../src/domain/money';
 import { sumBy } from '../src/domain/numbers';
 import { Account } from '../src/session/Account';
 import { selectCompanies } from '../src/store/selectors/companies';
 import { selectInvoiceSummaries } from '../src/store/selectors/invoices';
 import { selectOrderSummaries } from '../src/store/selectors/orders';
-import { selectMileageRates } from '../src/store/selectors/profile';
+import { selectReport } from '../src/store/selectors/reports';
 import { expect, test } from './support/fixtures';
 import { addCompany, addInvoice, addOrder, addRow } from './support/records';
 
@@ -66,6 +66,7 @@ async function seedAndSync(account: TestLogin) {
   const services = createMemoryServices(new MemoryServer());
   const api = { ...services.api, withToken: () => account.api };
   const phone = await Account.open({ ...services, api }, account.session, () => {});
+  await phone.loadJournal();
   expect(await phone.syncEngine.synchronize()).toBe(true);
   phone.close();
   return phone.store.getState();
@@ -78,34 +79,27 @@ async function expectFigure(account: TestLogin, question: string, expectedHundre
   expect.soft(query && parseMoney(figure), `${question} ${text}`).toBe(Math.round(expectedHundredths));
 }
 
-test('each month’s figures equal those of Reports', async ({ account }) => {
+test('the figures of each period equal those of Reports', async ({ account }) => {
   const state = await seedAndSync(account);
-  const incomeEntries = listIncomeEntries(selectInvoiceSummaries(state), selectOrderSummaries(state));
-  const { payments, trips, expenses } = state.tables;
 
-  for (const month of ['', ...new Set(incomeEntries.map(entry => entry.date.slice(0, 7)))]) {
-    const period = month === '' ? 'in total' : `in ${formatDate(month, 'MMMM yyyy')}`;
-    const sumMonth = (rows: Iterable<{ date: string; amountCents: number }>) =>
-      sumBy(rows, row => (row.date.startsWith(month) ? row.amountCents : 0));
-    const datedPayments = [...payments.byId.values()].map(payment => ({
-      ...payment,
-      date: payment.receivedOn,
-    }));
-    const monthTrips = [...trips.byId.values()].filter(trip => trip.date.startsWith(month));
+  for (const dayOffsets of [
+    [-400, 0],
+    [-400, -181],
+    [-180, -41],
+    [-40, -40],
+    [-39, -1],
+    [0, 0],
+  ]) {
+    const [startDate = '', endDate = ''] = dayOffsets.map(offset => addCalendarDays(today, offset));
+    const report = selectReport(state, { startDate, endDate });
+    const period = `from ${formatDate(startDate)} to ${formatDate(endDate)}`;
 
-    await expectFigure(account, `What did I earn ${period}?`, sumMonth(incomeEntries));
-    await expectFigure(account, `What did I receive ${period}?`, sumMonth(datedPayments));
-    await expectFigure(account, `What did I spend ${period}?`, sumMonth(expenses.byId.values()));
-    await expectFigure(
-      account,
-      `Miles ${period}?`,
-      sumBy(monthTrips, trip => trip.miles * 100),
-    );
-    await expectFigure(
-      account,
-      `Mileage deduction ${period}?`,
-      sumDeductionCents(monthTrips, selectMileageRates(state)),
-    );
+    await expectFigure(account, `What did I earn ${period}?`, report.income.totalCents);
+    await expectFigure(account, `What did I receive ${period}?`, report.payments.totalCents);
+    await expectFigure(account, `Notarial fees ${period}?`, report.notarialFees!.totalCents);
+    await expectFigure(account, `What did I spend ${period}?`, report.expenses.totalCents);
+    await expectFigure(account, `Miles ${period}?`, report.mileage.miles * 100);
+    await expectFigure(account, `Mileage deduction ${period}?`, report.mileage.deductionCents);
   }
 });
 
