@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +28,10 @@ export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): R
   // On iOS, Paper's Modal adds a view that ignores flex, so the sheet needs its height in points.
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   const paddingBottom = isFullHeight ? 0 : insets.bottom;
+  const navigation = useContext(NavigationContext);
   useEffect(() => Keyboard.dismiss(), []);
+  // A tap on a reminder can open another screen. The sheet would cover it, and a frozen screen cannot close it.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   return (
     <Portal>
       <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Dismiss" style={styles.wrapper}>

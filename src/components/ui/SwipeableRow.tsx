@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 76;
 /** The library's default of 2 points takes an unsteady tap, or the start of a scroll, for a swipe. */
-const SWIPE_ACTIVATION_DISTANCE = 12;
+const SWIPE_ACTIVATION_DISTANCE = 8;
 
 interface SwipeableRowProps {
   /** A list reuses this component for other items, and the row closes when this key changes. */
