@@ -9,7 +9,7 @@ import type { CsvCell } from '../csv';
 export type CsvColumns<Row> = Record<string, (row: Row) => CsvCell | undefined>;
 
 /** How one record type is exported: its rows in order, and the CSV columns that come before the row id. */
-export interface TableDefinition<Row> {
+interface TableDefinition<Row> {
   fileName: string;
   listRows(): readonly Row[];
   columns: CsvColumns<Row>;
