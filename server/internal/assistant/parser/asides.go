@@ -11,11 +11,6 @@ const minAsideWordCount = 3
 
 var clauseSeparator = regexp.MustCompile(`[,;.!?:—] | - `)
 
-var (
-	wordsBeforeName = strings.Fields("for from with at in about during since does has only just mean")
-	wordsAfterName  = strings.Fields("owe pay balance title escrow")
-)
-
 // scanWithoutAsides leaves out the clauses that only explain why the user asks, as in "my CPA is bugging me, what did I spend?".
 func scanWithoutAsides(question string, context Context) *sentence {
 	whole := scanSentence(question, context)
@@ -41,19 +36,4 @@ func (s *sentence) isAsideOf(whole *sentence) bool {
 	isQuestion := s.has(howMany, howMuch, who, which, when, where, permission, advice) || s.hasWord("what")
 	narrowsScope := s.hasWord("only", "just", "count", "include", "including", "leave", "skip", "ignore")
 	return len(s.tokens) >= minAsideWordCount && len(s.unknownWords) > 0 && !holdsCondition && !isQuestion && !narrowsScope
-}
-
-// isNamePosition reports whether the token at index stands where a name would, as in "from X" and "X owes".
-func (s *sentence) isNamePosition(index int) bool {
-	return (index > 0 && slices.Contains(wordsBeforeName, s.tokens[index-1].word)) ||
-		(index+1 < len(s.tokens) && slices.Contains(wordsAfterName, s.tokens[index+1].word))
-}
-
-func (s *sentence) hasUnknownName() bool {
-	for index, item := range s.tokens {
-		if s.isNamePosition(index) && slices.Contains(s.unknownWords, item.typed) {
-			return true
-		}
-	}
-	return false
 }

@@ -72,7 +72,7 @@ func (s *sentence) usesTimeWords(result query.Query) bool {
 		isNeighbor := (result.Operation == query.Next || result.Operation == query.Last) && !result.Filters.IdentifiesRecord() && !s.hasWord("that")
 		return isNeighbor || result.Topic == query.DaysToPay || len(result.Filters[query.Company]) > 1
 	case result.GroupBy.IsCalendarUnit():
-		return !s.has(average) && (s.hasSuperlative() || s.has(each, which) || s.hasWord("monthly", "weekly") || (s.has(dayUnit) && s.hasWord("i")))
+		return !s.has(average, who) && (s.hasSuperlative() || s.has(each, which) || s.hasWord("monthly", "weekly") || (s.has(dayUnit) && s.hasWord("i")))
 	default:
 		return (result.GroupBy == query.Weekday && (s.hasSuperlative() || s.has(each))) || !s.has(weekUnit, monthUnit, quarterUnit, yearUnit, weekday)
 	}

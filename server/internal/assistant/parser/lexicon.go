@@ -82,3 +82,12 @@ func isFiller(word string) bool {
 	found, exists := meanings[word]
 	return exists && found == meaning{concept: filler}
 }
+
+func isInFilterPhrase(word string) bool {
+	for phrase, found := range meanings {
+		if found.attribute != "" && slices.Contains(strings.Fields(phrase), word) {
+			return true
+		}
+	}
+	return false
+}

@@ -50,6 +50,7 @@ func TestNamesResolveToFilters(t *testing.T) {
 func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 	for _, question := range []string{
 		"what does Acme owe me",
+		"what does Best owe me",
 		"what did I earn last spring",
 		"what did I earn on February 30",
 		"what did I earn in March and in June",

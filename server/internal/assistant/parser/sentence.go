@@ -38,6 +38,7 @@ func scanSentence(text string, context Context) *sentence {
 	s.scanWith(s.readPeriod)
 	s.scanWith(s.readClockTime)
 	s.scanWith(func(words []string) int { return s.readFileNumber(words, context.FileNumbers) })
+	s.reportCapitalizedNames(text)
 	s.scanWith(s.readPhrase)
 	for _, item := range s.tokens {
 		switch {

@@ -9,7 +9,7 @@ func (s *sentence) asksForPaymentSpeed() bool {
 		return false
 	}
 	mentionsDuration := s.has(howLong, longest, shortest) || s.hasSequence(howMany, dayUnit) || s.hasSequence(average, dayUnit) ||
-		(s.hasWord("time") && s.has(average))
+		(s.hasWord("time") && s.has(average)) || (s.has(who, company) && s.has(dayUnit) && s.has(most, least))
 	mentionsPaying := s.has(pay, payer, receive, money, invoice) || s.filters.Has(query.Method) ||
 		s.hasWord("pay", "paying", "paid", "payment", "wait", "waiting")
 	if mentionsPaying {
@@ -80,7 +80,7 @@ func (s *sentence) asksWhatWorkPaid() bool {
 }
 
 func (s *sentence) asksForPayments() bool {
-	mentionsMoney := s.has(money, cash) || (s.has(howMuch) && s.hasWord("from"))
+	mentionsMoney := s.has(money, cash) || (s.has(howMuch) && (s.hasWord("from") || s.periodCount > 0))
 	mentionsWork := s.has(earn, fee) || s.mentionsSigning() || s.hasWord("business")
 	asksForMoneyIn := mentionsMoney && !mentionsWork && s.hasWord("get", "got", "gotten", "sent", "seen")
 	return s.has(receive, paid, pay, payer, payment, method) || s.filters.Has(query.Method) || asksForMoneyIn

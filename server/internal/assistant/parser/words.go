@@ -31,7 +31,7 @@ const fillerWords = `
 	anymore anytime always sometime sometimes though although because cause cuz while whether nah nope yup gosh geez omg wow
 	oops hm mm huh eh dude ma mam sir hun honey okey kay k cool thankyou appreciate asap respect basis purpose case sake matter
 	fact position rest standpoint perspective meant involved attached tied linked assign giving- offered throwing threw toss
-	steer refer referred exist existing brief hand road
+	steer refer referred exist existing brief hand road add added
 `
 
 // abbreviations maps a short or variant form, without its apostrophe, to the words that it stands for.
