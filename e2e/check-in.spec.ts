@@ -123,7 +123,7 @@ test('a no-show with a trip fee leads to its invoice', async ({ account, openPho
   await phone.tap('No-show', 'radio');
   await phone.fill('Trip fee', '50');
   await saveCheckIn(phone);
-  await phone.tap('Invoice Lone Oak Title · $50');
+  await phone.tap('Create invoice · $50');
 
   await phone.expectText('Send invoice · $50.00');
   await phone.tap('Back');

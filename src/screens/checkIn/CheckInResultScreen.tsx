@@ -18,9 +18,6 @@ import { useInvoiceOrder } from '../orders/useInvoiceOrder';
 import { PaidNowSheet } from '../payments/PaidNowSheet';
 import { CheckInChanges } from './CheckInChanges';
 
-/** A longer company name would wrap the invoice button over several lines. */
-const MAX_BUTTON_NAME_LENGTH = 24;
-
 export function CheckInResultScreen({
   navigation,
   route: { params: checkIn },
@@ -76,11 +73,9 @@ function BillingButtons({ summary }: { summary: OrderSummary }): ReactElement {
   const { order, company, toInvoiceCents } = summary;
   const amount = formatShortMoney(toInvoiceCents);
   if (!isPrivateClient(company)) {
-    const action =
-      company && company.name.length <= MAX_BUTTON_NAME_LENGTH ? `Invoice ${company.name}` : 'Create invoice';
     return (
       <Button
-        label={joinDetails(action, amount)}
+        label={joinDetails('Create invoice', amount)}
         icon="receipt-long"
         onPress={() => invoiceOrder(order.id)}
       />
