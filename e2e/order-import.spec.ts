@@ -112,7 +112,11 @@ test('a company that differs only by its legal suffix is matched', async ({ acco
 
 test('an update keeps the fields that the confirmation leaves out', async ({ account, openPhone }) => {
   const companyId = await addCompany(account);
-  await addOrder(account, companyId, { notes: 'Gate code 4410', docType: 'seller' });
+  await addOrder(account, companyId, {
+    notes: 'Gate code 4410',
+    docType: 'seller',
+    startsAt: '2027-01-20T17:00:00.000Z',
+  });
   const [order] = (await account.api.pullRecords('')).records.orders!;
   const { signerNames, address, startsAt, docType, notes } = order!;
   const phone = await openPhone(account);

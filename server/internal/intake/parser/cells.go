@@ -149,7 +149,8 @@ func splitAtInlineLabels(text string) []string {
 		}
 		for start := max(valueStart+1, index+1-maxInlineLabelWords); start <= index; start++ {
 			previousWord := words[start-1]
-			followsPunctuation := strings.ContainsAny(previousWord[len(previousWord)-1:], ".,;!?-/") && !labelVocabulary.matchesAll(strings.Join(words[partStart:start], " "))
+			followsPunctuation := strings.ContainsAny(previousWord[len(previousWord)-1:], ".,;!?-/") &&
+				!labelVocabulary.matchesAll(strings.Join(words[partStart:start], " "))
 			isBoundary := followsPunctuation || valueStart > 0 && isCapitalized(words[start]) && !streetSuffixes.matchesAll(words[start])
 			labelText := strings.Join(words[start:index+1], " ")
 			if _, isKnown := parseLabel(labelText); isKnown && isBoundary && !strings.ContainsAny(labelText, ",;") {

@@ -29,24 +29,28 @@ var (
 		hirerSubject: officeAddress, titleCompanySubject: officeAddress,
 		lenderSubject: unrelatedAddress, notarySubject: unrelatedAddress, thirdPartySubject: unrelatedAddress, returnSubject: unrelatedAddress,
 	}
-	meetingCues = newPhraseSet(`meet, meeting, sign at, signing at, signs at, signing is at, signing will be, sign in, signing in, go to, come to,
-		come by, head to, be at, held at, take place, takes place, location, signing address, new address, correct address, staying,
-		lives, live at, living at, resides, residence, their home, his home, her home, my home, our home, their house, his house,
-		her house, my house, their apartment, his apartment, her apartment, their place, his place, her place, his office, her office, their office, at work, he's at, she's at,
-		they're at, we're at, i'm at, is at, are at, appointment, appt, attend`)
-	propertyCues = newPhraseSet(`property, property is at, prop, subject, buying, purchasing, selling, sold, refinancing, sale of, purchase of,
-		refinance of, refi of, refi on, heloc on, loan on, closing on, house on, condo on, moved out, rental, collateral, secured by, vacant`)
-	shippingCues = newPhraseSet(`return, returned, ship, shipped, send, sent, mail, mailed, drop, dropped, deliver, delivered, overnight, fedex, ups,
-		back to, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to`)
+	meetingCues = newPhraseSet(`meet, meeting, sign at, signing at, signs at, signing is at, signing will be, sign in, signing in,
+		go to, come to, come by, head to, be at, held at, take place, takes place, location, signing address, new address,
+		correct address, staying, lives, live at, living at, resides, residence, their home, his home, her home, my home, our home,
+		their house, his house, her house, my house, their apartment, his apartment, her apartment, their place, his place,
+		her place, his office, her office, their office, at work, he's at, she's at, they're at, we're at, i'm at, is at, are at,
+		appointment, appt, attend`)
+	propertyCues = newPhraseSet(`property, property is at, prop, subject, buying, purchasing, selling, sold, refinancing, sale of,
+		purchase of, refinance of, refi of, refi on, heloc on, loan on, closing on, house on, condo on, moved out, rental,
+		collateral, secured by, vacant`)
+	shippingCues = newPhraseSet(`return, returned, ship, shipped, send, sent, mail, mailed, drop, dropped, deliver, delivered,
+		overnight, fedex, ups, back to, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to`)
 	companyAddressLabels = newPhraseSet(`company, firm, business, office, our`)
-	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved, powered by, sent through, sent via, sent by, headquarters`)
-	placeLeadIns         = newPhraseSet(`at, in, to, address, address is, addr, near`)
+	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved, powered by, sent through, sent via,
+		sent by, headquarters`)
+	placeLeadIns = newPhraseSet(`at, in, to, address, address is, addr, near`)
 
-	atPropertyPhrases = newPhraseSet(`same as property, same as the property, same as subject, at the property, at property, at subject,
-		at the subject, sign there, signing there, meet there, meet them there, meet her there, meet him there`)
+	atPropertyPhrases = newPhraseSet(`same as property, same as the property, same as subject, at the property, at property,
+		at subject, at the subject, sign there, signing there, meet there, meet them there, meet her there, meet him there`)
 	sameAddressPhrases = newPhraseSet(`same, property, above, subject, on site`)
 	signerHomePhrases  = newPhraseSet(`home, residence, house, mailing, borrower address, borrowers address, signers address`)
-	atOfficePhrases    = newPhraseSet(`our office, our offices, my office, in office, our conference room, title office, escrow office`)
+	atOfficePhrases    = newPhraseSet(`our office, our offices, my office, in office, our conference room, title office,
+		escrow office`)
 )
 
 // findSigningAddress returns where the signing takes place. A newer message overrides an older one only with a clear cue.
@@ -78,12 +82,13 @@ func findSigningAddress(passages []*passage, documentType api.DocumentType, owne
 }
 
 // resolveAddressReference reads a place of signing that is given as "same as property", "borrower's home" or "our office".
-func resolveAddressReference(passages []*passage, firstByRole map[addressRole]string, documentType api.DocumentType) (text string, isReferenced bool) {
+// Its second result is false when passages have no such reference.
+func resolveAddressReference(passages []*passage, firstByRole map[addressRole]string, documentType api.DocumentType) (string, bool) {
 	statedAddress := cmp.Or(firstByRole[probableAddress], firstByRole[signerAddress], firstByRole[uncuedAddress])
 	for _, p := range passages {
 		isPlaceLabel := p.getSubject() == signingSubject && p.label.attribute == addressAttribute && len(p.addresses) == 0
 		switch {
-		case isPlaceLabel && signerHomePhrases.occursIn(p.masked) && !sameAddressPhrases.occursIn(strings.ReplaceAll(strings.ToLower(p.masked), "same", "")):
+		case isPlaceLabel && signerHomePhrases.occursIn(p.masked) && !propertyCues.occursIn(p.masked):
 			// A buyer does not live at the property yet, and a seller may have left it.
 			if documentType == api.DocumentTypePurchase || documentType == api.DocumentTypeSeller {
 				return statedAddress, true
@@ -91,13 +96,17 @@ func resolveAddressReference(passages []*passage, firstByRole map[addressRole]st
 			return cmp.Or(statedAddress, firstByRole[propertyAddress]), true
 		case isPlaceLabel && sameAddressPhrases.occursIn(p.masked), atPropertyPhrases.occursIn(p.masked) && !negations.occursIn(p.masked):
 			return cmp.Or(firstByRole[propertyAddress], statedAddress), true
-		case atOfficePhrases.occursIn(p.masked) && (isPlaceLabel || appointmentCues.occursIn(p.masked) && !returnCues.occursIn(strings.ReplaceAll(p.masked, "our office", "")) && !unrelatedCues.occursIn(p.masked)):
+		case atOfficePhrases.occursIn(p.masked) && (isPlaceLabel || isOnlyAboutAppointment(strings.ReplaceAll(p.masked, "our office", ""))):
 			return cmp.Or(firstByRole[probableAddress], firstByRole[officeAddress], firstByRole[uncuedAddress]), true
 		case isPlaceLabel && unsetTimePhrases.occursIn(p.masked):
 			return "", true
 		}
 	}
 	return "", false
+}
+
+func isOnlyAboutAppointment(text string) bool {
+	return appointmentCues.occursIn(text) && !returnCues.occursIn(text) && !unrelatedCues.occursIn(text)
 }
 
 func classifyAddress(p *passage, candidate address, owner Owner) addressRole {

@@ -27,14 +27,16 @@ const (
 )
 
 var (
-	sameTimePhrases  = newPhraseSet(`same time, time is the same, time stays, time unchanged, same place and time, everything else, nothing else, all else`)
-	unsetTimePhrases = newPhraseSet(`tbd, tba, to be determined, to be confirmed, to be scheduled, to be set, on hold, postponed, new time soon,
-		new date yet, new time yet, further notice, will reschedule, need to reschedule, be rescheduled, has been cancelled,
-		has been canceled, is cancelled, is canceled, is off`)
+	sameTimePhrases = newPhraseSet(`same time, time is the same, time stays, time unchanged, same place and time, everything else,
+		nothing else, all else`)
+	unsetTimePhrases = newPhraseSet(`tbd, tba, to be determined, to be confirmed, to be scheduled, to be set, on hold, postponed,
+		new time soon, new date yet, new time yet, further notice, will reschedule, need to reschedule, be rescheduled,
+		has been cancelled, has been canceled, is cancelled, is canceled, is off`)
 	acceptanceLeadIns = newPhraseSet(`ok, okay, fine, sure, let's do, let's say, let's go with`)
-	acceptanceEndings = newPhraseSet(`works, is fine, is good, is ok, is okay, is great, is perfect, it is, is confirmed, will work, would work, is better`)
-	closingLabels     = newPhraseSet(`closing, settlement`)
-	zoneNotices       = newPhraseSet(`all times, times are, times shown, time zone, timezone`)
+	acceptanceEndings = newPhraseSet(`works, is fine, is good, is ok, is okay, is great, is perfect, it is, is confirmed, will work,
+		would work, is better`)
+	closingLabels = newPhraseSet(`closing, settlement`)
+	zoneNotices   = newPhraseSet(`all times, times are, times shown, time zone, timezone`)
 )
 
 // getStartTime returns the zero time unless both the day and the time are set.
@@ -138,7 +140,8 @@ func isReplySubject(subjectLine string) bool {
 func scoreAppointmentMoment(p *passage, candidate moment) int {
 	completeness := countTrue(candidate.day != nil && candidate.clock != nil)
 	leadIn := p.getLeadIn(candidate.span)
-	isStatusBar := p.previous == nil && candidate.start == 0 && candidate.day == nil && p.label.text == "" && candidate.end <= len("12:00") && !isSentenceLike(p.text)
+	isStatusBar := p.previous == nil && candidate.start == 0 && candidate.day == nil && p.label.text == "" &&
+		candidate.end <= len("12:00") && !isSentenceLike(p.text)
 	isPast := candidate.day != nil && candidate.day.kind == calendarReference && !candidate.resolvePast(p.message.sentAt).After(p.message.sentAt)
 	isLetterDate := isPast && p.label.text == "" && candidate.clock == nil && p.fillsLine(candidate.span)
 	switch {

@@ -19,15 +19,16 @@ const (
 )
 
 var (
-	hiringLeadIns = newPhraseSet(`assignment from, order from, request from, offer from, signing from, message from, confirmation from, job from,
-		hired by, assigned by, requested by, ordered by, booked by, paid by, you by, bill, invoice, invoice to, invoices to, billed to, working with,
-		thank you for choosing`)
-	hiringEndings = newPhraseSet(`has assigned, assigned you, has hired, hired you, has booked, booked you, picked you, has selected, selected you,
-		has confirmed, confirmed you, has sent, sent you, has a signing, has a new, has an order, needs a notary, needs a signing, is requesting,
-		requests, is offering, is looking for, would like, invites you, has invited, has scheduled, will pay, pays you, is paying, engages, here`)
+	hiringLeadIns = newPhraseSet(`assignment from, order from, request from, offer from, signing from, message from,
+		confirmation from, job from, hired by, assigned by, requested by, ordered by, booked by, paid by, you by, bill, invoice,
+		invoice to, invoices to, billed to, working with, thank you for choosing`)
+	hiringEndings = newPhraseSet(`has assigned, assigned you, has hired, hired you, has booked, booked you, picked you, has selected,
+		selected you, has confirmed, confirmed you, has sent, sent you, has a signing, has a new, has an order, needs a notary,
+		needs a signing, is requesting, requests, is offering, is looking for, would like, invites you, has invited, has scheduled,
+		will pay, pays you, is paying, engages, here`)
 	introductionLeadIns = newPhraseSet(`with, at, from, of, this is, it's`)
-	platformLeadIns     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from, loan through,
-		financed by, servicer, serviced by, underwritten by, agent for, insured by, branch of`)
+	platformLeadIns     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from,
+		loan through, financed by, servicer, serviced by, underwritten by, agent for, insured by, branch of`)
 	thirdPartyLeadIns = newPhraseSet(`my lawyer, our lawyer, my attorney, our attorney, his attorney, her attorney, their attorney,
 		their agent, my agent, my realtor, copying, cc'ing`)
 	clientLeadIns = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
@@ -59,9 +60,10 @@ func findCompanyName(messages []*message, owner Owner) string {
 		mentions = append(mentions, sender)
 	}
 	var best bestCandidate[string]
-	for _, mention := range mentions[:min(len(mentions), maxCompanyMentionCount)] {
+	mentions = mentions[:min(len(mentions), maxCompanyMentionCount)]
+	for _, mention := range mentions {
 		if key := ToCompanyKey(mention.name); key != "" && key != ToCompanyKey(owner.BusinessName) && !containsPerson(mention.name, owner.Name) {
-			best.consider(rateCompany(mention, mentions[:min(len(mentions), maxCompanyMentionCount)]))
+			best.consider(rateCompany(mention, mentions))
 		}
 	}
 	return matchOwnerCompany(restoreCase(best.value), owner)
@@ -161,7 +163,8 @@ func indexCompanyNames(names []string) phraseSet {
 
 // scoreCompanyLabel returns 0 when the label of p says nothing about a company.
 func scoreCompanyLabel(p *passage) int {
-	isNameValue := p.label.attribute == noAttribute || p.label.attribute == companyAttribute || p.label.attribute == nameAttribute && !strings.Contains(p.label.text, "contact")
+	isNameValue := p.label.attribute == noAttribute || p.label.attribute == companyAttribute ||
+		p.label.attribute == nameAttribute && !strings.Contains(p.label.text, "contact")
 	switch subject := p.getSubject(); {
 	case subject == hirerSubject && (isNameValue || p.label.subject == hirerSubject && p.label.attribute == typeAttribute):
 		return hiringLabelScore
@@ -186,6 +189,7 @@ func scoreOrganization(p *passage, organization span) int {
 	name := p.text[organization.start:organization.end]
 	before, after := getLastLine(p.getTextBefore(organization)), getFirstLine(p.getTextAfter(organization))
 	labelScore := scoreCompanyLabel(p)
+	canBeHeading := activityWords.matchesEnd(name) && !legalSuffixes.matchesEnd(name)
 	isSetApart := !isSentenceLike(before+after) || isWordless(before) && strings.IndexAny(strings.TrimSpace(after), ":-]") == 0 ||
 		isWordless(after) && strings.ContainsAny(before[max(0, len(before)-2):], ",-")
 	switch {
@@ -202,7 +206,7 @@ func scoreOrganization(p *passage, organization span) int {
 		return 0
 	case labelScore != 0:
 		return labelScore
-	case activityWords.matchesEnd(name) && !legalSuffixes.matchesEnd(name) && !p.fillsLine(organization) && !introductionLeadIns.matchesEnd(before) && !strings.HasPrefix(after, ":"):
+	case canBeHeading && !p.fillsLine(organization) && !introductionLeadIns.matchesEnd(before) && !strings.HasPrefix(after, ":"):
 		return namedPartyScore * countTrue(!p.isSubjectLine && isSetApart)
 	case clientLeadIns.matchesEnd(before):
 		return namedPartyScore
@@ -216,5 +220,6 @@ func scoreOrganization(p *passage, organization span) int {
 // isSelfIntroduction reports whether text ends like "this is Bree at".
 func isSelfIntroduction(text string) bool {
 	words := strings.Fields(strings.NewReplacer(" here ", " ", " over ", " ").Replace(text))
-	return len(words) >= 2 && introductionLeadIns.matchesEnd(text) && (isProperName(restoreCase(words[len(words)-2])) || selfIntroductions.matchesEnd(text))
+	return len(words) >= 2 && introductionLeadIns.matchesEnd(text) &&
+		(isProperName(restoreCase(words[len(words)-2])) || selfIntroductions.matchesEnd(text))
 }

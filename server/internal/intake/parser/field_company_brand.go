@@ -51,5 +51,6 @@ func (m *message) hasDomainOf(name string) bool {
 	const minDomainLength = 5
 	_, domain, _ := strings.Cut(m.sender, "@")
 	domain, _, _ = strings.Cut(domain, ".")
-	return len(domain) >= minDomainLength && !senderDivider.MatchString(m.getSenderName()) && strings.HasPrefix(ToComparisonKey(name), ToComparisonKey(domain))
+	return len(domain) >= minDomainLength && !senderDivider.MatchString(m.getSenderName()) &&
+		strings.HasPrefix(ToComparisonKey(name), ToComparisonKey(domain))
 }

@@ -12,21 +12,25 @@ var (
 	// productRules name the transaction outright. The order settles "HECM refinance" and "purchase, seller side".
 	productRules = []phraseRule[api.DocumentType]{
 		{api.DocumentTypeReverseMortgage, newPhraseSet(`reverse, hecm, home equity conversion, rev mtg, rev mortgage`)},
-		{api.DocumentTypeLoanModification, newPhraseSet(`loan modification, loan mod, loanmod, mod, modification, partial claim, loss mitigation`)},
-		{api.DocumentTypeRefinance, newPhraseSet(`refinance, refi, re fi, refinancing, cash out, cashout, rate and term, rate term, irrrl, streamline`)},
+		{api.DocumentTypeLoanModification, newPhraseSet(`loan modification, loan mod, loanmod, mod, modification, partial claim,
+			loss mitigation`)},
+		{api.DocumentTypeRefinance, newPhraseSet(`refinance, refi, re fi, refinancing, cash out, cashout, rate and term, rate term,
+			irrrl, streamline`)},
 		{api.DocumentTypeHeloc, newPhraseSet(`heloc, home equity, equity line, equity loan, line of credit, heloan`)},
-		{api.DocumentTypeSeller, newPhraseSet(`seller side, sellers side, sell side, sale side, seller only, sellers only, seller signing, sellers signing,
-			seller package, sellers package, seller pkg, seller docs, sellers docs, seller documents, seller closing, purchase seller, sale seller`)},
-		{api.DocumentTypePurchase, newPhraseSet(`purchase, purch, buyer side, buyers side, buy side, buyer only, buyer signing, buyers signing, buyer package,
-			buyers package, buyer pkg, buyer docs, buyer closing, cash buyer, sale buyer`)},
+		{api.DocumentTypeSeller, newPhraseSet(`seller side, sellers side, sell side, sale side, seller only, sellers only,
+			seller signing, sellers signing, seller package, sellers package, seller pkg, seller docs, sellers docs, seller documents,
+			seller closing, purchase seller, sale seller`)},
+		{api.DocumentTypePurchase, newPhraseSet(`purchase, purch, buyer side, buyers side, buy side, buyer only, buyer signing,
+			buyers signing, buyer package, buyers package, buyer pkg, buyer docs, buyer closing, cash buyer, sale buyer`)},
 	}
 	sellerPhrases  = newPhraseSet(`seller, sellers, selling, sale`)
 	buyerPhrases   = newPhraseSet(`buyer, buyers, buying, purchaser, purchasers, purchasing, homebuyer, homebuyers`)
-	generalPhrases = newPhraseSet(`general notary, general notarization, gnw, power of attorney, powers of attorney, poa, dpoa, affidavit, affidavits,
-		living trust, trust amendment, trust documents, trust docs, trust signing, trust package, trust certification, estate plan, estate planning,
-		last will, a will, his will, her will, my will, wills, living will, directive, health care proxy, healthcare proxy, apostille, i 9, jurat,
-		acknowledgment, acknowledgement, quitclaim, quit claim, vehicle title, car title, title transfer, bill of sale, consent, adoption,
-		structured settlement, debt settlement, prenup, prenuptial, guardianship, custody, divorce, sworn statement, passport form, pension, beneficiary`)
+	generalPhrases = newPhraseSet(`general notary, general notarization, gnw, power of attorney, powers of attorney, poa, dpoa,
+		affidavit, affidavits, living trust, trust amendment, trust documents, trust docs, trust signing, trust package,
+		trust certification, estate plan, estate planning, last will, a will, his will, her will, my will, wills, living will,
+		directive, health care proxy, healthcare proxy, apostille, i 9, jurat, acknowledgment, acknowledgement, quitclaim,
+		quit claim, vehicle title, car title, title transfer, bill of sale, consent, adoption, structured settlement,
+		debt settlement, prenup, prenuptial, guardianship, custody, divorce, sworn statement, passport form, pension, beneficiary`)
 	notarizePhrases = newPhraseSet(`notarize, notarized, notarizing, notarization, notarised`)
 	loanPhrases     = newPhraseSet(`loan, lender, borrower, borrowers, mortgage, escrow, closing`)
 	negations       = newPhraseSet(`no, not, isn't, won't, don't, never, without, can't`)
@@ -41,7 +45,8 @@ func findDocumentType(passages []*passage) api.DocumentType {
 	var product bestCandidate[api.DocumentType]
 	var signerLabels, texts []string
 	for _, p := range passages {
-		isCompanyValue := p.label.attribute != typeAttribute && (p.label.subject == lenderSubject && len(findOrganizations(p.masked)) > 0 || p.label.subject == thirdPartySubject)
+		isCompanyValue := p.label.attribute != typeAttribute &&
+			(p.label.subject == lenderSubject && len(findOrganizations(p.masked)) > 0 || p.label.subject == thirdPartySubject)
 		text := removeMisleadingTypes(p.label.text + " " + p.masked)
 		if isCompanyValue || absencePhrases.occursIn(p.label.text+" "+p.masked) && (p.label.text != "" || applyFirstRule(productRules, text) == "") {
 			continue

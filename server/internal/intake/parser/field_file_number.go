@@ -19,18 +19,20 @@ var (
 	codePattern = regexp.MustCompile(`^[A-Z]{2,5}(?:\d{0,4}-\d{3}|\d{0,4}-?\d{2,}-?\d{2,})(?:-?[A-Z]{1,3})?$`)
 	// spacedPrefixPattern matches the start of a labelled value such as "TX 27-1149".
 	spacedPrefixPattern = regexp.MustCompile(`^[A-Z]{2,4}[ -]+$`)
-	identifierFillers   = newPhraseSet(`number, no, num, nbr, id, is, it's, will be, code, ref, reference, under, as, on this, on this one, for this`)
-	countedNouns        = newPhraseSet(`pages, page, pgs, pg, miles, mi, signers, minutes, sheets`)
+	identifierFillers   = newPhraseSet(`number, no, num, nbr, id, is, it's, will be, code, ref, reference, under, as, on this,
+		on this one, for this`)
+	countedNouns = newPhraseSet(`pages, page, pgs, pg, miles, mi, signers, minutes, sheets`)
 
 	// identifierRules score the words before an identifier. The first match counts, so "loan file" is not a file number.
 	identifierRules = []phraseRule[int]{
-		{-1, newPhraseSet(`loan, ln, loan file, lender, lender file, lenders file, lender order, fha case, va case, mortgage, min, account,
-			acct, tracking, trk, fedex, ups, label, invoice, check, policy, license, commission, nmls, vendor, notary, agent, apn, parcel,
-			gate, door, access, lockbox, pin, ext, box, room, suite, unit, apt, form, member`)},
+		{-1, newPhraseSet(`loan, ln, loan file, lender, lender file, lenders file, lender order, fha case, va case, mortgage, min,
+			account, acct, tracking, trk, fedex, ups, label, invoice, check, policy, license, commission, nmls, vendor, notary, agent,
+			apn, parcel, gate, door, access, lockbox, pin, ext, box, room, suite, unit, apt, form, member`)},
 		{fileNumberScore, newPhraseSet(`file, escrow, esc, gf, title, title order, escrow order, matter, commitment, settlement`)},
-		{orderNumberScore, newPhraseSet(`order, ord, wo, job, assignment, case, signing number, signing id, closing number, closing id`)},
-		{referenceNumberScore, newPhraseSet(`ref, reference, confirmation, conf, confirmed number, request, booking, ticket, po, transaction,
-			appointment number, appointment id, appt number, appt id, deal, engagement`)},
+		{orderNumberScore, newPhraseSet(`order, ord, wo, job, assignment, case, signing number, signing id, closing number,
+			closing id`)},
+		{referenceNumberScore, newPhraseSet(`ref, reference, confirmation, conf, confirmed number, request, booking, ticket, po,
+			transaction, appointment number, appointment id, appt number, appt id, deal, engagement`)},
 	}
 )
 
@@ -47,7 +49,8 @@ func findFileNumber(passages []*passage) string {
 			if !hasDigit(text) || len(text) < minIdentifierLength || ordinalPattern.MatchString(text) || countedNouns.matchesStart(p.getTextAfter(candidate)) {
 				continue
 			}
-			if prefix := p.text[:candidate.start]; p.label.attribute == identifierAttribute && spacedPrefixPattern.MatchString(prefix) && !isCommonWord(prefix) {
+			prefix := p.text[:candidate.start]
+			if p.label.attribute == identifierAttribute && spacedPrefixPattern.MatchString(prefix) && !isCommonWord(prefix) {
 				candidate.start = 0
 			}
 			best.consider(p.text[candidate.start:candidate.end], scoreIdentifier(p, candidate))

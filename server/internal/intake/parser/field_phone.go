@@ -12,8 +12,8 @@ var (
 	phoneCues    = newPhraseSet(`phone, ph, cell, mobile, tel, call, text, reach, reached, contact`)
 	// signerPhoneCues and senderPhoneCues say whose number follows.
 	signerPhoneCues = newPhraseSet(signerRoleList, `client, customer, his, her, their, him, them, he, she, they`)
-	senderPhoneCues = newPhraseSet(`us, me, my, our, office, questions, problems, issues, scheduler, support, fax, lender, officer, agent,
-		realtor, after hours, direct, son, daughter`)
+	senderPhoneCues = newPhraseSet(`us, me, my, our, office, questions, problems, issues, scheduler, support, fax, lender, officer,
+		agent, realtor, after hours, direct, son, daughter`)
 	otherLineLabels = newPhraseSet(`fax, work, office`)
 	mobileLabels    = newPhraseSet(`cell, mobile`)
 )
@@ -57,7 +57,8 @@ func scorePhone(p *passage, candidate span, signerNames []string) int {
 	followsSigner := mentionsSigner(getLineAbove(p, candidate), signerNames) ||
 		p.label.subject == noSubject && p.label.text != "" && p.previous != nil && mentionsSigner(p.previous.text, signerNames)
 	switch {
-	case senderPhoneCues.occursAfter(signerPhoneCues, getLastLine(before)) && (!followsSigner || senderPhoneCues.matchesEndBefore(phoneFillers, before)) ||
+	case senderPhoneCues.matchesEndBefore(phoneFillers, before),
+		senderPhoneCues.occursAfter(signerPhoneCues, getLastLine(before)) && !followsSigner,
 		strings.Contains(p.label.text, "fax"):
 		return 0
 	case owner == signerSubject || followsSigner:

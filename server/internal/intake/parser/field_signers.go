@@ -9,58 +9,10 @@ import (
 	"inkroute.app/server/api"
 )
 
-type nameRole int
-
-// The roles of a name. From senderName on, a higher role is better evidence of a signer.
-const (
-	unrelatedName nameRole = iota
-	absentName
-	addedSignerName
-	senderName
-	mentionedName
-	uncuedName
-	probableSignerName
-	cuedSignerName
-	labelledSignerName
-)
-
-const jobTitleList = `officer, processor, scheduler, coordinator, realtor, broker, agent, attorney, lawyer, paralegal, assistant, manager, closer,
-	specialist, notary, notary public, esq, lpo, department, team`
-
 var (
-	jobTitles     = newPhraseSet(jobTitleList)
-	bystanders    = newPhraseSet(jobTitleList, `witness, witnesses, interpreter, translator, nurse, caregiver, social worker, ask for, attn, contact, cc, lo`)
-	signerLeadIns = newPhraseSet(signerRoleList, `client, clients, customer, customers, patient, resident, member, members, owner, owners, signing for,
-		signing with, closing for, refi for, refinance for, heloc for, purchase for, mod for, modification for, mortgage for, package for,
-		docs for, documents for, appointment for, appointment with, appt with, notarization for, notary for, signature of, signatures of,
-		legal name, full name, his name, her name, their names, signed by, signing will be, signing are, signing is`)
-	relativeLeadIns = newPhraseSet(spouseList, relativeList)
-	nameFillers     = newPhraseSet(`is, are, will be, name, names, named, his, her, their, the, our, my, just, only, here, on this one`)
-	weakNameLeadIns = newPhraseSet(`for, with, meet, meeting, see, visit, attend, sign, signing, have, got, it's, re, confirmed, refi, refinance, heloc, purchase, mod`)
-	signerEndings   = newPhraseSet(signerRoleList, `will sign, will be signing, is signing, are signing, signs, sign, to sign, needs, need, wants to, want to,
-		would like to, can sign, has to sign, have to sign, must sign, is selling, are selling, is buying, are buying, is refinancing,
-		are refinancing, is purchasing, are purchasing, is closing, are closing, is ready, are ready, is expecting, are expecting,
-		will meet you, is the signer, are the signers, is the only, is the borrower, is the seller, is the buyer, is our seller, is our buyer,
-		is our borrower, are our, both`)
-	// nonPersonLeadIns precede a place, a product or a person to report to.
-	nonPersonLeadIns   = newPhraseSet(`in, at, near, to, from, on, of, off, outside, around, by, via, through, the, a, an, use, using, call, text, email, per, thanks, thank you`)
-	employerEndings    = newPhraseSet(`from, of, here, in our office, at our office, referred, recommended, gave me, said, says, will send, will email, will call`)
-	attendanceEndings  = newPhraseSet(`will be present, will be there, will attend, will sit in, will let you in, will meet you, will translate, will interpret`)
-	pastSigningEndings = newPhraseSet(`signed, has signed, have signed`)
-	additionEndings    = newPhraseSet(`will also sign, will also be signing, is also signing, also signs, also needs to sign, also has to sign, must also sign,
-		will sign too, is signing too, needs to sign too, has to sign too, will be signing too, will sign as well, will be signing as well,
-		needs to sign as well, has been added, was added, will also need to sign, is on title`)
-	additionLeadIns = newPhraseSet(`add, adding, added, also signing, additional signer, second signer`)
-	absencePhrases  = newPhraseSet(`not signing, not sign, not be signing, won't sign, won't be signing, doesn't sign, isn't signing, no longer signing,
-		signs nothing, non signing, not a signer, not need to sign, doesn't need to sign, separately, separate appointment, already signed,
-		signed already, signed yesterday, signed last, pre signed, elsewhere, another notary, different notary, not with you, not attending,
-		not present, not on the loan, not on title, deceased, passed away, has been removed, info only, reference only`)
-	selfIntroductions = newPhraseSet(`this is, my name is, i'm, i am, it's, my name's`)
-	firstPersonNeeds  = newPhraseSet(`i need, i have, i would like, i'd like, i want, i've got, we need, we have, i'm signing, i am signing, i'll be signing, i'm selling, and i, for me, i'm the`)
-	// representedPattern matches the words after which a name is an alias, or a person for whom the signer acts.
-	representedPattern = regexp.MustCompile(`(?i)(?:\b(?:fact|poa|aif|attorney|agent|guardian|conservator) (?:for|of)|behalf of|estate of|\b[afn]/?k/?a|known as|\bof the)[ .:]*$`)
-	appositionPattern  = regexp.MustCompile(`^,[^,]*,|^ \([^)]*\)`)
-	spouseAndIPattern  = regexp.MustCompile(`\b[Mm]y (?:wife|husband|spouse|partner),? (\p{Lu}\pL+(?: \p{Lu}[\pL'-]+)*),? and I\b`)
+	firstPersonNeeds = newPhraseSet(`i need, i have, i would like, i'd like, i want, i've got, we need, we have, i'm signing,
+		i am signing, i'll be signing, i'm selling, and i, for me, i'm the`)
+	spouseAndIPattern = regexp.MustCompile(`\b[Mm]y (?:wife|husband|spouse|partner),? (\p{Lu}\pL+(?: \p{Lu}[\pL'-]+)*),? and I\b`)
 )
 
 // findSignerNames returns the people with the best evidence of signing at this appointment. The result is never nil.
@@ -113,120 +65,11 @@ func prepareNameText(p *passage, owner Owner) string {
 			scratch.maskSpan(organization)
 		}
 	}
-	if greeting := getFirstClause(p.masked); len(splitWords(greeting)) <= 3 && isSamePerson(greeting[strings.LastIndexByte(greeting, ' ')+1:], owner.Name) {
+	greeting := getFirstClause(p.masked)
+	if len(splitWords(greeting)) <= 3 && isSamePerson(greeting[strings.LastIndexByte(greeting, ' ')+1:], owner.Name) {
 		scratch.maskSpan(span{0, len(greeting)})
 	}
 	return scratch.masked
-}
-
-func classifyNameList(p *passage, list nameList, documentType api.DocumentType) nameRole {
-	before, after := getLastLine(p.getTextBefore(list.span)), getFirstLine(p.getTextAfter(list.span))
-	remark := getRemark(after)
-	leadIn := p.label.text + " " + before
-	isLabelled := hasSignerLabel(p)
-	switch {
-	case absencePhrases.occursIn(p.label.text+" "+remark) || pastSigningEndings.matchesStart(remark):
-		return absentName
-	case isOtherSide(leadIn, remark, documentType), bystanders.matchesEndBefore(nameFillers, before), bystanders.matchesStart(remark),
-		representedPattern.MatchString(before) && (isLabelled || len(findNameLists(before)) > 0), isLabelled && bystanders.occursIn(remark) && !capacities.occursIn(remark):
-		if !capacities.occursIn(remark) {
-			return unrelatedName
-		}
-		return labelledSignerName
-	case attendanceEndings.matchesStart(remark) && relativeLeadIns.matchesEnd(before) && !signingVocabulary.occursIn(remark):
-		return unrelatedName
-	case isLabelled && p.getSubject() == signerSubject:
-		return labelledSignerName
-	case isLabelled:
-		return cuedSignerName
-	default:
-		return classifyProseNameList(p, list, before, remark)
-	}
-}
-
-var capacities = newPhraseSet(`attorney in fact, as agent, as manager, manager of, managing member, power of attorney`)
-
-func classifyProseNameList(p *passage, list nameList, before, remark string) nameRole {
-	isTypedInLowercase := startsInLowercase(p.text[list.start:])
-	switch {
-	case signerLeadIns.matchesEndBefore(nameFillers, before) && !additionLeadIns.occursIn(before):
-		return cuedSignerName
-	case isTypedInLowercase:
-		return unrelatedName
-	case additionEndings.occursIn(remark) || additionLeadIns.occursIn(before) && !bystanders.occursIn(remark):
-		return addedSignerName
-	case bystanders.occursIn(remark) && !signerEndings.matchesStart(remark) && !weakNameLeadIns.matchesEnd(before) && !relativeLeadIns.matchesEndBefore(nameFillers, before):
-		return unrelatedName
-	case selfIntroductions.matchesEnd(before) || p.isInSignature || containsPerson(p.message.sender, p.text[list.start:list.end]):
-		return senderName
-	case signerEndings.matchesStart(remark) || signerEndings.matchesStart(appositionPattern.ReplaceAllString(remark, "")):
-		return cuedSignerName
-	case list.isFamily, relativeLeadIns.matchesEndBefore(nameFillers, before), weakNameLeadIns.matchesEnd(before) && !strings.HasPrefix(remark, "'s"):
-		return probableSignerName
-	case p.label.subject != noSubject && p.label.subject != signingSubject && p.label.subject != orderSubject && p.label.attribute != identifierAttribute,
-		p.label.attribute == addressAttribute, p.label.attribute == companyAttribute, p.label.text != "" && list.start == 0 && p.label.subject == noSubject:
-		return unrelatedName
-	case isListItem(before, remark) && isNextToOrderFact(p, list):
-		return uncuedName
-	case isListItem(before, remark) && (p.isSubjectLine || hasDigit(before) || classifyDocumentType(before+remark) != ""):
-		return mentionedName
-	case isWordless(remark) && (isWordless(before) || strings.HasSuffix(strings.TrimSpace(before), "-")):
-		return senderName
-	case isSentenceLike(p.text) && list.runs[len(list.runs)-1].isFullName() && !nonPersonLeadIns.matchesEnd(before) && !employerEndings.matchesStart(remark):
-		return mentionedName
-	default:
-		return unrelatedName
-	}
-}
-
-func hasSignerLabel(p *passage) bool {
-	switch subject := p.getSubject(); p.label.attribute {
-	case noAttribute:
-		return p.label.subject == signerSubject || p.label.subject == clientSubject || subject == signerSubject && labelVocabulary.matchesAll(p.label.text)
-	case nameAttribute:
-		return subject == signerSubject || subject == clientSubject && !strings.Contains(p.label.text, "contact") ||
-			(subject == noSubject || subject == signingSubject || p.section == orderSubject) && plainNameLabels.matchesAll(p.label.text)
-	default:
-		return false
-	}
-}
-
-var plainNameLabels = newPhraseSet(`name, names, your, full, first, legal, 1, 2`)
-
-// getRemark returns the words after a name, up to the next full name.
-func getRemark(after string) string {
-	after, _, _ = strings.Cut(after, ";")
-	for _, run := range findNameRuns(after) {
-		if run.isFullName() && !isInParentheses(after[:run.start]) {
-			return after[:run.start]
-		}
-	}
-	return after
-}
-
-// isOtherSide reports whether a name is given as the buyer at a seller's signing, or as the seller at a buyer's.
-func isOtherSide(leadIn, remark string, documentType api.DocumentType) bool {
-	otherSide := map[api.DocumentType]phraseSet{api.DocumentTypeSeller: buyerPhrases, api.DocumentTypePurchase: sellerPhrases}[documentType]
-	isBothSides := buyerPhrases.occursIn(leadIn) && sellerPhrases.occursIn(leadIn) && !isSentenceLike(leadIn[strings.IndexByte(leadIn, ' ')+1:])
-	return !isBothSides && otherSide.matchesEndBefore(plainNameFillers, leadIn) || strings.HasPrefix(remark, " (") && otherSide.matchesStart(remark)
-}
-
-var plainNameFillers = newPhraseSet(`is, are, name, names, 1, 2`)
-
-// isListItem reports whether punctuation or other values set a name apart from the words around it.
-func isListItem(before, after string) bool {
-	before, after = strings.TrimSpace(before), strings.TrimSpace(after)
-	return (before == "" || strings.ContainsAny(before[len(before)-1:], ",;:-/_.0123456789")) &&
-		(after == "" || strings.ContainsAny(after[:1], ",;-/_.(@") || placeLeadIns.matchesStart(after) || classifyDocumentType(getFirstClause(after)) != "")
-}
-
-// isNextToOrderFact reports whether an address follows list, or list stands between the other facts of a terse order.
-func isNextToOrderFact(p *passage, list nameList) bool {
-	hasFactAfter := strings.ContainsRune(p.masked[list.end:], maskCharacter) && len(p.addresses)+len(p.moments)+len(p.amounts) > 0
-	nextLine := getFirstLine(strings.TrimLeft(p.getTextAfter(list.span), "\n, "))
-	isSignature := len(findOrganizations(getFirstClause(nextLine))) > 0 || jobTitles.occursIn(getFirstClause(nextLine))
-	isAfterFacts := len(p.addresses) > 0 && len(p.moments) > 0 && !strings.HasSuffix(strings.TrimSpace(p.getTextBefore(list.span)), "-")
-	return (hasFactAfter || isAfterFacts) && !isSignature
 }
 
 // addPrivateClient adds the writer of a message without a company, when the writer is the one who needs the notary.

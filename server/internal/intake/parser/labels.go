@@ -50,16 +50,16 @@ const (
 const (
 	maxLabelWordCount = 6
 	signerRoleList    = `signer, signers, signor, signors, signatory, signatories, cosigner, borrower, borrowers, coborrower, borr,
-		bwr, bwrs, buyer, buyers, purchaser, purchasers, seller, sellers, consumer, consumers, homeowner, homeowners,
-		applicant, applicants, grantor, grantors, principal, affiant, testator, trustee, trustees, mortgagor, mortgagors, nbs`
+		bwr, bwrs, buyer, buyers, purchaser, purchasers, seller, sellers, consumer, consumers, homeowner, homeowners, applicant,
+		applicants, grantor, grantors, principal, affiant, testator, trustee, trustees, mortgagor, mortgagors, nbs`
 )
 
 // subjectRules are in order of priority: "Signing agent" is the notary, and "Signing company" the hirer.
 var subjectRules = []phraseRule[subject]{
 	{hirerSubject, newPhraseSet(`hiring, hired by, ordered by, assigned by, requested by, booked by, issued by, sent by, posted by,
 		offered by, engaged by, placed by, dispatched by, scheduled by, paid by, payable by, payer, payor, requester, requestor,
-		requesting, ordering, contracting, bill to, invoice to, invoices to, billing, signing service, signing company,
-		signing co, signing agency, scheduling company, agency`)},
+		requesting, ordering, contracting, bill to, invoice to, invoices to, billing, signing service, signing company, signing co,
+		signing agency, scheduling company, agency`)},
 	{returnSubject, newPhraseSet(`return, returns, returned, due, deadline, cutoff, scan, scans, scanback, scanbacks, faxback,
 		faxbacks, back, backs, ship, shipping, drop, dropoff, deliver, delivery, upload, send, mail to, originals, fedex, ups`)},
 	{orderSubject, newPhraseSet(`confirmation, order, ordered, request, sheet, created, issued, assigned on, accepted, printed,
@@ -71,18 +71,19 @@ var subjectRules = []phraseRule[subject]{
 	{titleCompanySubject, newPhraseSet(`title, escrow, settlement agent, settlement company, underwriter, on behalf of`)},
 	{notarySubject, newPhraseSet(`notary, agent, closer, vendor, supplier, contractor, payee, nsa, assigned to`)},
 	{propertySubject, newPhraseSet(`property, prop, subject, collateral, premises, buying, selling`)},
-	{signerSubject, newPhraseSet(signerRoleList, `spouse, who, parties, party, owner, owners, participants, attendees, patient, employee, member, members,
-		person, persons, people`)},
+	{signerSubject, newPhraseSet(signerRoleList, `spouse, who, parties, party, owner, owners, participants, attendees, patient,
+		employee, member, members, person, persons, people`)},
 	{clientSubject, newPhraseSet(`client, clients, customer, customers`)},
 	{signingSubject, newPhraseSet(`signing, sign, closing, appointment, appt, meet, meeting, scheduled, schedule, rescheduled,
-		settlement, notarization, execution, slot, arrival, session, visit, event, when, where, location, loc, venue, place, site, start, starts`)},
+		settlement, notarization, execution, slot, arrival, session, visit, event, when, where, location, loc, venue, place, site,
+		start, starts`)},
 	{lenderSubject, newPhraseSet(`lender, loan, servicer, bank, investor, mortgage, creditor`)},
 }
 
 // attributeRules are in order of priority: "Phone number" is a phone, and "Email address" is not an address.
 var attributeRules = []phraseRule[attribute]{
-	{otherAttribute, newPhraseSet(`email, e mail, language, status, role, relationship, capacity, qty, quantity, pages, count,
-		item, county, duration, distance, ink, zone, timezone, number of`)},
+	{otherAttribute, newPhraseSet(`email, e mail, language, status, role, relationship, capacity, qty, quantity, pages, count, item,
+		county, duration, distance, ink, zone, timezone, number of`)},
 	{noteAttribute, newPhraseSet(`notes, instructions, comments, remarks, requirements, message, important, reminder, re`)},
 	{phoneAttribute, newPhraseSet(`phone, phones, ph, cell, mobile, tel, telephone, contact number`)},
 	{amountAttribute, newPhraseSet(`fee, fees, pay, pays, payment, payout, compensation, amount, total, subtotal, rate, price, earn,
@@ -91,8 +92,8 @@ var attributeRules = []phraseRule[attribute]{
 	{addressPartAttribute, newPhraseSet(`city, state, zip, postal, unit, suite, apt, line 2, address 2`)},
 	{addressAttribute, newPhraseSet(`address, addr, street, location, loc, where, venue, place, site, residence`)},
 	{identifierAttribute, newPhraseSet(`number, no, num, nbr, id, ref, reference, file, gf, matter, case, ticket, tracking`)},
-	{typeAttribute, newPhraseSet(`type, product, package, pkg, transaction, purpose, service, services, program, documents,
-		document, docs, doc, what, job, category, side, description`)},
+	{typeAttribute, newPhraseSet(`type, product, package, pkg, transaction, purpose, service, services, program, documents, document,
+		docs, doc, what, job, category, side, description`)},
 	{companyAttribute, newPhraseSet(`company, firm, business, organization, from`)},
 	{nameAttribute, newPhraseSet(`name, names, contact`)},
 }
@@ -101,8 +102,8 @@ var (
 	labelQualifiers = newPhraseSet(`the, of, to, by, at, for, on, and, or, is, our, your, you, my, co, non, borrowing, primary,
 		secondary, additional, other, first, middle, last, full, legal, second, 1, 2, 3, 4, 1st, 2nd, home, work, office, best,
 		mailing, current, new, updated, revised, confirmed, agreed, approved, offered, base, flat, payable, details, detail,
-		information, info, summary, assigned, assignment, special, required, needed, code, line, local, print, printing, edoc,
-		edocs, travel, trip, mileage, credit, purchase price, sales, field, value, fax, end, ends, must, be`)
+		information, info, summary, assigned, assignment, special, required, needed, code, line, local, print, printing, edoc, edocs,
+		travel, trip, mileage, credit, purchase price, sales, field, value, fax, end, ends, must, be`)
 	labelVocabulary     = buildLabelVocabulary()
 	labelWordsByOutline = indexByOutline(labelVocabulary)
 	// similarGlyphs maps the characters that OCR confuses to one of them.

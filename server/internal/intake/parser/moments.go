@@ -1,7 +1,6 @@
 package parser
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -25,38 +24,43 @@ const (
 )
 
 var (
-	momentConnectors = newPhraseSet(`at, on, the, of, this, next, week, coming, around, about, from, starting, start, time, is, for, say,
-		in, morning, afternoon, evening, night, sharp, promptly, approx, approximately, local, by, before, no later than, between`)
+	momentConnectors = newPhraseSet(`at, on, the, of, this, next, week, coming, around, about, from, starting, start, time, is, for,
+		say, in, morning, afternoon, evening, night, sharp, promptly, approx, approximately, local, by, before, no later than,
+		between`)
 	rangeConnectors  = newPhraseSet(`to, until, till, through`)
 	choiceConnectors = newPhraseSet(`or, and`)
 
 	changePhrases = newPhraseSet(`instead, now, move, moved, moving, push, pushed, pushing, bump, bumped, change, changed, changing,
 		switch, switched, reschedule, rescheduled, rescheduling, postponed, new time, new date, new appointment, new signing time,
-		new signing date, new appt, updated, update, revised, correction, actually, let's make it, we make it, make that, how about, what about`)
+		new signing date, new appt, updated, update, revised, correction, actually, let's make it, we make it, make that, how about,
+		what about`)
 	supersededLeadIns = newPhraseSet(`instead of, rather than, not, was, were, originally, previously, formerly, no longer, had,
-		can't, can't do, cannot do, can't make, cannot make, no longer do, no longer make, unable to make, not available, unavailable,
-		booked up, scratch, forget, disregard, ignore, cancel, replaces, original, old, previous`)
-	supersededFillers = newPhraseSet(`at, on, for, the, it, this, scheduled, set, booked, time, date, of, appointment, said, posted, offered, a`)
-	supersededEndings = newPhraseSet(`is off, is out, is cancelled, is canceled, was cancelled, was canceled, no longer, is no longer,
-		doesn't work, does not work, won't work, will not work, isn't going to work, is no good, fell through, changed to, is too,
-		was a typo, was wrong, was a mistake`)
+		can't, can't do, cannot do, can't make, cannot make, no longer do, no longer make, unable to make, not available,
+		unavailable, booked up, scratch, forget, disregard, ignore, cancel, replaces, original, old, previous`)
+	supersededFillers = newPhraseSet(`at, on, for, the, it, this, scheduled, set, booked, time, date, of, appointment, said, posted,
+		offered, a`)
+	supersededEndings = newPhraseSet(`is off, is out, is cancelled, is canceled, was cancelled, was canceled, no longer,
+		is no longer, doesn't work, does not work, won't work, will not work, isn't going to work, is no good, fell through,
+		changed to, is too, was a typo, was wrong, was a mistake`)
 	movedEndings = newPhraseSet(`to _, to the _, for _, until _, now _, now at _, now on _, to this _, to next _`)
 
-	appointmentCues = newPhraseSet(`sign, signing, closing, close, appointment, appt, meet, meeting, scheduled, see you, see them, be there,
-		arrive, come, go to, attend, visit, expecting, expect you, you're on, set for, confirmed, confirming, booked, can do,
-		can you do, can u do, could do, she do, he do, they do, we do, you do, call it, told him, told her, told them, cover, notary, notarize, notarized, you available, you free, refi, refinance, heloc, purchase`)
-	returnCues = newPhraseSet(`scan, scans, scanned, scanback, scanbacks, sb, fax, faxed, faxback, faxbacks, back, backs, return, returned,
-		ship, shipped, drop, dropped, dropoff, deliver, delivered, upload, uploaded, originals, fedex, ups, overnight, overnighted,
-		courier, due, signed docs, signed documents, signed package, executed, completed package, on my desk, in our office,
-		in my hands, reach us, reach our office, to us, to me, to our office`)
-	unrelatedCues = newPhraseSet(`docs will, documents will, package will, docs to follow, docs coming, docs should, docs ready, be ready,
-		are ready, be available, be sent, be emailed, be posted, i'll send, we'll send, will send, will email, i'll email, i'll have,
-		we'll have, sending, to you, call, phone, reach the, contact, respond, reply, accept, confirm by, confirm with, confirm receipt,
-		let me know, let us know, expire, expires, expiration, lock, fund, funds, funding, disburse, disburses, disbursement,
-		record, records, recording, rescission, close of escrow, escrow closes, closes, issued, printed, created, dated, generated,
-		ordered, placed, posted, received, sent, form revised, rev, born, dob, paid, payment, invoice, invoices, open, hours,
-		out of the office, out of office, read, spoke, talked, leave, leaves, leaving, flies, flight, surgery, off work, works until,
-		another signing, another appointment, another closing, a conflict, doctor's appointment, dr appt, dentist, busy, happy, gets off, get off, stuck, was out`)
+	appointmentCues = newPhraseSet(`sign, signing, closing, close, appointment, appt, meet, meeting, scheduled, see you, see them,
+		be there, arrive, come, go to, attend, visit, expecting, expect you, you're on, set for, confirmed, confirming, booked,
+		can do, can you do, can u do, could do, she do, he do, they do, we do, you do, call it, told him, told her, told them, cover,
+		notary, notarize, notarized, you available, you free, refi, refinance, heloc, purchase`)
+	returnCues = newPhraseSet(`scan, scans, scanned, scanback, scanbacks, sb, fax, faxed, faxback, faxbacks, back, backs, return,
+		returned, ship, shipped, drop, dropped, dropoff, deliver, delivered, upload, uploaded, originals, fedex, ups, overnight,
+		overnighted, courier, due, signed docs, signed documents, signed package, executed, completed package, on my desk,
+		in our office, in my hands, reach us, reach our office, to us, to me, to our office`)
+	unrelatedCues = newPhraseSet(`docs will, documents will, package will, docs to follow, docs coming, docs should, docs ready,
+		be ready, are ready, be available, be sent, be emailed, be posted, i'll send, we'll send, will send, will email, i'll email,
+		i'll have, we'll have, sending, to you, call, phone, reach the, contact, respond, reply, accept, confirm by, confirm with,
+		confirm receipt, let me know, let us know, expire, expires, expiration, lock, fund, funds, funding, disburse, disburses,
+		disbursement, record, records, recording, rescission, close of escrow, escrow closes, closes, issued, printed, created,
+		dated, generated, ordered, placed, posted, received, sent, form revised, rev, born, dob, paid, payment, invoice, invoices,
+		open, hours, out of the office, out of office, read, spoke, talked, leave, leaves, leaving, flies, flight, surgery, off work,
+		works until, another signing, another appointment, another closing, a conflict, doctor's appointment, dr appt, dentist, busy,
+		happy, gets off, get off, stuck, was out`)
 	deadlineLeadIns = newPhraseSet(`by, before, than, nlt, until, till, due, deadline, cutoff`)
 	deadlineEndings = newPhraseSet(`at the latest, latest, deadline, cutoff`)
 	openEndLeadIns  = newPhraseSet(`after, between, anytime, any time`)
@@ -109,11 +113,13 @@ func (p *passage) classifyMoment(index int) momentRole {
 	switch {
 	case p.isSuperseded(current.span) || withdrawals.occursIn(clause):
 		return supersededRole
-	case unrelatedCues.occursAfter(appointmentCues, clause) && unrelatedCues.occursAfter(returnCues, clause) && unrelatedCues.occursAfter(changePhrases, clause):
+	case unrelatedCues.occursAfter(appointmentCues, clause) && unrelatedCues.occursAfter(returnCues, clause) &&
+		unrelatedCues.occursAfter(changePhrases, clause):
 		return unrelatedRole
 	case isReturn && !unrelatedCues.occursIn(p.label.text):
 		return deadlineRole
-	case returnCues.occursAfter(appointmentCues, clause) && !negatedReturns.occursIn(clause), isDeadline && (returnCues.occursIn(p.masked) || handoverPhrases.occursIn(clause)):
+	case returnCues.occursAfter(appointmentCues, clause) && !negatedReturns.occursIn(clause),
+		isDeadline && (returnCues.occursIn(p.masked) || handoverPhrases.occursIn(clause)):
 		if incomingDocumentPhrases.occursIn(p.masked) {
 			return unrelatedRole
 		}
@@ -126,11 +132,14 @@ func (p *passage) classifyMoment(index int) momentRole {
 }
 
 var (
-	negatedReturns          = newPhraseSet(`no scans, no scanbacks, no scan backs, no faxbacks, no fax backs, no sb, with scans, with scanbacks, with sb, incl scans, plus scans`)
-	incomingDocumentPhrases = newPhraseSet(`to you, will be uploaded, will upload, i'll upload, we'll upload, to the signer, to the borrower, get back to, payment, invoice`)
-	handoverPhrases         = newPhraseSet(`i need, we need, i'll need, we'll need, have to have, must have, in hand, bring everything, bring the, bring them, bring it, get them, get it, have them, have it, send me, send us, email me, email us`)
-	withdrawals             = newPhraseSet(`never mind, nevermind, disregard`)
-	originLeadIns           = newPhraseSet(`from`)
+	negatedReturns = newPhraseSet(`no scans, no scanbacks, no scan backs, no faxbacks, no fax backs, no sb, with scans,
+		with scanbacks, with sb, incl scans, plus scans`)
+	incomingDocumentPhrases = newPhraseSet(`to you, will be uploaded, will upload, i'll upload, we'll upload, to the signer,
+		to the borrower, get back to, payment, invoice`)
+	handoverPhrases = newPhraseSet(`i need, we need, i'll need, we'll need, have to have, must have, in hand,
+		bring everything, bring the, bring them, bring it, get them, get it, have them, have it, send me, send us, email me, email us`)
+	withdrawals   = newPhraseSet(`never mind, nevermind, disregard`)
+	originLeadIns = newPhraseSet(`from`)
 )
 
 func (p *passage) hasUnrelatedTimeLabel() bool {
@@ -163,19 +172,4 @@ func (m moment) resolvePast(referenceTime time.Time) time.Time {
 		return day
 	}
 	return m.clock.resolve(day)
-}
-
-var statementBoundaryPattern = regexp.MustCompile(`(?i)[;\n]|_,| but | so |, (?:and|then) `)
-
-// getLastStatement returns the end of text that a cue word can govern.
-func getLastStatement(text string) string {
-	statements := statementBoundaryPattern.Split(text, -1)
-	return statements[len(statements)-1]
-}
-
-func getFirstClause(text string) string {
-	if index := strings.IndexAny(text, ",;(\n"); index >= 0 {
-		return text[:index]
-	}
-	return text
 }

@@ -41,8 +41,8 @@ var (
 	emailPattern       = regexp.MustCompile(`[\w.+-]+@[A-Za-z][\w-]*(?:\.[\w-]+)+`)
 	sentenceEndPattern = regexp.MustCompile(`[.!?]+\s+`)
 	abbreviations      = newPhraseSet(`mr, mrs, ms, dr, jr, sr, st, ave, blvd, rd, ln, ct, pl, cir, ter, trl, pkwy, hwy, apt, ste,
-		bldg, rm, fl, mt, ft, ne, nw, se, sw, no, ref, co, inc, corp, ltd, esq, approx, appt, rev, prof, jan, feb, mar, apr, jun, jul,
-		aug, sep, sept, oct, nov, dec, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun`)
+		bldg, rm, fl, mt, ft, ne, nw, se, sw, no, ref, co, inc, corp, ltd, esq, approx, appt, rev, prof, jan, feb, mar, apr, jun,
+		jul, aug, sep, sept, oct, nov, dec, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun`)
 	signOffs = newPhraseSet(`thanks, thank you, thx, many thanks, so much, again, best, regards, kind, warm, warmly, sincerely,
 		cheers, respectfully, cordially, very truly yours, yours truly, all the best, talk soon`)
 )
@@ -151,7 +151,8 @@ func buildPassages(entries []entry) []*passage {
 	for index, current := range entries {
 		for sentenceIndex, sentence := range splitSentences(current.value) {
 			sentenceLabel := current.label
-			if sentenceIndex > 0 && current.label.subject != returnSubject || current.label.attribute == noteAttribute && current.label.subject != returnSubject {
+			// A label covers its first sentence, and notes are read as prose. Return instructions keep their label throughout.
+			if (sentenceIndex > 0 || current.label.attribute == noteAttribute) && current.label.subject != returnSubject {
 				sentenceLabel = label{}
 			}
 			p := newPassage(sentenceLabel, sentence)

@@ -1,6 +1,7 @@
 package parser
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -159,4 +160,23 @@ func getFirstLine(text string) string {
 
 func getLastLine(text string) string {
 	return text[strings.LastIndexByte(text, '\n')+1:]
+}
+
+func isInParentheses(textBefore string) bool {
+	return strings.LastIndexByte(textBefore, '(') > strings.LastIndexByte(textBefore, ')')
+}
+
+var statementBoundaryPattern = regexp.MustCompile(`(?i)[;\n]|_,| but | so |, (?:and|then) `)
+
+// getLastStatement returns the end of text that a cue word can govern.
+func getLastStatement(text string) string {
+	statements := statementBoundaryPattern.Split(text, -1)
+	return statements[len(statements)-1]
+}
+
+func getFirstClause(text string) string {
+	if index := strings.IndexAny(text, ",;(\n"); index >= 0 {
+		return text[:index]
+	}
+	return text
 }

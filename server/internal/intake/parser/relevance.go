@@ -5,15 +5,17 @@ import "inkroute.app/server/api"
 const openingByteCount = 300
 
 var (
-	signingVocabulary = newPhraseSet(`sign, signs, signed, signing, signings, signer, signers, notary, notaries, settlement, settlements, abstract, notarize, notarized,
-		notarizing, notarization, closing, closings, closer, borrower, borrowers, escrow, title, scanbacks, docs`)
+	signingVocabulary = newPhraseSet(`sign, signs, signed, signing, signings, signer, signers, notary, notaries, settlement,
+		settlements, abstract, notarize, notarized, notarizing, notarization, closing, closings, closer, borrower, borrowers, escrow,
+		title, scanbacks, docs`)
 	fileWords = newPhraseSet(`file, gf`)
 	// otherMailOpenings announce mail that a notary receives and that is not an order.
 	otherMailOpenings = newPhraseSet(`remittance, payment sent, payment received, payment notification, payment confirmation,
 		payment advice, payment has been, payment was, has been paid, was paid, you've been paid, sent you a payment, payout,
-		past due, statement of account, monthly statement, receipt, check was mailed, mailed your check, 1099, w 9,
-		as paid, newsletter, weekly, live class, online course, webinar, seminar, workshop, annual conference, training, register now, renew, renewal, expires soon, will expire,
-		password, verification code, has shipped, was delivered, has been delivered, out for delivery, subscription, coupon, promo, join our, will be closed, holiday hours`)
+		past due, statement of account, monthly statement, receipt, check was mailed, mailed your check, 1099, w 9, as paid,
+		newsletter, weekly, live class, online course, webinar, seminar, workshop, annual conference, training, register now, renew,
+		renewal, expires soon, will expire, password, verification code, has shipped, was delivered, has been delivered,
+		out for delivery, subscription, coupon, promo, join our, will be closed, holiday hours`)
 )
 
 // isOrder reports whether fields are enough evidence that text offers or confirms a signing.

@@ -32,23 +32,25 @@ var (
 	zipPattern          = regexp.MustCompile(`^\d{5}(?:-\d{4})?$`)
 	houseNumberPattern  = regexp.MustCompile(`^(?:[NSEW]\d+)?[NSEW]?\d{1,6}(?:-\d{1,3}|-?[A-Za-z])?$`)
 	ordinalPattern      = regexp.MustCompile(`(?i)^\d+(?:st|nd|rd|th)$`)
-	stateCodes          = newPhraseSet(`al, ak, az, ar, ca, co, ct, de, dc, fl, ga, gu, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi, mn, ms,
-		mo, mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, vi, wa, wv, wi, wy`)
-	stateNames = newPhraseSet(`alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia, hawaii,
-		idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland, massachusetts, michigan, minnesota, mississippi,
-		missouri, montana, nebraska, nevada, hampshire, jersey, mexico, york, carolina, dakota, ohio, oklahoma, oregon,
+	stateCodes          = newPhraseSet(`al, ak, az, ar, ca, co, ct, de, dc, fl, ga, gu, hi, id, il, in, ia, ks, ky, la, me, md, ma,
+		mi, mn, ms, mo, mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, vi, wa, wv, wi, wy`)
+	stateNames = newPhraseSet(`alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia,
+		hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland, massachusetts, michigan, minnesota,
+		mississippi, missouri, montana, nebraska, nevada, hampshire, jersey, mexico, york, carolina, dakota, ohio, oklahoma, oregon,
 		pennsylvania, island, tennessee, texas, utah, vermont, virginia, washington, wisconsin, wyoming`)
-	streetSuffixes = newPhraseSet(`st, street, ave, av, avenue, rd, road, dr, drive, ln, lane, blvd, boulevard, ct, court, cir, circle, way, wy,
-		pl, place, pkwy, parkway, hwy, highway, ter, terr, terrace, trl, trail, loop, plaza, plz, sq, square, pike, run, path, pass, row,
-		cv, cove, xing, crossing, bend, alley, fwy, freeway, expy, expressway, tpke, turnpike, broadway, walk, trace, ridge, knoll, mews`)
+	streetSuffixes = newPhraseSet(`st, street, ave, av, avenue, rd, road, dr, drive, ln, lane, blvd, boulevard, ct, court, cir,
+		circle, way, wy, pl, place, pkwy, parkway, hwy, highway, ter, terr, terrace, trl, trail, loop, plaza, plz, sq, square, pike,
+		run, path, pass, row, cv, cove, xing, crossing, bend, alley, fwy, freeway, expy, expressway, tpke, turnpike, broadway, walk,
+		trace, ridge, knoll, mews`)
 	directions = newPhraseSet(directionList)
-	unitWords  = newPhraseSet(`apt, apartment, unit, suite, ste, room, rm, bldg, building, floor, fl, flr, lot, space, spc, trlr, number, no, box, pmb, tower`)
+	unitWords  = newPhraseSet(`apt, apartment, unit, suite, ste, room, rm, bldg, building, floor, fl, flr, lot, space, spc, trlr,
+		number, no, box, pmb, tower`)
 	// numberedRoadWords precede a number that is a part of the street name, as in "County Road 12" and "W 7460 S".
 	numberedRoadWords = newPhraseSet(directionList, `hwy, highway, route, rte, rt, road, rd, fm, rm, cr, sr, us, loop, interstate, ih`)
 	marketRoads       = newPhraseSet(`farm to, ranch to`)
 	addressParticles  = newPhraseSet(`in, of, the, de, del, la, las, los, el`)
-	addressStopWords  = newPhraseSet(`_, at, is, to, for, on, from, with, and, or, near, by, be, are, was, a, an, my, his, her, their, our, your,
-		you, it, we, i, pages, pgs, miles, mi, minutes, min, hours, signers, signing, docs, refi, heloc`)
+	addressStopWords  = newPhraseSet(`_, at, is, to, for, on, from, with, and, or, near, by, be, are, was, a, an, my, his, her,
+		their, our, your, you, it, we, i, pages, pgs, miles, mi, minutes, min, hours, signers, signing, docs, refi, heloc`)
 )
 
 // scanAddresses finds each address that ends in a state, and then each street that has none.
@@ -123,7 +125,8 @@ func readAddressAroundState(tokens []addressToken, stateIndex int) (address, boo
 	}
 	isCity := isCityWord(tokens[start].text) || hasZIP && !isCommonWord(tokens[start].text) && !isCommonWord(state.text)
 	// The city alone would be a wrong value for an address whose street could not be read.
-	followsStreet := start > 0 && tokens[start].continuesAddress() && streetSuffixes.matchesAll(tokens[start-1].text) && isCapitalized(tokens[start-1].text)
+	followsStreet := start > 0 && tokens[start].continuesAddress() &&
+		streetSuffixes.matchesAll(tokens[start-1].text) && isCapitalized(tokens[start-1].text)
 	return buildAddress(tokens[start:end], false, stateIndex-start), isCity && !followsStreet
 }
 
@@ -178,76 +181,6 @@ func findHouseNumber(tokens []addressToken, stateIndex int) int {
 
 func isAddressVocabulary(word string) bool {
 	return addressParticles.matchesAll(word) || unitWords.matchesAll(word) || streetSuffixes.matchesAll(word) || directions.matchesAll(word)
-}
-
-// readAddressFromNumber reads a street that starts at tokens[start], with the unit, city and ZIP code that follow it.
-func readAddressFromNumber(tokens []addressToken, start int) (address, bool) {
-	if !houseNumberPattern.MatchString(tokens[start].text) {
-		return address{}, false
-	}
-	end := 0
-	for index := start + 1; index < min(len(tokens), start+maxStreetWordCount+1); index++ {
-		token := tokens[index]
-		if token.startsPart() || !token.continuesAddress() || addressStopWords.matchesAll(token.text) || token.text == "in" {
-			break
-		}
-		if houseNumberPattern.MatchString(token.text) {
-			if !numberedRoadWords.matchesAll(tokens[index-1].text) || zipPattern.MatchString(token.text) {
-				break
-			}
-			end = index + 1
-		}
-		if streetSuffixes.matchesAll(token.text) && index > start+1 || end == index && directions.matchesAll(token.text) {
-			end = index + 1
-		}
-	}
-	if end == 0 {
-		return address{}, false
-	}
-	end += measureUnit(tokens[end:])
-	end += measureCity(tokens[end:], startsInLowercase(tokens[start+1].text))
-	if end < len(tokens) && tokens[end].continuesAddress() && zipPattern.MatchString(tokens[end].text) {
-		end++
-	}
-	return buildAddress(tokens[start:end], true, -1), true
-}
-
-// measureUnit returns the number of tokens in the unit that tokens start with.
-func measureUnit(tokens []addressToken) int {
-	switch {
-	case len(tokens) == 0 || !tokens[0].continuesAddress():
-		return 0
-	case tokens[0].text[0] == '#':
-		return 1
-	case len(tokens) > 1 && unitWords.matchesAll(tokens[0].text) && (hasDigit(tokens[1].text) || len(tokens[1].text) == 1):
-		return 2 + measureUnit(tokens[2:])
-	default:
-		return 0
-	}
-}
-
-// measureCity returns the number of tokens in the city that tokens start with, including an "in" before it.
-func measureCity(tokens []addressToken, allowsLowercase bool) int {
-	start := 0
-	if len(tokens) > 0 && strings.EqualFold(tokens[0].text, "in") {
-		start = 1
-	}
-	end := start
-	for ; end < min(len(tokens), start+maxCityWordCount); end++ {
-		token := tokens[end]
-		word := token.text
-		if allowsLowercase && !addressStopWords.matchesAll(word) {
-			word = strings.ToUpper(word)
-		}
-		isStateCode := end > start && word == strings.ToUpper(token.text) && isCapitalized(token.text) && stateCodes.matchesAll(word)
-		if !token.continuesAddress() || !isCityWord(word) && !isStateCode || strings.Contains(token.separator, "\n") || end > start && token.separator != " " {
-			break
-		}
-	}
-	if end == start {
-		return 0
-	}
-	return end
 }
 
 // buildAddress writes tokens on one line. stateIndex is -1 for an address without a state.

@@ -20,22 +20,26 @@ var (
 	explicitClockPattern = regexp.MustCompile(`(?i)(?:\b|T)(?P<hour>\d\d?)(?:` +
 		`(?:[:.]?(?P<minute>\d\d))?(?::\d\d)?\s?(?P<meridiem>[ap])(?:m\b|\. ?m\b\.?)|` +
 		`:(?P<minute>\d\d)(?::\d\d)?(?:(?P<meridiem>[ap])|ish)?\b)`)
-	bareHourPattern  = regexp.MustCompile(`(?i)\b(?P<hour>\d\d??)(?P<minute>\d\d)?(?:(?P<meridiem>[ap])|(?P<marker>-?ish| o'?clock| ?hrs| noon))?\b`)
-	hourWordPattern  = regexp.MustCompile(`(?i)\b(?P<half>half past )?(?P<word>noon|midday|midnight|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)(?:[ -](?P<minutes>fifteen|thirty|forty.five))?(?P<marker> o'?clock| (?P<meridiem>[ap])\.?m)?\b`)
+	bareHourPattern = regexp.MustCompile(`(?i)\b(?P<hour>\d\d??)(?P<minute>\d\d)?(?:(?P<meridiem>[ap])|(?P<marker>-?ish| o'?clock| ?hrs| noon))?\b`)
+	hourWordPattern = regexp.MustCompile(`(?i)\b(?P<half>half past )?(?P<word>noon|midday|midnight|` + strings.Join(hourWordList, "|") + `)` +
+		`(?:[ -](?P<minutes>fifteen|thirty|forty.five))?(?P<marker> o'?clock| (?P<meridiem>[ap])\.?m)?\b`)
 	rangeEndPattern  = regexp.MustCompile(`(?i)^(?: ?- ?| to | or )\d\d?(?::\d\d| ?[ap]\.?m)`)
+	clauseEndPattern = regexp.MustCompile(`^(?:$|[,.;:!?)\n](?:\D|$)| - | \()`)
 	hourWordList     = []string{"one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven", "twelve"}
 	hourWords        = newPhraseSet(strings.Join(hourWordList, ","), `noon, midday, midnight`)
 	minutesByWord    = map[string]int{"fifteen": 15, "thirty": 30, "halfpast": 30, "fortyfive": 45}
-	bareHourLeadIns  = newPhraseSet(`at, by, around, about, before, until, till, than, say, make it, make that, do, to, for, from, instead of, not, now, between`)
+	bareHourLeadIns  = newPhraseSet(`at, by, around, about, before, until, till, than, say, make it, make that, do, to, for, from,
+		instead of, not, now, between`)
 	fullHourLeadIns  = newPhraseSet(`at, by, around, time`)
-	bareHourFollowUp = newPhraseSet(`_, on, at, in, with, for, to, or, and, if, so, then, sharp, instead, works, please, pls, is, this, that,
-		the, next, same, ok, but, now, eastern, central, mountain, pacific`)
+	bareHourFollowUp = newPhraseSet(`_, on, at, in, with, for, to, or, and, if, so, then, sharp, instead, works, please, pls, is,
+		this, that, the, next, same, ok, but, now, eastern, central, mountain, pacific`)
 	morningPhrases = newPhraseSet(`morning, breakfast, before work`)
 	eveningPhrases = newPhraseSet(`tonight, tonite, evening, night, afternoon, after work, dinner`)
 
-	zoneSuffixPattern = regexp.MustCompile(`(?i)^(?: (?:our|my) time,?)?[\s(]*(?:[ecmp][sd]?t|ak[sd]?t|hst|utc|gmt|(?:eastern|central|mountain|pacific|alaska|hawaii|arizona)(?: standard| daylight)?(?: time)?)\b\)?`)
-	daylightPhrases   = newPhraseSet(`daylight, mdt`)
-	zoneRules         = []phraseRule[*time.Location]{
+	zoneSuffixPattern = regexp.MustCompile(`(?i)^(?: (?:our|my) time,?)?[\s(]*(?:[ecmp][sd]?t|ak[sd]?t|hst|utc|gmt|` +
+		`(?:eastern|central|mountain|pacific|alaska|hawaii|arizona)(?: standard| daylight)?(?: time)?)\b\)?`)
+	daylightPhrases = newPhraseSet(`daylight, mdt`)
+	zoneRules       = []phraseRule[*time.Location]{
 		{mustLoadZone("America/New_York"), newPhraseSet(`et, est, edt, eastern`)},
 		{mustLoadZone("America/Chicago"), newPhraseSet(`ct, cst, cdt, central`)},
 		{mustLoadZone("America/Denver"), newPhraseSet(`mt, mst, mdt, mountain`)},
@@ -100,16 +104,16 @@ func (p *passage) isSpokenClock(match patternMatch) bool {
 	if strings.HasSuffix(before, "#") || strings.HasSuffix(before, "-") && !strings.HasSuffix(before, "_-") || p.label.attribute == identifierAttribute {
 		return false
 	}
-	if match.groups["meridiem"] != "" || match.groups["marker"] != "" || rangeEndPattern.MatchString(p.text[match.end:]) || deadlineEndings.matchesStart(after) {
+	if match.groups["meridiem"] != "" || match.groups["marker"] != "" ||
+		rangeEndPattern.MatchString(p.text[match.end:]) || deadlineEndings.matchesStart(after) {
 		return true
 	}
 	leadIns := bareHourLeadIns
 	if match.groups["minute"] != "" {
 		leadIns = fullHourLeadIns
 	}
-	isClauseEnd := after == "" || strings.ContainsAny(after[:1], ",.;:!?)\n") && !hasDigit(after[:min(2, len(after))]) || strings.HasPrefix(after, " - ") || strings.HasPrefix(after, " (")
 	hasLeadIn := leadIns.matchesEnd(p.getLeadIn(match.span)) || p.label.attribute == timeAttribute && strings.HasSuffix(before, "_ ")
-	return hasLeadIn && (isClauseEnd || bareHourFollowUp.matchesStart(after))
+	return hasLeadIn && (clauseEndPattern.MatchString(after) || bareHourFollowUp.matchesStart(after))
 }
 
 // appendClock masks match and the zone after it, and appends the time to moments if it is valid.

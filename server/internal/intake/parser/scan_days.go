@@ -49,10 +49,12 @@ var (
 		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of | )` + monthExpression + `\b`),
 		regexp.MustCompile(`(?i)\b(?P<day>\d\d?)(?:st|nd|rd|th)\b`),
 	}
-	dayOfMonthLeadIns = newPhraseSet(`the, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri, sat`)
-	ordinalNouns      = newPhraseSet(`floor, fl, page, signer, borrower, lien, mortgage, house, door, building, attempt, trip, time, one, set, st, street`)
-	wordPattern       = regexp.MustCompile(`\pL+`)
-	weekdaysByName    = map[string]time.Weekday{
+	dayOfMonthLeadIns = newPhraseSet(`the, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri,
+		sat`)
+	ordinalNouns = newPhraseSet(`floor, fl, page, signer, borrower, lien, mortgage, house, door, building, attempt, trip, time,
+		one, set, st, street`)
+	wordPattern    = regexp.MustCompile(`\pL+`)
+	weekdaysByName = map[string]time.Weekday{
 		"sunday": time.Sunday, "sun": time.Sunday, "monday": time.Monday, "mon": time.Monday,
 		"tuesday": time.Tuesday, "tue": time.Tuesday, "tues": time.Tuesday,
 		"wednesday": time.Wednesday, "wed": time.Wednesday, "weds": time.Wednesday,
@@ -63,10 +65,14 @@ var (
 		{dayReference{kind: messageOffsetReference, offset: 2}, newPhraseSet(`day after tomorrow`)},
 		{dayReference{kind: messageOffsetReference, offset: 1}, newPhraseSet(`tomorrow, tomorrow's, tmrw, tmr, tmw, tomorow, tomm`)},
 		{dayReference{kind: messageOffsetReference, offset: -1}, newPhraseSet(`yesterday`)},
-		{dayReference{kind: messageOffsetReference}, newPhraseSet(`today, today's, tonight, tonight's, tonite, this morning, this afternoon, this evening`)},
-		{dayReference{kind: appointmentOffsetReference, offset: 1, skipsWeekend: true}, newPhraseSet(`next business day, following business day, next business morning`)},
-		{dayReference{kind: appointmentOffsetReference, offset: 1}, newPhraseSet(`next day, next morning, following day, following morning, day after, morning after`)},
-		{dayReference{kind: appointmentOffsetReference}, newPhraseSet(`same day, same night, same evening, same date, that day, that night, that evening, that afternoon, day of`)},
+		{dayReference{kind: messageOffsetReference}, newPhraseSet(`today, today's, tonight, tonight's, tonite, this morning,
+			this afternoon, this evening`)},
+		{dayReference{kind: appointmentOffsetReference, offset: 1, skipsWeekend: true}, newPhraseSet(`next business day,
+			following business day, next business morning`)},
+		{dayReference{kind: appointmentOffsetReference, offset: 1}, newPhraseSet(`next day, next morning, following day,
+			following morning, day after, morning after`)},
+		{dayReference{kind: appointmentOffsetReference}, newPhraseSet(`same day, same night, same evening, same date, that day,
+			that night, that evening, that afternoon, day of`)},
 	}
 	nextWeekLeadIns = newPhraseSet(`next, next week, next week on`)
 	nextWeekPhrases = newPhraseSet(`next week, of next week`)

@@ -28,8 +28,8 @@ type nameList struct {
 const (
 	maxNameWordCount = 6
 	spouseList       = `wife, husband, spouse, partner, fiance, fiancee`
-	relativeList     = `mother, father, mom, dad, parents, grandmother, grandfather, grandma, grandpa, aunt, uncle, sister, brother, son,
-		daughter, niece, nephew, grandson, granddaughter, cousin, in law, friend, neighbor`
+	relativeList     = `mother, father, mom, dad, parents, grandmother, grandfather, grandma, grandpa, aunt, uncle, sister, brother,
+		son, daughter, niece, nephew, grandson, granddaughter, cousin, in law, friend, neighbor`
 )
 
 var (
@@ -38,12 +38,14 @@ var (
 	honorifics          = newPhraseSet(`mr, mrs, ms, miss, mx, dr, rev, prof, hon, sgt, capt, col, lt`)
 	nameSuffixes        = newPhraseSet(`jr, sr, ii, iii, iv`)
 	nameParticles       = newPhraseSet(`de, del, della, la, los, da, dos, di, du, van, von, der, den, bin, ibn, al, el, st`)
-	listConnectors      = newPhraseSet(spouseList, relativeList, `and, his, her, their, plus, along with, together with, co borrower, co signer, non borrowing`)
-	listConjunction     = newPhraseSet(`and, plus, with`)
+	listConnectors      = newPhraseSet(spouseList, relativeList, `and, his, her, their, plus, along with, together with, co borrower,
+		co signer, non borrowing`)
+	listConjunction = newPhraseSet(`and, plus, with`)
 	// placeWords end the name of a venue or a legal entity.
-	placeWords = newPhraseSet(`hospital, medical, center, centre, rehab, rehabilitation, hospice, clinic, care, living, nursing, manor, village, library,
-		cafe, coffee, starbucks, panera, bakery, diner, restaurant, hotel, inn, suites, apartments, towers, plaza, mall, school, university, jail,
-		facility, airport, trust, family, revocable, estate, estates, county, room, building, store, community, health, homes, retirement`)
+	placeWords = newPhraseSet(`hospital, medical, center, centre, rehab, rehabilitation, hospice, clinic, care, living, nursing,
+		manor, village, library, cafe, coffee, starbucks, panera, bakery, diner, restaurant, hotel, inn, suites, apartments, towers,
+		plaza, mall, school, university, jail, facility, airport, trust, family, revocable, estate, estates, county, room, building,
+		store, community, health, homes, retirement`)
 )
 
 // findNameLists returns the runs of capitalized words in text, grouped where commas and "and" join them.
@@ -53,7 +55,8 @@ func findNameLists(text string) []nameList {
 		if len(lists) > 0 {
 			list := &lists[len(lists)-1]
 			gap := strings.Trim(parenthesisPattern.ReplaceAllString(text[list.end:run.start], ""), " ")
-			isJoined := gap == "," || gap == "(" && list.isFamily || gap == "/" || gap == ";" || listConjunction.occursIn(gap) && listConnectors.matchesAll(gap)
+			isJoined := gap == "," || gap == "/" || gap == ";" || gap == "(" && list.isFamily ||
+				listConjunction.occursIn(gap) && listConnectors.matchesAll(gap)
 			if isJoined && !absencePhrases.occursIn(text[list.end:run.start]) {
 				run.followsComma = gap == ","
 				list.runs, list.end = append(list.runs, run), run.end

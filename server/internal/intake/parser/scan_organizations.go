@@ -7,8 +7,8 @@ import (
 
 const (
 	legalSuffixList = `llc, l l c, inc, incorporated, co, corp, corporation, company, ltd, llp, pllc, pc, p c, pa, p a, lp, na, n a`
-	tradeWordList   = `title, escrow, abstract, signing, signings, closing, closings, closers, signers, settlement, settlements, notary, notaries,
-		notarial, signature, signatures, law, legal, attorneys`
+	tradeWordList   = `title, escrow, abstract, signing, signings, closing, closings, closers, signers, settlement, settlements,
+		notary, notaries, notarial, signature, signatures, law, legal, attorneys`
 	lenderWordList = `mortgage, bank, lending, loans, funding, financial, union, fcu, servicing, capital, savings, bancorp`
 )
 
@@ -16,16 +16,18 @@ var (
 	legalSuffixes     = newPhraseSet(legalSuffixList)
 	tradeWords        = newPhraseSet(tradeWordList)
 	lenderWords       = newPhraseSet(lenderWordList)
-	organizationWords = newPhraseSet(legalSuffixList, tradeWordList, lenderWordList, `services, service, solutions, group, partners, network,
-		agency, associates, offices, firm, pros, professionals, express, exchange, connect, direct, nationwide, national, america,
-		enterprises, systems, insurance, guaranty, realty, properties, holdings, advisors, planning, alliance, collective, source, link, agents,
-		management, resources, international, usa, consulting, logistics, couriers, fiduciary, conveyancing`)
+	organizationWords = newPhraseSet(legalSuffixList, tradeWordList, lenderWordList, `services, service, solutions, group, partners,
+		network, agency, associates, offices, firm, pros, professionals, express, exchange, connect, direct, nationwide, national,
+		america, enterprises, systems, insurance, guaranty, realty, properties, holdings, advisors, planning, alliance, collective,
+		source, link, agents, management, resources, international, usa, consulting, logistics, couriers, fiduciary, conveyancing`)
 	// activityWords end a heading such as "Okafor Signing" more often than the name of a company.
-	activityWords          = newPhraseSet(`signing, closing, notary, settlement, signature, service, national, direct, legal, planning, pa, na, co, agents`)
+	activityWords = newPhraseSet(`signing, closing, notary, settlement, signature, service, national, direct, legal,
+		planning, pa, na, co, agents`)
 	organizationConnectors = newPhraseSet(`and, of, at law, on the, the`)
 	// descriptiveWords are common words that can be a part of the name of a company.
-	descriptiveWords = newPhraseSet(`first, home, mobile, doc, docs, document, lender, loan, credit, office, old, new, all, one, state, county, city,
-		street, line, sign, equity, reverse, senior, great, good, best, quick, sure, next, two, three, field, vendor, desk, support, property, dispatch, team`)
+	descriptiveWords = newPhraseSet(`first, home, mobile, doc, docs, document, lender, loan, credit, office, old, new, all, one,
+		state, county, city, street, line, sign, equity, reverse, senior, great, good, best, quick, sure, next, two, three, field,
+		vendor, desk, support, property, dispatch, team`)
 	properWordPattern = regexp.MustCompile(`[\pL\d][\pL\d'.-]*|&`)
 )
 
@@ -110,7 +112,8 @@ func trimToOrganization(text string, run []span) (organization span, exists bool
 
 var (
 	officeWords  = newPhraseSet(`office, desk`)
-	headingWords = newPhraseSet(`confirmation, confirmed, assignment, request, appointment, instructions, details, update, reminder, via`)
+	headingWords = newPhraseSet(`confirmation, confirmed, assignment, request, appointment, instructions, details, update, reminder,
+		via`)
 )
 
 // ToCompanyKey returns the form in which two spellings of one company name, such as "Oak Title, LLC" and "OAK TITLE", are equal.
