@@ -122,7 +122,7 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 		return propertyAddress
 	case hasLabelRole && !meetingCues.occursIn(before) || labelRole == signingAddress:
 		return labelRole
-	case !p.isSubjectLine && changePhrases.occursIn(leadIn+getFirstClause(p.getTextAfter(candidate.span))) && isSentenceLike(getLastLine(before)):
+	case !p.isSubjectLine && changePhrases.occursIn(getLastLine(leadIn)+getFirstClause(p.getTextAfter(candidate.span))):
 		return changedAddress
 	case meetingCues.occursIn(before) && !p.isSubjectLine:
 		return meetingAddress

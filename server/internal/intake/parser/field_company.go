@@ -174,7 +174,7 @@ func scoreCompanyLabel(p *passage) int {
 		return namedPartyScore
 	case subject == returnSubject || subject == thirdPartySubject || p.label.attribute == addressAttribute:
 		return namedPartyScore - 1
-	case (subject == notarySubject || subject == signerSubject) && isNameValue:
+	case (subject == notarySubject || subject == signerSubject) && isNameValue && applyFirstRule(productRules, p.label.text) == "":
 		return excludedCompanyScore
 	case p.label.attribute == companyAttribute && (p.label.text != "from" || !isProperName(p.masked)):
 		return hiringCueScore

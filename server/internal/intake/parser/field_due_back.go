@@ -10,8 +10,9 @@ import (
 var (
 	hoursAfterPattern = regexp.MustCompile(`(?i)\b(?P<count>\d\d?|[a-z]+)\)? ?(?:hours?|hrs?) (?:of|after|from) `)
 	// startPhrases fix a period to the start of the appointment. When the signing will end is not known.
-	startPhrases = newPhraseSet(`start, starts, begins, appointment, appt, scheduled, signing time`)
-	endPhrases   = newPhraseSet(`end, ends, completion, completing, finishing, leaving`)
+	startPhrases   = newPhraseSet(`start, starts, begins, appointment, appt, scheduled, signing time`)
+	backReferences = newPhraseSet(`that morning, that same`)
+	endPhrases     = newPhraseSet(`end, ends, completion, completing, finishing, leaving`)
 )
 
 // findDueBackTime returns the first deadline for the signed documents in the newest message that has one, or the zero time.
@@ -21,7 +22,9 @@ func findDueBackTime(passages []*passage, appointment appointment) time.Time {
 			if candidate.clock == nil || p.classifyMoment(index) != deadlineRole {
 				continue
 			}
-			if candidate.day == nil {
+			if index > 0 && backReferences.matchesStart(p.getTextAfter(candidate.span)) {
+				candidate.day = p.moments[index-1].day
+			} else if candidate.day == nil {
 				candidate.day = findDeadlineDay(p)
 			}
 			if deadline := resolveDeadline(candidate, p.message.sentAt, appointment); deadline.After(appointment.getStartTime()) {

@@ -1,7 +1,6 @@
 package parser
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 )
@@ -10,13 +9,6 @@ const (
 	// columnTolerance is how many characters apart two cells can be and still share a column.
 	columnTolerance   = 2
 	maxValueLineCount = 8
-)
-
-var (
-	// rowKeyHeaders head a column whose cells label their own rows.
-	rowKeyHeaders     = newPhraseSet(`role, party, item, field, description, service, services, charge, capacity, type, fee type`)
-	longNumberPattern = regexp.MustCompile(`^\W*\d|\d{3}`)
-	roleHeaders       = newPhraseSet(`role, capacity, relationship, type, party, signs, signing`)
 )
 
 // entry is a label with its whole value, a heading (no value), or a line without a label.
@@ -29,6 +21,7 @@ type entry struct {
 
 // pairLabels gives each label the value beside it or below it, and returns the entries in reading order.
 func pairLabels(rows []row) []entry {
+	rows = mergeWrappedHeaders(rows)
 	for index, current := range rows {
 		if hasUnknownLabel(rows, index) {
 			current.cells[0].convertToLabel()
@@ -38,8 +31,11 @@ func pairLabels(rows []row) []entry {
 	for rowIndex, current := range rows {
 		rowsBelow := rows[rowIndex+1:]
 		isHeader := isHeaderRow(current) && len(rowsBelow) > 0
-		if isHeader && labelRowsByKey(current, rowsBelow) {
-			continue
+		if isHeader {
+			dropRowLabelsOfMatrix(current, rowsBelow)
+			if labelRowsByKey(current, rowsBelow) || isLabelledRow(current, rowsBelow[0]) {
+				continue
+			}
 		}
 		for cellIndex, cell := range current.cells {
 			if cell.isConsumed {
@@ -65,71 +61,6 @@ func pairLabels(rows []row) []entry {
 func isJobTitleOf(previous entry, candidate *cell) bool {
 	return previous.label.text == "" && jobTitles.occursIn(candidate.label.text) && !strings.Contains(candidate.text, ":") &&
 		isProperName(getFirstClause(getLastLine(previous.value)))
-}
-
-// hasUnknownLabel reports whether the row at index is a label and its value, as the row above or below it is.
-func hasUnknownLabel(rows []row, index int) bool {
-	cells := rows[index].cells
-	if len(cells) < 2 || cells[0].hasLabel() || cells[1].hasLabel() || len(splitWords(cells[0].text)) > maxUnknownLabelWords {
-		return false
-	}
-	return !longNumberPattern.MatchString(cells[0].text) && len(findOrganizations(cells[0].text)) == 0 &&
-		slices.ContainsFunc(rows[max(0, index-1):min(len(rows), index+2)], func(other row) bool {
-			return len(other.cells) == len(cells) && other.cells[0].isBareLabel() && !other.cells[1].hasLabel() &&
-				getDistance(other.cells[0].startColumn, cells[0].startColumn) <= columnTolerance && !isHeaderRow(other)
-		})
-}
-
-// isHeaderRow reports whether current is a row of column headers, with no value among them.
-func isHeaderRow(current row) bool {
-	hasAdjacentLabels := false
-	for index, cell := range current.cells {
-		if cell.isConsumed || cell.value != "" && (cell.hasLabel() || hasDigit(cell.value)) {
-			return false
-		}
-		if index > 0 && current.cells[index-1].hasLabel() && cell.hasLabel() && !isValueOf(current.cells[index-1], cell) {
-			hasAdjacentLabels = true
-		}
-	}
-	return hasAdjacentLabels
-}
-
-// labelRowsByKey makes one column of a table the label of each row: the item of a price list, or the role of a person.
-// It reports whether the table under header has such a column.
-func labelRowsByKey(header row, rowsBelow []row) bool {
-	keyIndex := -1
-	for index, cell := range header.cells {
-		switch cell.label.attribute {
-		case timeAttribute, identifierAttribute:
-			return false
-		case amountAttribute:
-			if index > 0 && rowKeyHeaders.matchesAll(header.cells[0].text) {
-				keyIndex = 0
-			}
-		case nameAttribute:
-			keyIndex = findCellIndex(header, roleHeaders)
-		}
-	}
-	if keyIndex < 0 {
-		return false
-	}
-	for _, current := range rowsBelow {
-		if len(current.cells) < max(2, keyIndex+1) || len(current.cells) > len(header.cells) || strings.Contains(current.cells[0].text, ":") {
-			break
-		}
-		key := current.cells[keyIndex]
-		key.convertToLabel()
-		if header.cells[len(header.cells)-1].label.attribute == amountAttribute {
-			key.label.attribute = amountAttribute
-		}
-		copy(current.cells[1:], current.cells[:keyIndex])
-		current.cells[0] = key
-	}
-	return true
-}
-
-func findCellIndex(current row, phrases phraseSet) int {
-	return slices.IndexFunc(current.cells, func(c *cell) bool { return phrases.matchesAll(c.text) })
 }
 
 // isValueOf reports whether candidate can be the value of labelCell. Some values, such as "Seller", also read as labels.
@@ -181,7 +112,11 @@ func consumeValueBelow(labelCell *cell, value string, rowsBelow []row) string {
 			break
 		}
 		below.isConsumed = true
-		value = strings.TrimPrefix(value+"\n"+below.text, "\n")
+		separator := "\n"
+		if labelCell.label.subject == signerSubject && !strings.Contains(below.text, " ") && isProperName(below.text) {
+			separator = " " // The surname has wrapped.
+		}
+		value = strings.TrimPrefix(value+separator+below.text, separator)
 	}
 	return value
 }
@@ -207,16 +142,23 @@ func continuesValue(labelCell *cell, value string, below *cell, current row, isS
 	isInColumn := len(current.cells) > 1 || below.startColumn > labelCell.startColumn+columnTolerance
 	switch {
 	case isSentenceLike(below.text):
-		return isInColumn && !current.followsBlankLine
+		return (isInColumn || hasValueAcrossLines(value, below.text)) && !current.followsBlankLine
 	case (isInColumn || isStacked) && !current.followsBlankLine:
 		return true
 	case labelCell.label.subject == signerSubject && isProperName(below.text):
 		return isInColumn || !current.followsBlankLine
 	default:
-		canHoldAddress := labelCell.label.attribute == addressAttribute || labelCell.label.attribute == noAttribute
-		return canHoldAddress && !hasCompleteAddress(value) && hasCompleteAddress(value+"\n"+below.text) ||
+		return hasValueAcrossLines(value, below.text) ||
 			labelCell.label.attribute == addressAttribute && !hasDigit(value) && hasDigit(below.text) && !current.followsBlankLine
 	}
+}
+
+// hasValueAcrossLines reports whether an address or a moment starts in text and ends in nextLine.
+func hasValueAcrossLines(text, nextLine string) bool {
+	joined := newPassage(label{}, text+"\n"+nextLine)
+	boundary := strings.LastIndexByte(joined.text, '\n')
+	return slices.ContainsFunc(joined.addresses, func(a address) bool { return a.start < boundary && boundary < a.end }) ||
+		slices.ContainsFunc(joined.moments, func(m moment) bool { return m.start < boundary && boundary < m.end })
 }
 
 func getDistance(a, b int) int {

@@ -30,7 +30,7 @@ var (
 	rangeConnectors  = newPhraseSet(`to, until, till, through`)
 	choiceConnectors = newPhraseSet(`or, and`)
 
-	changePhrases = newPhraseSet(`instead, now, move, moved, moving, push, pushed, pushing, bump, bumped, change, changed, changing,
+	changePhrases = newPhraseSet(`oops, typo, instead, now, move, moved, moving, push, pushed, pushing, bump, bumped, change, changed, changing,
 		switch, switched, reschedule, rescheduled, rescheduling, postponed, new time, new date, new appointment, new signing time,
 		new signing date, new appt, updated, update, revised, correction, actually, let's make it, we make it, make that, how about,
 		what about`)

@@ -15,9 +15,11 @@ var (
 		"‐", "-", "−", "-", "–", "-", " — ", " - ", "—", " - ", " -- ", " - ", "→", "changed to", "->", "changed to",
 		"·", "|", "•", "|", "│", "|", "*", "", "(s)", "s", "(S)", "S", "_", " ",
 	)
-	linkPattern       = regexp.MustCompile(`https?://\S+`)
-	dotLeaderPattern  = regexp.MustCompile(`\.(?: ?\.){3,}`)
-	listMarkerPattern = regexp.MustCompile(`^ *(?:[-+o] |\d{1,2}[.)] )`)
+	linkPattern            = regexp.MustCompile(`https?://\S+`)
+	uncheckedOptionPattern = regexp.MustCompile(`(?:\[ ?\]|\( \)|[☐□]) ?\pL[\pL/-]*(?: [\pL/-]+)*`)
+	spacedDollarPattern    = regexp.MustCompile(`\$  +`)
+	dotLeaderPattern       = regexp.MustCompile(`\.(?: ?\.){3,}`)
+	listMarkerPattern      = regexp.MustCompile(`^ *(?:[-+o] |\d{1,2}[.)] )`)
 	// misreadNumberPattern matches an amount, a time, a date or a ZIP code in which OCR can have read digits as letters.
 	misreadNumberPattern = regexp.MustCompile(
 		`^(?:\$[\dOolIS,.]+|[\dOolI]{1,2}:[\dOolIS]{2}(?i:[ap]m)?|[\dOlI]{1,2}/[\dOlIS]{1,2}(?:/[\dOlI]{2,4})?|[\dOl]{3,5})[,.]?$`)
@@ -36,6 +38,7 @@ var (
 // normalizeText reduces the many spellings of spaces, quotes, dashes and bullets to one each, and drops links and emoji.
 func normalizeText(text string) string {
 	text = typography.Replace(norm.NFKC.String(strings.ToValidUTF8(text, "")))
+	text = spacedDollarPattern.ReplaceAllString(uncheckedOptionPattern.ReplaceAllString(text, "  "), "$$")
 	text = strings.Map(func(r rune) rune {
 		if !unicode.IsSpace(r) && unicode.In(r, unicode.C, unicode.So, unicode.Variation_Selector) {
 			return -1

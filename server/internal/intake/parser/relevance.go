@@ -10,7 +10,8 @@ var (
 		title, scanbacks, docs`)
 	fileWords = newPhraseSet(`file, gf`)
 	// otherMailOpenings announce mail that a notary receives and that is not an order.
-	otherMailOpenings = newPhraseSet(`remittance, payment sent, payment received, payment notification, payment confirmation,
+	otherMailOpenings = newPhraseSet(`upgrade, offer ends,
+		remittance, payment sent, payment received, payment notification, payment confirmation,
 		payment advice, payment has been, payment was, has been paid, was paid, you've been paid, sent you a payment, payout,
 		past due, statement of account, monthly statement, receipt, check was mailed, mailed your check, 1099, w 9, as paid,
 		newsletter, weekly, live class, online course, webinar, seminar, workshop, annual conference, training, register now, renew,

@@ -73,10 +73,6 @@ func (p *passage) scanAddresses() []address {
 	return addresses
 }
 
-func hasCompleteAddress(text string) bool {
-	return slices.ContainsFunc(newPassage(label{}, text).addresses, func(a address) bool { return a.hasStreet && a.hasState })
-}
-
 // splitAddressTokens leaves out remarks in parentheses, which can interrupt an address.
 func splitAddressTokens(text string) []addressToken {
 	var tokens []addressToken
@@ -164,7 +160,9 @@ func findHouseNumber(tokens []addressToken, stateIndex int) int {
 			return numberIndex
 		case isUnit || ordinalPattern.MatchString(token.text) || marketRoads.matchesAll(previousWord+" "+token.text):
 		case houseNumberPattern.MatchString(token.text):
-			if stateIndex-index > 2 && !tokens[index+1].startsPart() {
+			isWrapped := tokens[index+1].separator == "\n" &&
+				slices.ContainsFunc(tokens[index:stateIndex], func(t addressToken) bool { return streetSuffixes.matchesAll(t.text) })
+			if stateIndex-index > 2 && (isWrapped || !tokens[index+1].startsPart()) {
 				numberIndex = index
 			}
 			if !numberedRoadWords.matchesAll(previousWord) {

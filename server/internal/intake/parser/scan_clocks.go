@@ -28,7 +28,8 @@ var (
 	hourWordList     = []string{"one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven", "twelve"}
 	hourWords        = newPhraseSet(strings.Join(hourWordList, ","), `noon, midday, midnight`)
 	minutesByWord    = map[string]int{"fifteen": 15, "thirty": 30, "halfpast": 30, "fortyfive": 45}
-	bareHourLeadIns  = newPhraseSet(`at, by, around, about, before, until, till, than, say, make it, make that, do, to, for, from,
+	bareHourLeadIns  = newPhraseSet(`get there is, time is, earliest is, appointment is, signing is,
+		at, by, around, about, before, until, till, than, say, make it, make that, do, to, for, from,
 		instead of, not, now, between`)
 	fullHourLeadIns  = newPhraseSet(`at, by, around, time`)
 	bareHourFollowUp = newPhraseSet(`_, on, at, in, with, for, to, or, and, if, so, then, sharp, instead, works, please, pls, is,

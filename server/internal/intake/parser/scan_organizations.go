@@ -51,7 +51,7 @@ func findOrganizations(text string) []span {
 				endRun()
 			}
 		}
-		if isOrganizationPart(word) || len(run) > 0 && (organizationConnectors.matchesAll(word) || isTitleCaseNoun(word)) {
+		if isOrganizationPart(word) || len(run) > 0 && (organizationConnectors.matchesAll(word) || isTitleCaseNoun(word) || hasDigit(word) && len(word) <= 3) {
 			run = append(run, span{bounds[0], bounds[1]})
 		} else {
 			endRun()
