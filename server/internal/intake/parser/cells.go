@@ -23,10 +23,8 @@ type row struct {
 
 const (
 	// delimitedCellWidth is the width given to a cell between tabs or pipes, so that equal indexes line up.
-	delimitedCellWidth     = 200
-	maxUnknownLabelWords   = 4
-	minWrappedLineLength   = 26
-	minFullWidthLineLength = 65
+	delimitedCellWidth   = 200
+	maxUnknownLabelWords = 4
 )
 
 var (
@@ -52,7 +50,7 @@ func (c *cell) convertToLabel() {
 // splitRows returns the lines that have words, with each wrapped sentence joined into one cell.
 func splitRows(lines []string) []row {
 	var rows []row
-	followsBlankLine, previousLine := false, ""
+	followsBlankLine, previousLine, wrapWidth := false, "", measureWrapWidth(lines)
 	for _, line := range lines {
 		if isWordless(line) {
 			followsBlankLine = true
@@ -60,53 +58,15 @@ func splitRows(lines []string) []row {
 		}
 		line = listMarkerPattern.ReplaceAllStringFunc(line, func(marker string) string { return strings.Repeat(" ", len(marker)) })
 		current := row{cells: splitCells(line), followsBlankLine: followsBlankLine}
-		if len(rows) > 0 && isWrapped(rows[len(rows)-1], previousLine, current) {
-			rows[len(rows)-1].cells[0].appendWrappedText(current.cells[0].text)
+		if len(rows) > 0 && isWrapped(rows[len(rows)-1], previousLine, current, wrapWidth) {
+			cells := rows[len(rows)-1].cells
+			cells[len(cells)-1].appendWrappedText(current.cells[0].text)
 		} else if len(current.cells) > 0 {
 			rows = append(rows, current)
 		}
 		followsBlankLine, previousLine = false, strings.TrimSpace(line)
 	}
 	return rows
-}
-
-// isWrapped reports whether current continues the sentence on previousLine, the last line of previous.
-func isWrapped(previous row, previousLine string, current row) bool {
-	if len(previous.cells) != 1 || len(current.cells) != 1 || previous.cells[0].isBareLabel() || previousLine == "" {
-		return false
-	}
-	next := current.cells[0]
-	isExplicitLabel := next.hasLabel() && (colonPattern.MatchString(next.text) || strings.Contains(next.text, " - "))
-	if isExplicitLabel || next.isBareLabel() && isCapitalized(next.text) || strings.ContainsAny(previousLine[len(previousLine)-1:], ".!?:") {
-		return false
-	}
-	if current.followsBlankLine {
-		return len(previousLine) >= minFullWidthLineLength && isSentenceLike(previousLine) && !next.hasLabel() && !previous.cells[0].hasLabel()
-	}
-	isSentence := isSentenceLike(previous.cells[0].text) && !previous.cells[0].hasLabel()
-	return len(previousLine)+len(strings.Fields(next.text)[0]) >= minWrappedLineLength && (isSentence || startsInLowercase(next.text))
-}
-
-func (c *cell) appendWrappedText(text string) {
-	if !strings.HasSuffix(c.value, "-") || strings.HasSuffix(c.value, " -") {
-		text = " " + text
-	}
-	c.value += text
-	c.text += text
-}
-
-// isSentenceLike reports whether text has several lowercase words, which a name, an address or a date does not.
-func isSentenceLike(text string) bool {
-	lowercaseCount := 0
-	for word := range strings.FieldsSeq(text) {
-		if startsInLowercase(word) && !sentenceConnectors.matchesAll(word) && !strings.Contains(word, "@") {
-			lowercaseCount++
-		}
-		if lowercaseCount >= 2 {
-			return true
-		}
-	}
-	return lowercaseCount == 1 && strings.Count(text, " ") >= 4
 }
 
 func splitCells(line string) []*cell {

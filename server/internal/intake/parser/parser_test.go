@@ -185,7 +185,9 @@ func FuzzParseReturnsSchemaValidFields(f *testing.F) {
 
 func BenchmarkParse(b *testing.B) {
 	sample := readSamples(b, "base/dev-08.txt")[0]
-	for name, text := range map[string]string{"long confirmation": sample, "maximum length": strings.Repeat(sample, 12)} {
+	for name, text := range map[string]string{
+		"long confirmation": sample, "maximum length": strings.Repeat(sample, 12), "only amounts": strings.Repeat("$1 ", 5000),
+	} {
 		b.Run(name, func(b *testing.B) {
 			for b.Loop() {
 				parseText(b, text)

@@ -57,12 +57,18 @@ func newPassage(label label, text string) *passage {
 	if hasDigit(text) {
 		p.phones = p.scanPhones()
 		moments = append(p.scanExplicitClocks(), p.scanCalendarDays()...)
-		p.amounts = p.scanAmounts()
-		p.addresses = p.scanAddresses()
+		p.amounts = limitValues(p.scanAmounts())
+		p.addresses = limitValues(p.scanAddresses())
 	}
 	moments = append(moments, p.scanSpokenDays()...)
-	p.moments = p.mergeMoments(append(moments, p.scanSpokenClocks()...))
+	p.moments = limitValues(p.mergeMoments(append(moments, p.scanSpokenClocks()...)))
 	return p
+}
+
+// limitValues bounds the values of one kind in a passage, because each is compared with all the others.
+func limitValues[Value any](values []Value) []Value {
+	const maxValueCount = 8
+	return values[:min(len(values), maxValueCount)]
 }
 
 func (p *passage) maskSpan(s span) {
