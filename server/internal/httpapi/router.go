@@ -27,8 +27,6 @@ import (
 
 // Handlers implements api.StrictServerInterface on top of the services.
 type Handlers struct {
-	api.StrictServerInterface
-
 	Accounts       *account.Service
 	Assistant      *assistant.Assistant
 	Auth           *auth.Service
