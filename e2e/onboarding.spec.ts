@@ -13,11 +13,19 @@ test('a fresh install signs in, onboards and finds every list empty', async ({ o
   for (const [menuItem, emptyTitle] of Object.entries({
     Invoices: 'No invoices yet',
     Companies: 'No companies yet',
+    Journal: 'No entries yet',
+    Reports: 'Nothing to report',
   })) {
     await phone.openMenuItem(menuItem);
     await phone.expectText(emptyTitle);
     await phone.tap('Back');
   }
+  await phone.tap('Calendar', 'tab');
+  await phone.expectText(/^Nothing booked/);
+  await phone.openMenuItem('Mileage & Expenses');
+  await phone.expectText('No trips yet');
+  await phone.tap('Expenses', 'radio');
+  await phone.expectText('No expenses yet');
 });
 
 test('a new user takes one signing from sign-in to paid', async ({ openPhone }) => {

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 export type CsvCell = string | number | boolean | null;
 
 /** Excel reads a file as UTF-8 only when it starts with this. */
-export const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK = '\ufeff';
 
 /** Text that a spreadsheet would run as a formula. A plain negative amount is a number and stays one. */
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;

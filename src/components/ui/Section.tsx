@@ -45,3 +45,15 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
     </Box>
   );
 }
+
+/** A small uppercase heading with its content. */
+export function LabeledGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Box gap="s" pt="xs">
+      <Text role="heading" variant="label">
+        {title}
+      </Text>
+      {children}
+    </Box>
+  );
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Amount, Button, IconTile, ListCard, ListRow } from '../../components/ui';
+import { Amount, IconTile, ListCard, ListRow } from '../../components/ui';
 import { describeDocuments } from '../../domain/checkIn/carrier';
 import type { CheckInPlan } from '../../domain/checkIn/checkInPlan';
 import { findCheckInRows, type OrderRecords } from '../../domain/checkIn/savedCheckIn';
@@ -18,6 +18,7 @@ import { selectProfile } from '../../store/selectors/profile';
 import type { Order } from '../../types/api';
 import type { CalendarDate } from '../../types/records';
 import { ORDER_STATUS_STYLES } from '../orders/OrderStatusBadge';
+import { JournalDraftsRow } from '../orders/JournalDraftsRow';
 
 const OUTCOME_TITLES = {
   completed: 'Order completed',
@@ -65,21 +66,7 @@ export function CheckInChanges({
           leading={<IconTile name="alt-route" tone="info" />}
         />
       )}
-      {drafts.length > 0 && (
-        <ListRow
-          title={formatCount(drafts.length, 'journal draft')}
-          subtitle="Add the ID to finish"
-          leading={<IconTile name="menu-book" tone="purple" />}
-          action={
-            <Button
-              label="Finish"
-              variant="tinted"
-              size="small"
-              onPress={() => navigation.navigate('JournalDrafts', { orderId })}
-            />
-          }
-        />
-      )}
+      {drafts.length > 0 && <JournalDraftsRow orderId={orderId} draftCount={drafts.length} />}
       {entries.length > 0 && (
         <ListRow
           title={`${formatCount(entries.length, 'act')} in the journal`}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { SyncBanner } from '../../components/common';
-import { ActionTile, Avatar, Box, Columns, ListCard, ListRow, Screen, Text } from '../../components/ui';
+import { ActionTile, Avatar, Columns, LabeledGroup, ListCard, ListRow, Screen } from '../../components/ui';
 import { findState } from '../../constants/states';
 import { joinDetails } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useStore';
@@ -89,11 +89,8 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
 
 function MenuGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <Box gap="s" pt="xs">
-      <Text role="heading" variant="label">
-        {title}
-      </Text>
+    <LabeledGroup title={title}>
       <Columns minHeight={112}>{children}</Columns>
-    </Box>
+    </LabeledGroup>
   );
 }

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 
 import {
   Amount,
-  Button,
   Columns,
   IconTile,
   KeyValueRow,
@@ -25,6 +24,7 @@ import type { OrderSummary } from '../../domain/orders/orderSummary';
 import { formatCount } from '../../domain/text';
 import { useAppSelector, useChildRows } from '../../hooks/useStore';
 import { selectMileageRates } from '../../store/selectors/profile';
+import { JournalDraftsRow } from './JournalDraftsRow';
 
 export function OrderTotals({ summary }: { summary: OrderSummary }): ReactElement | null {
   const rates = useAppSelector(selectMileageRates);
@@ -81,21 +81,7 @@ export function OrderLinkedRecords({ orderId }: { orderId: string }): ReactEleme
   return (
     <Section title="Records">
       <ListCard>
-        {drafts.length > 0 && (
-          <ListRow
-            title={formatCount(drafts.length, 'journal draft')}
-            subtitle="Add the ID to finish"
-            leading={<IconTile name="edit-note" tone="purple" />}
-            action={
-              <Button
-                label="Finish"
-                variant="tinted"
-                size="small"
-                onPress={() => navigation.navigate('JournalDrafts', { orderId })}
-              />
-            }
-          />
-        )}
+        {drafts.length > 0 && <JournalDraftsRow orderId={orderId} draftCount={drafts.length} />}
         {entries.length > 0 && (
           <ListRow
             title={formatCount(entries.length, 'journal entry', 'journal entries')}

@@ -6,6 +6,7 @@ import {
   Box,
   FeatureCard,
   IconTile,
+  LabeledGroup,
   ListCard,
   ListRow,
   Row,
@@ -41,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <RowSyncBanner rowId={profile.id} />
       <ProfileCard profile={profile} onEdit={() => navigation.navigate('ProfileForm')} />
       <ThemeField />
-      <SettingsGroup title="Your business">
+      <LabeledGroup title="Your business">
         <ListCard>
           <ListRow
             title="Business details"
@@ -74,11 +75,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('JournalRequirements')}
           />
         </ListCard>
-      </SettingsGroup>
-      <SettingsGroup title="Notifications">
+      </LabeledGroup>
+      <LabeledGroup title="Notifications">
         <NotificationSettings />
-      </SettingsGroup>
-      <SettingsGroup title="Your data">
+      </LabeledGroup>
+      <LabeledGroup title="Your data">
         <ListCard>
           <ListRow
             title="Export all"
@@ -94,7 +95,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </ListCard>
-      </SettingsGroup>
+      </LabeledGroup>
       {isNumberSheetOpen && (
         <InvoiceNumberSheet nextNumber={nextInvoiceNumber} onClose={() => setIsNumberSheetOpen(false)} />
       )}
@@ -122,16 +123,5 @@ function ProfileCard({ profile, onEdit }: { profile: Profile; onEdit(): void }):
       </Row>
       <Button label="Edit profile" icon="edit" variant="featureMuted" size="small" onPress={onEdit} />
     </FeatureCard>
-  );
-}
-
-function SettingsGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Box gap="s" pb="xs">
-      <Text role="heading" variant="label">
-        {title}
-      </Text>
-      {children}
-    </Box>
   );
 }
