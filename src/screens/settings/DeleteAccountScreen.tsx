@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deleteAccountOnServer } from '../../store/actions/accountDeletion';
 import { selectHomeStateRequirements } from '../../store/selectors/journalRequirements';
 import type { ScreenProps } from '../../types/navigation';
-import { useJournalItems } from '../journal/useJournalItems';
+import { useJournalDays } from '../journal/useJournalDays';
 import { RecordCounts } from './RecordCounts';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
@@ -23,7 +23,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const today = useToday();
   const { endSession } = useSession();
   const { retentionYears } = useAppSelector(selectHomeStateRequirements);
-  const lastActTime = useJournalItems()?.[0]?.performedTime;
+  const lastActTime = useJournalDays()?.[0]?.items[0]?.performedTime;
   const deletion = useMutation({ mutationFn: () => dispatch(deleteAccountOnServer()) });
   const form = useForm({
     initialValues: { confirmation: '' },
