@@ -18,7 +18,9 @@ it('returns from the code step to the typed email on Android back', async () => 
   await screen.findByText('Check your email');
   const [, pressBack] = addBackListener.mock.lastCall!;
 
-  act(() => void pressBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+  act(() => {
+    pressBack({ type: 'hardwareBackPress', timeStamp: 0 });
+  });
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana@example.com');
 });
