@@ -1,5 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 
 import {
   clearFakeFileSystem,
@@ -18,7 +20,13 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-permissions', () => ({ PERMISSIONS: { IOS: {} }, request: jest.fn() }));
 
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(request).mockResolvedValue('granted');
+  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
+});
 afterEach(clearFakeFileSystem);
 
 /** Makes the library return a HEIC photo of that size, and returns its manipulation context. */
@@ -71,8 +79,6 @@ it('keeps the resolution of a long screenshot', async () => {
 });
 
 it('returns null when the user cancels', async () => {
-  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
-
   expect(await pickPhoto('camera')).toBeNull();
 });
 
@@ -80,4 +86,17 @@ it('rejects with a CameraDeniedError on a device without a camera', async () => 
   jest.mocked(launchCamera).mockResolvedValue({ errorCode: 'camera_unavailable' });
 
   await expect(pickPhoto('camera')).rejects.toThrow(CameraDeniedError);
+});
+
+it('rejects with a CameraDeniedError when iOS blocks the camera', async () => {
+  jest.mocked(request).mockResolvedValue('blocked');
+
+  await expect(pickPhoto('camera')).rejects.toThrow(CameraDeniedError);
+});
+
+it('opens the camera without a permission on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(request).mockResolvedValue('unavailable');
+
+  await expect(pickPhoto('camera')).resolves.toBeNull();
 });

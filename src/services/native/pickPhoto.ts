@@ -1,6 +1,8 @@
 import { format } from 'date-fns';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { Platform } from 'react-native';
+import { type ImagePickerResponse, launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request } from 'react-native-permissions';
 
 import { UserError } from '../../domain/UserError';
 import { CameraDeniedError, type Pickers } from '../files';
@@ -12,14 +14,11 @@ const MAX_PIXEL_COUNT = 6_000_000;
 const JPEG_QUALITY = 0.8;
 
 export const pickPhoto: Pickers['pickPhoto'] = async source => {
-  const { didCancel, errorCode, assets } = await (source === 'camera'
-    ? launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
+  const { didCancel, assets } = await (source === 'camera'
+    ? takePhoto()
     : launchImageLibrary({ mediaType: 'photo' }));
   if (didCancel) {
     return null;
-  }
-  if (errorCode === 'permission' || errorCode === 'camera_unavailable') {
-    throw new CameraDeniedError(`The image picker returned errorCode ${errorCode}`);
   }
   const originalUri = assets?.[0]?.uri;
   if (!originalUri) {
@@ -32,6 +31,18 @@ export const pickPhoto: Pickers['pickPhoto'] = async source => {
     await removePath(toFilePath(originalUri));
   }
 };
+
+/** Android's camera app needs no permission. On iOS, launchCamera does not check it and shows a black picture. */
+async function takePhoto(): Promise<ImagePickerResponse> {
+  if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== 'granted') {
+    throw new CameraDeniedError('The camera permission is not granted');
+  }
+  const response = await launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' });
+  if (response.errorCode === 'camera_unavailable') {
+    throw new CameraDeniedError('The device has no camera');
+  }
+  return response;
+}
 
 /** Returns the URI of an upright JPEG without EXIF data. A picked file can be HEIC, whatever its name says. */
 async function encodeJpeg(uri: string): Promise<string> {
