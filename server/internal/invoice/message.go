@@ -3,13 +3,14 @@ package invoice
 import (
 	"fmt"
 	"strings"
+	"time"
 
 	"inkroute.app/server/internal/mail"
 	"inkroute.app/server/internal/money"
 	"inkroute.app/server/internal/postgres/db"
 )
 
-func buildMessage(email db.GetInvoiceEmailRow, pdf []byte) mail.Message {
+func buildMessage(email db.GetInvoiceEmailRow, pdf []byte, now time.Time) mail.Message {
 	senderName := strings.Join(strings.Fields(email.SenderName), " ")
 	subject := fmt.Sprintf("Invoice %s from %s", email.Number, senderName)
 	balance := money.Format(email.BalanceCents)
@@ -19,7 +20,7 @@ func buildMessage(email db.GetInvoiceEmailRow, pdf []byte) mail.Message {
 	switch {
 	case email.BalanceCents == 0:
 		paragraphs = append(paragraphs, fmt.Sprintf("Invoice %s is attached for your records. Nothing is due.", email.Number))
-	case email.IsReminder:
+	case email.EmailedAt != nil || isOverdue(email, now):
 		subject = "Reminder: " + subject
 		paragraphs = append(paragraphs, fmt.Sprintf("This is a reminder that invoice %s, due %s, has a balance of %s. A copy is attached.", email.Number, dueDate, balance))
 	default:
@@ -38,4 +39,14 @@ func buildMessage(email db.GetInvoiceEmailRow, pdf []byte) mail.Message {
 		Text:        strings.Join(paragraphs, "\n\n"),
 		Attachments: []mail.Attachment{{FileName: email.Number + ".pdf", Content: pdf}},
 	}
+}
+
+// isOverdue reports whether the invoice is issued and now is after its due date in the time zone of the owner.
+func isOverdue(email db.GetInvoiceEmailRow, now time.Time) bool {
+	location, err := time.LoadLocation(email.Timezone)
+	if err != nil {
+		// An unknown zone must not prevent the send.
+		location = time.UTC
+	}
+	return email.Status != "draft" && now.In(location).Format(time.DateOnly) > email.DueDate.Time.Format(time.DateOnly)
 }

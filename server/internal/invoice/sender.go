@@ -13,7 +13,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 
 	"inkroute.app/server/api"
 	"inkroute.app/server/internal/apperror"
@@ -68,7 +67,7 @@ func (s *Sender) Send(ctx context.Context, ownerID, invoiceID, sendID uuid.UUID,
 	if err := s.claimSend(ctx, ownerID, sendID); err != nil {
 		return err
 	}
-	if err := s.Mailer.Send(ctx, buildMessage(email, pdf)); err != nil {
+	if err := s.Mailer.Send(ctx, buildMessage(email, pdf, s.Now())); err != nil {
 		releaseErr := s.Queries.ReleaseInvoiceSend(ctx, db.ReleaseInvoiceSendParams{OwnerID: ownerID, ID: sendID})
 		return errors.Join(mail.ReportFailure(ctx, s.Logger, err), releaseErr)
 	}
@@ -81,7 +80,7 @@ func (s *Sender) Send(ctx context.Context, ownerID, invoiceID, sendID uuid.UUID,
 }
 
 func (s *Sender) loadEmail(ctx context.Context, ownerID, invoiceID uuid.UUID) (db.GetInvoiceEmailRow, error) {
-	email, err := s.Queries.GetInvoiceEmail(ctx, db.GetInvoiceEmailParams{OwnerID: ownerID, ID: invoiceID, Today: pgtype.Date{Time: s.Now(), Valid: true}})
+	email, err := s.Queries.GetInvoiceEmail(ctx, db.GetInvoiceEmailParams{OwnerID: ownerID, ID: invoiceID})
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return email, apperror.New(api.ErrorCodeNotFound, "invoice %s does not exist", invoiceID)

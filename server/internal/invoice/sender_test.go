@@ -3,6 +3,7 @@ package invoice_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -131,6 +132,29 @@ func TestSecondSendIsReminder(t *testing.T) {
 	require.Len(t, f.inbox.envelopes, 2)
 	<-f.inbox.envelopes
 	assert.Equal(t, "Reminder: Invoice INV-0001 from Reyes Notary", (<-f.inbox.envelopes).GetHeader("Subject"))
+}
+
+func TestFirstEmailIsReminderAfterDueDateInTimezoneOfOwner(t *testing.T) {
+	// At 09:00 UTC it is 11 PM on the previous date in Honolulu, and 7 PM on the same date in Guam.
+	for timezone, expectedSubject := range map[string]string{
+		"Pacific/Honolulu": "Invoice INV-0001 from Reyes Notary",
+		"Pacific/Guam":     "Reminder: Invoice INV-0001 from Reyes Notary",
+	} {
+		t.Run(timezone, func(t *testing.T) {
+			f := newFixture(t)
+			dueDate := time.Now().UTC().Truncate(24 * time.Hour)
+			profile := api.Change{Type: api.RecordTypeProfiles, ID: f.client.Session.OwnerID}
+			f.client.MustPush(t,
+				apitest.BuildUpdate(profile, apitest.Values{"timezone": timezone}),
+				apitest.BuildUpdate(f.invoice, apitest.Values{"issueDate": dueDate.Format(time.DateOnly), "termsDays": 0, "sentAt": dueDate}),
+			)
+			f.client.Server.AdvanceClock(time.Until(dueDate.AddDate(0, 0, 1).Add(9 * time.Hour)))
+
+			require.Equal(t, http.StatusNoContent, f.sendInvoice(t, uuid.New()).StatusCode)
+
+			assert.Equal(t, expectedSubject, (<-f.inbox.envelopes).GetHeader("Subject"))
+		})
+	}
 }
 
 func TestSendNeedsRecipient(t *testing.T) {

@@ -4,12 +4,13 @@ SELECT
     summary.status,
     summary.due_date,
     (summary.total_cents - summary.paid_cents)::bigint AS balance_cents,
-    (invoices.emailed_at IS NOT NULL OR summary.due_date < @today::date AND invoices.sent_at IS NOT NULL)::boolean AS is_reminder,
+    invoices.emailed_at,
     coalesce(nullif(invoices.recipient_name, ''), companies.name)::text AS recipient_name,
     coalesce(nullif(invoices.recipient_email, ''), companies.billing_email)::text AS recipient_email,
     coalesce(nullif(profiles.business_name, ''), profiles.display_name)::text AS sender_name,
     profiles.auth_subject AS sender_email,
-    profiles.payment_instructions
+    profiles.payment_instructions,
+    profiles.timezone
 FROM invoices
 JOIN invoice_summaries AS summary ON summary.owner_id = invoices.owner_id AND summary.id = invoices.id
 JOIN companies ON companies.owner_id = invoices.owner_id AND companies.id = invoices.company_id
