@@ -14,7 +14,7 @@ import {
 import { createId } from '../ids';
 import { formatPlainMoney } from '../money';
 import { sumBy } from '../numbers';
-import { isChargeToInvoice, type OrderSummary } from '../orders/orderSummary';
+import type { Charge, OrderSummary } from '../orders/orderSummary';
 import { getLineAmountCents } from './invoiceSummary';
 import { buildChargeLine } from './newInvoice';
 
@@ -65,7 +65,11 @@ export const invoiceFormSchema = z
       path: ['lines'],
       error: 'A private client’s invoice covers one order',
     },
-  );
+  )
+  .refine(({ company, recipientName }) => !isPrivateClient(company) || recipientName !== '', {
+    path: ['recipientName'],
+    error: 'Enter who this invoice is for',
+  });
 
 export type InvoiceFormValues = z.input<typeof invoiceFormSchema>;
 export type InvoiceInput = z.output<typeof invoiceFormSchema>;
@@ -88,14 +92,41 @@ export function toInvoiceFormValues(
   };
 }
 
-/** Returns a line for each earned charge of a company that is on no invoice. */
-export function listUninvoicedLines(
-  orders: readonly OrderSummary[],
-  companyId: string | null | undefined,
-): InvoiceLine[] {
+/** Returns the earned charges that are on no invoice, and the charges on the invoice with editedInvoiceId. */
+export function listAvailableCharges(orders: readonly OrderSummary[], editedInvoiceId?: string): Charge[] {
   return orders
-    .filter(({ order }) => order.companyId === companyId)
-    .flatMap(({ charges }) => charges.filter(isChargeToInvoice).map(buildChargeLine));
+    .flatMap(({ charges }) => charges)
+    .filter(charge => (charge.invoice ? charge.invoice.invoice.id === editedInvoiceId : charge.isEarned));
+}
+
+/** Returns those of charges that belong to the invoice's company and are on none of its lines. */
+export function listAddableCharges(
+  { company, lines }: Pick<InvoiceFormValues, 'company' | 'lines'>,
+  charges: readonly Charge[],
+): Charge[] {
+  return charges.filter(
+    ({ id, order }) => order.companyId === company?.id && !lines.some(line => line.link.chargeId === id),
+  );
+}
+
+/** Adds a line for charge in place of the blank lines. A private client's first charge names the recipient. */
+export function addChargeLine(values: InvoiceFormValues, charge: Charge): InvoiceFormValues {
+  const lines = values.lines.filter(line => !isBlankLine(line));
+  const isNameMissing = isPrivateClient(values.company) && values.recipientName === '';
+  return {
+    ...values,
+    recipientName: isNameMissing ? (charge.order.signerNames[0] ?? '') : values.recipientName,
+    lines: [...lines, toLineFormValues(buildChargeLine(charge))],
+  };
+}
+
+/** Removing the last charge of the recipient clears their name and email, so that neither stays on another client's order. */
+export function removeLine(values: InvoiceFormValues, removedLine: LineFormValues): InvoiceFormValues {
+  const lines = values.lines.filter(line => line !== removedLine);
+  const hasRecipientAsSigner = (line: LineFormValues): boolean =>
+    line.link.signerNames.includes(values.recipientName);
+  const isRecipientRemoved = hasRecipientAsSigner(removedLine) && !lines.some(hasRecipientAsSigner);
+  return { ...values, lines, ...(isRecipientRemoved && { recipientName: '', recipientEmail: '' }) };
 }
 
 /**
@@ -105,12 +136,14 @@ export function listUninvoicedLines(
 export function applyCompanyChoice(
   values: InvoiceFormValues,
   company: CompanyChoice & { termsDays?: number },
-  orders: readonly OrderSummary[],
+  charges: readonly Charge[],
 ): InvoiceFormValues {
   const typedLines = values.lines.filter(line => line.link.orderId === null && !isBlankLine(line));
   const chargeLines = isPrivateClient(company)
     ? []
-    : listUninvoicedLines(orders, company.id).slice(0, LIMITS.lines - typedLines.length);
+    : listAddableCharges({ company, lines: typedLines }, charges)
+        .slice(0, LIMITS.lines - typedLines.length)
+        .map(buildChargeLine);
   const lines = [...chargeLines.map(toLineFormValues), ...typedLines];
   return {
     ...values,
@@ -122,12 +155,7 @@ export function applyCompanyChoice(
   };
 }
 
-export function toLineFormValues({
-  description,
-  quantity,
-  unitPriceCents,
-  ...link
-}: InvoiceLine): LineFormValues {
+function toLineFormValues({ description, quantity, unitPriceCents, ...link }: InvoiceLine): LineFormValues {
   return {
     key: createId(),
     description,
@@ -142,7 +170,7 @@ export function createBlankLine(): LineFormValues {
   return { key: createId(), description: '', quantity: '1', unitPrice: '', link };
 }
 
-export function isBlankLine(line: LineFormValues): boolean {
+function isBlankLine(line: LineFormValues): boolean {
   return line.description === '' && line.unitPrice === '';
 }
 

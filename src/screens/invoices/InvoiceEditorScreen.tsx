@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { DateField, TextField, useDiscardGuard, useForm } from '../../components/form';
 import { Button, Columns, Screen } from '../../components/ui';
@@ -7,6 +7,7 @@ import { addCalendarDays, formatShortDate } from '../../domain/dates';
 import {
   applyCompanyChoice,
   invoiceFormSchema,
+  listAvailableCharges,
   termsDaysSchema,
   sumLineFormValues,
   toInvoiceFormValues,
@@ -15,7 +16,7 @@ import { formatMoney } from '../../domain/money';
 import { useToday } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector, useRow } from '../../hooks/useStore';
 import { saveInvoice } from '../../store/actions/invoices';
-import { selectOrdersToInvoice } from '../../store/selectors/orders';
+import { selectOrderSummaries } from '../../store/selectors/orders';
 import type { ScreenProps } from '../../types/navigation';
 import { CompanyField } from '../companies/CompanyField';
 import { InvoiceLineFields } from './InvoiceLineFields';
@@ -27,12 +28,13 @@ export function InvoiceEditorScreen({
   const dispatch = useAppDispatch();
   const today = useToday();
   const companies = useAppSelector(state => state.tables.companies.byId);
-  const ordersToInvoice = useAppSelector(selectOrdersToInvoice);
+  const orders = useAppSelector(selectOrderSummaries);
+  const charges = useMemo(() => listAvailableCharges(orders, params.invoiceId), [orders, params.invoiceId]);
   const [initialInvoice] = useState(useRow('invoices', params.invoiceId));
   const [initialValues] = useState(() => {
     const company = companies.get(initialInvoice?.companyId ?? params.companyId ?? '');
     const values = toInvoiceFormValues(initialInvoice, company ?? null, today);
-    return company && !initialInvoice ? applyCompanyChoice(values, company, ordersToInvoice) : values;
+    return company && !initialInvoice ? applyCompanyChoice(values, company, charges) : values;
   });
   const form = useForm({
     initialValues,
@@ -52,7 +54,7 @@ export function InvoiceEditorScreen({
 
   function chooseCompany(choice: CompanyChoice): void {
     if (choice.name !== values.company?.name) {
-      form.setValues(applyCompanyChoice(values, companies.get(choice.id ?? '') ?? choice, ordersToInvoice));
+      form.setValues(applyCompanyChoice(values, companies.get(choice.id ?? '') ?? choice, charges));
     }
   }
 
@@ -88,7 +90,7 @@ export function InvoiceEditorScreen({
           {...bindField('termsDays')}
         />
       </Columns>
-      <InvoiceLineFields form={form} />
+      <InvoiceLineFields form={form} charges={charges} />
       <TextField
         label="Notes"
         kind="multiline"

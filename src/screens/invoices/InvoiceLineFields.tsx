@@ -15,26 +15,30 @@ import {
   Text,
 } from '../../components/ui';
 import {
+  addChargeLine,
   createBlankLine,
   type InvoiceFormValues,
-  isBlankLine,
   type LineFormValues,
-  listUninvoicedLines,
+  listAddableCharges,
+  removeLine,
   sumLineFormValues,
-  toLineFormValues,
 } from '../../domain/invoices/invoiceForm';
+import { buildChargeLine } from '../../domain/invoices/newInvoice';
 import { formatMoney } from '../../domain/money';
+import type { Charge } from '../../domain/orders/orderSummary';
 import { formatSignerNames } from '../../domain/orders/signerNames';
 import { joinDetails } from '../../domain/text';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectOrdersToInvoice } from '../../store/selectors/orders';
 
 /** The lines of an invoice, and the company's other uninvoiced charges to add. */
-export function InvoiceLineFields({ form }: { form: Form<InvoiceFormValues> }): ReactElement {
-  const { lines, company } = form.values;
-  const availableLines = listUninvoicedLines(useAppSelector(selectOrdersToInvoice), company?.id).filter(
-    ({ chargeId }) => !lines.some(line => line.link.chargeId === chargeId),
-  );
+export function InvoiceLineFields({
+  form,
+  charges,
+}: {
+  form: Form<InvoiceFormValues>;
+  charges: readonly Charge[];
+}): ReactElement {
+  const { lines } = form.values;
+  const addableCharges = listAddableCharges(form.values, charges);
   return (
     <Section title="Lines">
       {lines.map((line, index) => (
@@ -48,35 +52,42 @@ export function InvoiceLineFields({ form }: { form: Form<InvoiceFormValues> }): 
         size="small"
         onPress={() => form.setValues({ lines: [...lines, createBlankLine()] })}
       />
-      {availableLines.length > 0 && (
+      {addableCharges.length > 0 && (
         <>
           <Text variant="label">Not invoiced yet</Text>
           <ListCard>
-            {availableLines.map(line => (
-              <ListRow
-                key={line.chargeId}
-                title={formatSignerNames(line.signerNames)}
-                subtitle={joinDetails(line.description, formatMoney(line.unitPriceCents))}
-                leading={<DateTile date={line.serviceDate} />}
-                action={
-                  <Button
-                    label="Add"
-                    accessibilityLabel={`Add ${formatSignerNames(line.signerNames)}`}
-                    variant="tinted"
-                    size="small"
-                    onPress={() =>
-                      form.setValues({
-                        lines: [...lines.filter(other => !isBlankLine(other)), toLineFormValues(line)],
-                      })
-                    }
-                  />
-                }
+            {addableCharges.map(charge => (
+              <ChargeRow
+                key={charge.id}
+                charge={charge}
+                onAdd={() => form.setValues(addChargeLine(form.values, charge))}
               />
             ))}
           </ListCard>
         </>
       )}
     </Section>
+  );
+}
+
+function ChargeRow({ charge, onAdd }: { charge: Charge; onAdd(): void }): ReactElement {
+  const line = buildChargeLine(charge);
+  const signerNames = formatSignerNames(line.signerNames);
+  return (
+    <ListRow
+      title={signerNames}
+      subtitle={joinDetails(line.description, formatMoney(line.unitPriceCents))}
+      leading={<DateTile date={line.serviceDate} />}
+      action={
+        <Button
+          label="Add"
+          accessibilityLabel={`Add ${signerNames}`}
+          variant="tinted"
+          size="small"
+          onPress={onAdd}
+        />
+      }
+    />
   );
 }
 
@@ -115,7 +126,7 @@ function LineCard({
           label={`Remove ${lineName}`}
           variant="plain"
           color="textSecondary"
-          onPress={() => form.setValues({ lines: lines.filter(other => other !== line) })}
+          onPress={() => form.setValues(removeLine(form.values, line))}
         />
       </Row>
       <TextField label="Description" {...bindLineField('description')} />

@@ -9,7 +9,7 @@ import { listBillableCharges } from '../../domain/orders/orderSummary';
 import { getSigningName } from '../../domain/orders/signerNames';
 import { findDepositProblem } from '../../domain/payments/allocation';
 import { UserError } from '../../domain/UserError';
-import type { Invoice } from '../../types/api';
+import type { Invoice, InvoiceLine } from '../../types/api';
 import type { RowValues } from '../../types/records';
 import { selectInvoiceSummary } from '../selectors/invoices';
 import { selectOrderSummary } from '../selectors/orders';
@@ -47,6 +47,7 @@ export function saveInvoice(
     if (initialInvoice && requireInvoice(getState(), initialInvoice.id).status !== 'draft') {
       throw new UserError('Only a draft can be edited. Void this invoice and make a new one instead.');
     }
+    checkChargesNotInvoiced(getState(), details.lines, initialInvoice?.id);
     const { companyId, changes } = resolveCompanyChoice(getState(), company);
     const values = { ...details, companyId };
     const change = initialInvoice
@@ -94,6 +95,23 @@ export function removeWriteOff(invoiceId: string): AppThunk {
 
 export function requireInvoice(state: RootState, invoiceId: string): InvoiceSummary {
   return requireRow(selectInvoiceSummary(state, invoiceId), 'invoice');
+}
+
+/** Throws when a line's charge is on an invoice other than invoiceId, as after a save on another device. */
+function checkChargesNotInvoiced(
+  state: RootState,
+  lines: readonly InvoiceLine[],
+  invoiceId: string | undefined,
+): void {
+  for (const { orderId, chargeId, signerNames } of lines) {
+    const charge = selectOrderSummary(state, orderId ?? '')?.charges.find(({ id }) => id === chargeId);
+    if (charge?.invoice && charge.invoice.invoice.id !== invoiceId) {
+      const invoiceName = charge.invoice.invoice.number ?? 'another invoice';
+      throw new UserError(
+        `The ${getSigningName(signerNames)} line is already on ${invoiceName}. Remove it here.`,
+      );
+    }
+  }
 }
 
 function updateInvoice(
