@@ -29,3 +29,9 @@ it('fills each balance before the next', () => {
 
   expect(allocations.map(allocation => allocation.amountCents)).toEqual([15000, 5000]);
 });
+
+it('ignores a $0 draft when it looks for an exact match', () => {
+  const invoices = buildOpenInvoices(0, 12500, 17500);
+
+  expect(matchDeposit(12500, invoices)).toEqual({ kind: 'exact', invoices: [invoices[1]] });
+});

@@ -30,7 +30,7 @@ export function matchDeposit(amountCents: number, invoices: readonly InvoiceSumm
     [0, { invoice: null, rest: null, isAmbiguous: false }],
   ]);
   let stepCount = 0;
-  for (const invoice of invoices) {
+  for (const invoice of invoices.filter(({ balanceCents }) => balanceCents > 0)) {
     stepCount += combinationsBySum.size;
     if (stepCount > MAX_SEARCH_STEP_COUNT) {
       return { kind: 'unknown' };

@@ -14,7 +14,7 @@ import { useToday } from '../../hooks/useNow';
 import { useAppDispatch } from '../../hooks/useStore';
 import { recordDeposit } from '../../store/actions/payments';
 import { FONTS } from '../../theme/theme';
-import type { Company, PaymentMethod } from '../../types/api';
+import type { PaymentMethod } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 import { DepositAllocation } from './DepositAllocation';
 
@@ -26,15 +26,15 @@ const schema = z.object({
 });
 
 interface DepositFormProps {
-  company: Company;
-  /** The company's unpaid invoices, earliest due date first. */
+  payerName: string;
+  /** The payer's unpaid invoices, earliest due date first. */
   invoices: readonly InvoiceSummary[];
   initialInvoiceId: string | undefined;
   onRecorded(depositId: string): void;
 }
 
 export function DepositForm({
-  company,
+  payerName,
   invoices,
   initialInvoiceId,
   onRecorded,
@@ -77,7 +77,7 @@ export function DepositForm({
   const problem = findDepositProblem(amountCents, selectedInvoices);
 
   async function confirmAndSubmit(): Promise<void> {
-    const message = `${formatMoney(amountCents)} from ${company.name}.`;
+    const message = `${formatMoney(amountCents)} from ${payerName}.`;
     // An invalid form needs no confirmation: submitting it shows what is wrong.
     if (
       amountCents === 0 ||
@@ -102,7 +102,7 @@ export function DepositForm({
     >
       <Box alignItems="center">
         <Text variant="label" textAlign="center">
-          From {company.name}
+          From {payerName}
         </Text>
         <Row alignSelf="stretch">
           <BareInput

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { EmptyState, NoSearchResults } from '../../components/common';
 import { SearchField } from '../../components/form';
 import { GroupedList, Screen } from '../../components/ui';
+import { isPrivateClient } from '../../domain/companies/company';
 import { filterByQuery } from '../../domain/text';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector, useRow } from '../../hooks/useStore';
@@ -11,6 +12,7 @@ import { selectUnpaidInvoicesByCompany } from '../../store/selectors/invoices';
 import type { ScreenProps } from '../../types/navigation';
 import { CompanyRow } from '../companies/CompanyRow';
 import { DepositForm } from './DepositForm';
+import { PrivateClientPicker } from './PrivateClientPicker';
 
 /** Asks who paid, unless the route says, and then takes the deposit. */
 export function RecordPaymentScreen({
@@ -23,12 +25,20 @@ export function RecordPaymentScreen({
   const company = useRow('companies', invoice?.companyId ?? params.companyId);
   const invoicesByCompany = useAppSelector(selectUnpaidInvoicesByCompany);
   const payers = useAppSelector(selectCompanies).filter(({ id }) => invoicesByCompany.has(id));
-  const invoices = company && invoicesByCompany.get(company.id);
+  const recipientName = invoice?.recipientName ?? params.recipientName;
+  const invoices = (invoicesByCompany.get(company?.id ?? '') ?? []).filter(
+    summary => recipientName === undefined || summary.invoice.recipientName === recipientName,
+  );
 
-  if (company && invoices) {
-    return (
+  if (company && invoices.length > 0) {
+    return isPrivateClient(company) && recipientName === undefined ? (
+      <PrivateClientPicker
+        invoices={invoices}
+        onChoose={name => navigation.setParams({ recipientName: name })}
+      />
+    ) : (
       <DepositForm
-        company={company}
+        payerName={recipientName || company.name}
         invoices={invoices}
         initialInvoiceId={params.invoiceId}
         onRecorded={depositId => navigation.replace('PaymentReceipt', { depositId })}

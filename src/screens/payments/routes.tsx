@@ -3,7 +3,8 @@ import { PaymentReceiptScreen } from './PaymentReceiptScreen';
 import { RecordPaymentScreen } from './RecordPaymentScreen';
 
 export type PaymentRoutes = {
-  RecordPayment: { invoiceId?: string; companyId?: string };
+  /** recipientName selects one person among the invoices of the private-client company. */
+  RecordPayment: { invoiceId?: string; companyId?: string; recipientName?: string };
   PaymentReceipt: { depositId: string };
 };
 
