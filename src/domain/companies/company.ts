@@ -68,12 +68,18 @@ export function describeTerms(termsDays: number): string {
 export type CompanyFormValues = Omit<RowValues<'companies'>, 'termsDays'> & { termsDays: string };
 
 export function createCompanySchema(
-  otherCompanies: readonly Company[],
+  companies: readonly Company[],
+  editedCompany: Company | undefined,
 ): z.ZodType<RowValues<'companies'>, CompanyFormValues> {
+  const otherCompanies = companies.filter(company => company.id !== editedCompany?.id);
   return z.object({
     name: createTextSchema(LIMITS.name, 'Enter the company’s name')
       .refine(name => !findCompanyByName(otherCompanies, name), 'You already have a company with this name')
-      .transform(collapseWhitespace),
+      .transform(collapseWhitespace)
+      .refine(
+        name => isPrivateClient(editedCompany) || !isPrivateClient({ name }),
+        'This name is kept for people who hire you directly',
+      ),
     kind: z.custom<CompanyKind>(),
     contactName: createTextSchema(LIMITS.contactName),
     phone: createTextSchema(LIMITS.phone),

@@ -33,6 +33,7 @@ import { InvoiceRow } from '../invoices/InvoiceRow';
 import { OrderRow } from '../orders/OrderRow';
 import { DepositRow } from '../payments/DepositRow';
 import { CompanyOverview } from './CompanyOverview';
+import { DeleteCompanyButton } from './DeleteCompanyButton';
 
 type LedgerItem = Deposit | InvoiceSummary | OrderSummary;
 
@@ -131,6 +132,9 @@ export function CompanyDetailScreen({
             <Text color="textSecondary" textAlign="center">
               No {ledgerName} for this company yet.
             </Text>
+            {ledger.orders.length === 0 && ledger.invoices.length === 0 && (
+              <DeleteCompanyButton company={company} />
+            )}
           </Card>
         }
         refreshControl={<SyncRefreshControl />}

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useToast } from '../../components/common';
 import { ChipField, TextField, useDiscardGuard, useForm } from '../../components/form';
 import { Button, Screen, toOptions } from '../../components/ui';
 import {
@@ -10,22 +9,21 @@ import {
   isPrivateClient,
 } from '../../domain/companies/company';
 import { useAppDispatch, useAppSelector, useRow } from '../../hooks/useStore';
-import { deleteCompany, saveCompany } from '../../store/actions/companies';
+import { saveCompany } from '../../store/actions/companies';
 import { selectCompanies } from '../../store/selectors/companies';
-import type { BillingMethod, Company } from '../../types/api';
+import type { BillingMethod } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 
 const BILLING_OPTIONS = toOptions<BillingMethod>({ email: 'By email', portal: 'Through their portal' });
 
 export function CompanyFormScreen({ navigation, route }: ScreenProps<'CompanyForm'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { showToast, runAction } = useToast();
   const [initialCompany] = useState(useRow('companies', route.params.companyId));
-  const otherCompanies = useAppSelector(selectCompanies).filter(company => company.id !== initialCompany?.id);
+  const companies = useAppSelector(selectCompanies);
   const values = initialCompany ?? { ...buildCompanyValues(''), kind: 'title' as const };
   const form = useForm({
     initialValues: { ...values, termsDays: String(values.termsDays) },
-    schema: createCompanySchema(otherCompanies),
+    schema: createCompanySchema(companies, initialCompany),
     onSubmit(output) {
       dispatch(saveCompany(output, initialCompany));
       navigation.goBack();
@@ -33,11 +31,6 @@ export function CompanyFormScreen({ navigation, route }: ScreenProps<'CompanyFor
   });
   useDiscardGuard(form);
   const isPortal = form.values.billingMethod === 'portal';
-
-  function removeCompany(company: Company): void {
-    showToast({ message: `${company.name} deleted`, onUndo: dispatch(deleteCompany(company)) });
-    navigation.pop(2);
-  }
 
   return (
     <Screen
@@ -67,14 +60,6 @@ export function CompanyFormScreen({ navigation, route }: ScreenProps<'CompanyFor
       )}
       <TextField label="Payment terms" kind="integer" suffix="days" {...form.bindField('termsDays')} />
       <TextField label="Notes" kind="multiline" {...form.bindField('notes')} />
-      {initialCompany && (
-        <Button
-          label="Delete company"
-          icon="delete-outline"
-          variant="danger"
-          onPress={() => runAction(() => removeCompany(initialCompany))}
-        />
-      )}
     </Screen>
   );
 }

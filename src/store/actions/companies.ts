@@ -7,6 +7,7 @@ import type { RowValues } from '../../types/records';
 import { selectCompanies } from '../selectors/companies';
 import type { AppThunk, RootState } from '../store';
 import { getChildRows } from '../tables';
+import { requireRow } from './requireRow';
 import { deleteRows } from './rows';
 
 /** Returns the id of a picked company, with the change that creates it when it does not exist. */
@@ -26,7 +27,10 @@ export function resolveCompanyChoice(
 
 /** Creates a company, or edits initialCompany. Returns its id. */
 export function saveCompany(values: RowValues<'companies'>, initialCompany?: Company): AppThunk<string> {
-  return (_dispatch, _getState, { replica }) => {
+  return (_dispatch, getState, { replica }) => {
+    if (initialCompany) {
+      requireRow(getState().tables.companies.byId.get(initialCompany.id), 'company');
+    }
     const change = initialCompany
       ? updateRow('companies', initialCompany, values)
       : createRow('companies', createId(), values);
