@@ -4,6 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { addCalendarDays, combineDateAndTime, toCalendarDate } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
 import { openOrderForm } from './support/flows';
+import { addEntry } from './support/journal';
 import { addCompany, addInvoice, addOrder } from './support/records';
 
 test('the form fills in the company’s last fee', async ({ account, openPhone }) => {
@@ -77,6 +78,31 @@ test('Undo brings back a deleted order', async ({ account, openPhone }) => {
   await phone.tap('Undo');
 
   await phone.expectText('Ada Okafor');
+});
+
+test('deleting an order with journal entries asks first', async ({ account, openPhone }) => {
+  await addEntry(account, {}, await addOrder(account, await addCompany(account)));
+  const phone = await openPhone(account);
+  await phone.tap('Orders', 'tab');
+  await phone.tap(/Ada Okafor/);
+  await phone.expectText('1 act');
+
+  await phone.tap('More actions');
+  await phone.tap('Delete order');
+
+  await phone.expectText('Delete this order?');
+});
+
+test('Appointment mode opens for a signing that runs past its end time', async ({ account, openPhone }) => {
+  await addOrder(account, await addCompany(account));
+  const phone = await openPhone(account);
+  await phone.tap('Orders', 'tab');
+  await phone.tap(/Ada Okafor/);
+
+  await phone.tap('More actions');
+  await phone.tap('Appointment mode');
+
+  await phone.expectText('I’m done');
 });
 
 test('a PDF attached offline later opens offline on a second device', async ({

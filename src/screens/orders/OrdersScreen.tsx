@@ -44,12 +44,14 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
       label: `${label} ${formatNumber(statusCounts[value] ?? 0)}`,
     })),
   ];
+  // A pipeline stage has no chip, so its card stays during a search to show that the list is filtered.
+  const isStageFilter = !filterOptions.some(({ value }) => value === filter);
   const header = (
     <>
       <SyncBanner />
       <SearchField placeholder="Signer, company or file number" value={query} onChange={setQuery} />
       <ChipGroup label="Status" options={filterOptions} value={filter} onChange={setFilter} isScrollable />
-      {query === '' && <PipelineCard filter={filter} onChangeFilter={setFilter} />}
+      {(query === '' || isStageFilter) && <PipelineCard filter={filter} onChangeFilter={setFilter} />}
     </>
   );
   const emptyState =

@@ -10,7 +10,9 @@ import type { OrderInput } from '../../domain/orders/orderForm';
 import { ORDER_FEE_LABELS } from '../../domain/orders/orderLabels';
 import { getServiceDate, ORDER_STATUS_LABELS } from '../../domain/orders/orderStatus';
 import { getSigningName } from '../../domain/orders/signerNames';
+import { UserError } from '../../domain/UserError';
 import type { Change, DocumentsStatus, Order, OrderFeeKind, OrderSource, OrderStatus } from '../../types/api';
+import { selectOrderSummary } from '../selectors/orders';
 import type { AppThunk, RootState } from '../store';
 import { resolveCompanyChoice } from './companies';
 import { requireRow } from './requireRow';
@@ -44,8 +46,14 @@ export function editOrder(
   attachmentChanges: Change[] = [],
 ): AppThunk {
   return (_dispatch, getState, { replica, services }) => {
-    const order = getOrder(getState(), initialOrder.id);
+    const { order, invoices } = requireRow(selectOrderSummary(getState(), initialOrder.id), 'order');
     const { companyId, changes } = resolveCompanyChoice(getState(), company);
+    if (
+      companyId !== initialOrder.companyId &&
+      invoices.some(({ invoice }) => invoice.companyId !== companyId)
+    ) {
+      throw new UserError('This order is already invoiced. Void its invoice before you change the company.');
+    }
     replica.commit(`Edited the ${getSigningName(details.signerNames)} order`, [
       ...changes,
       ...buildOrderEditChanges(initialOrder, order, { ...details, companyId }, services.clock.now()),
