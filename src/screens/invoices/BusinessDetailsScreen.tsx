@@ -1,21 +1,21 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { TextField, useDiscardGuard, useForm } from '../../components/form';
 import { Button, Screen, Text } from '../../components/ui';
 import { businessDetailsSchema } from '../../domain/profile/profileForms';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { updateProfile } from '../../store/actions/profile';
+import { editBusinessDetails } from '../../store/actions/invoiceDelivery';
 import { selectProfile } from '../../store/selectors/profile';
 import type { ScreenProps } from '../../types/navigation';
 
 export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetails'>): ReactElement {
   const dispatch = useAppDispatch();
-  const profile = useAppSelector(selectProfile);
+  const [profile] = useState(useAppSelector(selectProfile));
   const form = useForm({
     initialValues: profile,
     schema: businessDetailsSchema,
     onSubmit(values) {
-      dispatch(updateProfile(values));
+      dispatch(editBusinessDetails(profile, values));
       navigation.goBack();
     },
   });
