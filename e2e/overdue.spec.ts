@@ -25,6 +25,7 @@ test('an overdue invoice can be sent again as a reminder', async ({ account, ope
   await phone.tap(/INV-0001/);
 
   await phone.tap('Send a reminder');
+  await phone.tap('Send');
 
   await phone.expectText(/^Emailed .* · billing@loneoak.example$/);
 });

@@ -48,6 +48,7 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
       />
     </>
   );
+  // A reminder confirms its address first, because its button replaces "Mark as sent" between the taps of a double tap.
   const openFooter = isInvoiceOpen(summary) && (
     <>
       <Button
@@ -61,7 +62,7 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
           icon="send"
           variant="secondary"
           isBusy={delivery.isSending}
-          onPress={delivery.send}
+          onPress={delivery.askForEmail}
         />
       )}
     </>
@@ -85,6 +86,16 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
         <RowSyncBanner rowId={invoiceId} />
       )}
       <InvoiceBalanceCard summary={summary} today={today} />
+      {isDraft && today > summary.dueDate && (
+        <Banner
+          tone="warning"
+          icon="event-busy"
+          title="Its due date has passed"
+          message="Change the issue date, or it arrives overdue."
+          actionLabel="Edit"
+          onPress={() => navigation.navigate('InvoiceEditor', { invoiceId })}
+        />
+      )}
       <InvoiceLinks invoice={summary.invoice} today={today} />
       <InvoicePayments summary={summary} today={today} />
       {isDraft && !hasPaymentInstructions && (
