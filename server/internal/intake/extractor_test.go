@@ -70,11 +70,11 @@ func TestExtractDetectsAPDFFromItsBytes(t *testing.T) {
 
 func TestExtractUsesOnlyTheCompaniesOfTheOwner(t *testing.T) {
 	server := apitest.StartServer(t)
-	owner, stranger := server.SignIn(t, "owner"), server.SignIn(t, "stranger")
+	owner, otherUser := server.SignIn(t, "owner"), server.SignIn(t, "otherUser")
 	owner.MustPush(t, apitest.BuildCompany("Lone Oak Title, LLC", nil))
 
 	assert.Equal(t, new("Lone Oak Title, LLC"), extractText(t, owner, confirmationText).CompanyName)
-	assert.Equal(t, new("Lone Oak Title"), extractText(t, stranger, confirmationText).CompanyName)
+	assert.Equal(t, new("Lone Oak Title"), extractText(t, otherUser, confirmationText).CompanyName)
 }
 
 func TestExtractNamesTheInvalidPart(t *testing.T) {

@@ -38,9 +38,9 @@ func (r *Reader) readImage(ctx context.Context, content io.Reader) (string, erro
 	}
 	defer r.slots.Release(1)
 
-	picture, err := imaging.Decode(bytes.NewReader(encoded), imaging.AutoOrientation(true))
+	sourceImage, err := imaging.Decode(bytes.NewReader(encoded), imaging.AutoOrientation(true))
 	if err != nil {
 		return "", apperror.New(api.ErrorCodeFileCorrupt, "the image cannot be decoded")
 	}
-	return recognizeText(ctx, picture)
+	return recognizeText(ctx, sourceImage)
 }

@@ -31,17 +31,17 @@ type recognizedWord struct {
 
 type recognizedLine []recognizedWord
 
-// recognizeText returns the text in picture, trying each quarter turn until one reads well. Illegible text gives "".
-func recognizeText(ctx context.Context, picture image.Image) (string, error) {
-	prepared := prepareImage(picture)
+// recognizeText returns the text in sourceImage, trying each quarter turn until one reads well. Illegible text gives "".
+func recognizeText(ctx context.Context, sourceImage image.Image) (string, error) {
+	prepared := prepareImage(sourceImage)
 	var bestLines []recognizedLine
 	bestConfidence := float64(legiblePageConfidence)
 	for _, degrees := range []float64{0, 90, 270, 180} {
-		turned := prepared
+		rotated := prepared
 		if degrees != 0 {
-			turned = toGray(imaging.Rotate(prepared, degrees, color.White))
+			rotated = toGray(imaging.Rotate(prepared, degrees, color.White))
 		}
-		lines, err := runTesseract(ctx, eraseRules(correctSkew(turned)))
+		lines, err := runTesseract(ctx, eraseRules(correctSkew(rotated)))
 		if err != nil {
 			return "", err
 		}

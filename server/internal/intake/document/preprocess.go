@@ -26,20 +26,20 @@ const (
 	ruleMargin    = 2
 )
 
-// prepareImage returns picture at a size that suits OCR, as dark text on white.
-func prepareImage(picture image.Image) *image.Gray {
-	size := picture.Bounds().Size()
+// prepareImage returns sourceImage at a size that suits OCR, as dark text on white.
+func prepareImage(sourceImage image.Image) *image.Gray {
+	size := sourceImage.Bounds().Size()
 	pixelCount := float64(size.X * size.Y)
 	if scale := math.Sqrt(min(max(pixelCount, minWorkingPixelCount), maxWorkingPixelCount) / pixelCount); scale != 1 {
 		scale = min(scale, maxEnlargement, maxImageSide/float64(max(size.X, size.Y)))
-		picture = imaging.Resize(picture, max(1, int(float64(size.X)*scale)), 0, imaging.CatmullRom)
+		sourceImage = imaging.Resize(sourceImage, max(1, int(float64(size.X)*scale)), 0, imaging.CatmullRom)
 	}
-	return removeBackground(toGray(picture))
+	return removeBackground(toGray(sourceImage))
 }
 
 // toGray shows white through transparent pixels.
-func toGray(picture image.Image) *image.Gray {
-	source := imaging.Grayscale(picture)
+func toGray(sourceImage image.Image) *image.Gray {
+	source := imaging.Grayscale(sourceImage)
 	gray := image.NewGray(source.Bounds())
 	for index := range gray.Pix {
 		luminance, alpha := int(source.Pix[4*index]), int(source.Pix[4*index+3])

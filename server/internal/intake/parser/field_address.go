@@ -10,7 +10,7 @@ import (
 
 type addressRole int
 
-// The roles of an address. From uncuedAddress on, a higher role is better evidence of the place of signing.
+// The roles of an address. From uncuedAddress on, a higher role is better evidence of the signing location.
 const (
 	unrelatedAddress addressRole = iota
 	propertyAddress
@@ -43,7 +43,7 @@ var (
 	companyAddressLabels = newPhraseSet(`company, firm, business, office, our`)
 	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved, powered by, sent through, sent via,
 		sent by, headquarters`)
-	placeLeadIns = newPhraseSet(`at, in, to, address, address is, addr, near`)
+	locationPrefixes = newPhraseSet(`at, in, to, address, address is, addr, near`)
 
 	atPropertyPhrases = newPhraseSet(`same as property, same as the property, same as subject, at the property, at property,
 		at subject, at the subject, sign there, signing there, meet there, meet them there, meet her there, meet him there`)
@@ -81,24 +81,24 @@ func findSigningAddress(passages []*passage, documentType api.DocumentType, owne
 	return best.value
 }
 
-// resolveAddressReference reads a place of signing that is given as "same as property", "borrower's home" or "our office".
+// resolveAddressReference reads a signing location that is given as "same as property", "borrower's home" or "our office".
 // Its second result is false when passages have no such reference.
 func resolveAddressReference(passages []*passage, firstByRole map[addressRole]string, documentType api.DocumentType) (string, bool) {
 	statedAddress := cmp.Or(firstByRole[probableAddress], firstByRole[signerAddress], firstByRole[uncuedAddress])
 	for _, p := range passages {
-		isPlaceLabel := p.getSubject() == signingSubject && p.label.attribute == addressAttribute && len(p.addresses) == 0
+		isLocationLabel := p.getSubject() == signingSubject && p.label.attribute == addressAttribute && len(p.addresses) == 0
 		switch {
-		case isPlaceLabel && signerHomePhrases.occursIn(p.masked) && !propertyCues.occursIn(p.masked):
+		case isLocationLabel && signerHomePhrases.occursIn(p.masked) && !propertyCues.occursIn(p.masked):
 			// A buyer does not live at the property yet, and a seller may have left it.
 			if documentType == api.DocumentTypePurchase || documentType == api.DocumentTypeSeller {
 				return statedAddress, true
 			}
 			return cmp.Or(statedAddress, firstByRole[propertyAddress]), true
-		case isPlaceLabel && sameAddressPhrases.occursIn(p.masked), atPropertyPhrases.occursIn(p.masked) && !negations.occursIn(p.masked):
+		case isLocationLabel && sameAddressPhrases.occursIn(p.masked), atPropertyPhrases.occursIn(p.masked) && !negations.occursIn(p.masked):
 			return cmp.Or(firstByRole[propertyAddress], statedAddress), true
-		case atOfficePhrases.occursIn(p.masked) && (isPlaceLabel || isOnlyAboutAppointment(strings.ReplaceAll(p.masked, "our office", ""))):
+		case atOfficePhrases.occursIn(p.masked) && (isLocationLabel || isOnlyAboutAppointment(strings.ReplaceAll(p.masked, "our office", ""))):
 			return cmp.Or(firstByRole[probableAddress], firstByRole[officeAddress], firstByRole[uncuedAddress]), true
-		case isPlaceLabel && unsetTimePhrases.occursIn(p.masked):
+		case isLocationLabel && unsetTimePhrases.occursIn(p.masked):
 			return "", true
 		}
 	}
@@ -111,7 +111,7 @@ func isOnlyAboutAppointment(text string) bool {
 
 func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 	before := p.getTextBefore(candidate.span)
-	leadIn := p.getLeadIn(candidate.span)
+	prefix := p.getPrefix(candidate.span)
 	labelRole, hasLabelRole := addressRolesBySubject[p.getSubject()]
 	hasLabelRole = p.label.subject == returnSubject ||
 		hasLabelRole && !slices.Contains([]attribute{typeAttribute, identifierAttribute, amountAttribute}, p.label.attribute)
@@ -122,7 +122,7 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 		return propertyAddress
 	case hasLabelRole && !meetingCues.occursIn(before) || labelRole == signingAddress:
 		return labelRole
-	case !p.isSubjectLine && changePhrases.occursIn(getLastLine(leadIn)+getFirstClause(p.getTextAfter(candidate.span))):
+	case !p.isSubjectLine && changePhrases.occursIn(getLastLine(prefix)+getFirstClause(p.getTextAfter(candidate.span))):
 		return changedAddress
 	case meetingCues.occursIn(before) && !p.isSubjectLine:
 		return meetingAddress
@@ -138,7 +138,7 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 			return uncuedAddress
 		}
 		return probableAddress
-	case placeLeadIns.matchesEnd(before) || len(p.moments) > 0 && isSentenceLike(getLastLine(before)):
+	case locationPrefixes.matchesEnd(before) || len(p.dateTimes) > 0 && isSentenceLike(getLastLine(before)):
 		return probableAddress
 	case isInLetterhead(p, candidate):
 		return officeAddress
@@ -148,7 +148,7 @@ func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
 }
 
 func isShippingDestination(before string) bool {
-	hasPreposition := placeLeadIns.occursAfter(shippingCues, before) || strings.Contains(before, ":") || shippingCues.matchesEnd(before)
+	hasPreposition := locationPrefixes.occursAfter(shippingCues, before) || strings.Contains(before, ":") || shippingCues.matchesEnd(before)
 	return hasPreposition && shippingCues.occursAfter(meetingCues, before) && shippingCues.occursAfter(appointmentCues, before)
 }
 

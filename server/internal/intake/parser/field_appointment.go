@@ -6,24 +6,24 @@ import (
 	"time"
 )
 
-// appointment has a zero day or a nil clock while that part is not set.
+// appointment has a zero day or a nil timeOfDay while that part is not set.
 type appointment struct {
-	day   time.Time
-	clock *clockTime
+	day       time.Time
+	timeOfDay *timeReference
 }
 
 // The scores of an appointment candidate. A day with its time scores more than either alone.
 const (
-	pastMomentScore       = 1
-	uncuedMomentScore     = 2
+	pastDateTimeScore     = 1
+	uncuedDateTimeScore   = 2
 	subjectLineScore      = 3
-	completeMomentScore   = 5
-	cuedMomentScore       = 6
+	completeDateTimeScore = 5
+	cuedDateTimeScore     = 6
 	genericTimeLabelScore = 8
 	// closingTimeLabelScore is lower than signingTimeLabelScore because "Closing date" can be the day of the transaction.
 	closingTimeLabelScore = 10
 	signingTimeLabelScore = 12
-	changedMomentScore    = 14
+	changedDateTimeScore  = 14
 )
 
 var (
@@ -32,8 +32,8 @@ var (
 	unsetTimePhrases = newPhraseSet(`tbd, tba, to be determined, to be confirmed, to be scheduled, to be set, on hold, postponed,
 		new time soon, new date yet, new time yet, further notice, will reschedule, need to reschedule, be rescheduled,
 		has been cancelled, has been canceled, is cancelled, is canceled, is off`)
-	acceptanceLeadIns = newPhraseSet(`ok, okay, fine, sure, let's do, let's say, let's go with`)
-	acceptanceEndings = newPhraseSet(`works, is fine, is good, is ok, is okay, is great, is perfect, it is, is confirmed, will work,
+	acceptancePrefixes = newPhraseSet(`ok, okay, fine, sure, let's do, let's say, let's go with`)
+	acceptanceSuffixes = newPhraseSet(`works, is fine, is good, is ok, is okay, is great, is perfect, it is, is confirmed, will work,
 		would work, is better`)
 	closingLabels = newPhraseSet(`closing, settlement`)
 	zoneNotices   = newPhraseSet(`all times, times are, times shown, time zone, timezone`)
@@ -41,10 +41,10 @@ var (
 
 // getStartTime returns the zero time unless both the day and the time are set.
 func (a appointment) getStartTime() time.Time {
-	if a.day.IsZero() || a.clock == nil {
+	if a.day.IsZero() || a.timeOfDay == nil {
 		return time.Time{}
 	}
-	return a.clock.resolve(a.day)
+	return a.timeOfDay.resolve(a.day)
 }
 
 // findAppointment applies the messages from the oldest to the newest, so that a reply can change the day, the time or both.
@@ -58,13 +58,13 @@ func findAppointment(messages []*message) appointment {
 
 func (a appointment) applyMessage(m *message) appointment {
 	isScheduled := !a.day.IsZero()
-	day, clock := pickAppointmentMoments(m, isScheduled)
+	day, timeOfDay := pickAppointmentDateTimes(m, isScheduled)
 	body := strings.Join(m.lines, "\n")
-	if clock.score == 0 && isScheduled {
-		if day.score < changedMomentScore && unsetTimePhrases.occursIn(body) {
+	if timeOfDay.score == 0 && isScheduled {
+		if day.score < changedDateTimeScore && unsetTimePhrases.occursIn(body) {
 			return appointment{}
 		}
-		if day.score < cuedMomentScore && !sameTimePhrases.occursIn(body) {
+		if day.score < cuedDateTimeScore && !sameTimePhrases.occursIn(body) {
 			return a
 		}
 	}
@@ -76,59 +76,59 @@ func (a appointment) applyMessage(m *message) appointment {
 			result.day = reference.resolve(m.sentAt, a.day)
 		}
 	}
-	if clock.score > 0 {
-		result.clock = clock.value.clock
-		if result.clock.zone == nil {
-			result.clock.zone = findStatedZone(m)
+	if timeOfDay.score > 0 {
+		result.timeOfDay = timeOfDay.value.timeOfDay
+		if result.timeOfDay.zone == nil {
+			result.timeOfDay.zone = findStatedZone(m)
 		}
 	} else if isScheduled && !result.day.Equal(a.day) && !sameTimePhrases.occursIn(body) {
-		result.clock = nil
+		result.timeOfDay = nil
 	}
 	return result
 }
 
-// pickAppointmentMoments returns the best moment with a day and the best with a time. isScheduled is true in a reply.
-func pickAppointmentMoments(m *message, isScheduled bool) (day, clock bestCandidate[moment]) {
+// pickAppointmentDateTimes returns the best dateTime with a day and the best with a time. isScheduled is true in a reply.
+func pickAppointmentDateTimes(m *message, isScheduled bool) (day, timeOfDay bestCandidate[dateTime]) {
 	changeCount, disputedScore := 0, 0
 	for _, p := range m.passages {
 		isUnansweredProposal := m.age == 0 && m.isFromOwner && strings.HasSuffix(p.text, "?")
 		if isScheduled && (p.isSubjectLine && isReplySubject(p.text) || isUnansweredProposal) || p.isInSignature && p.label.text == "" {
 			continue
 		}
-		for index, candidate := range p.moments {
-			if p.classifyMoment(index) != appointmentRole {
+		for index, candidate := range p.dateTimes {
+			if p.classifyDateTime(index) != appointmentRole {
 				continue
 			}
-			if openEndLeadIns.matchesEnd(p.getTextBefore(candidate.span)) {
-				candidate.clock = nil
+			if openEndPrefixes.matchesEnd(p.getTextBefore(candidate.span)) {
+				candidate.timeOfDay = nil
 			}
-			score := scoreAppointmentMoment(p, candidate)
-			if score >= changedMomentScore {
+			score := scoreAppointmentDateTime(p, candidate)
+			if score >= changedDateTimeScore {
 				changeCount++
 				score += 2 * changeCount
 			}
 			if candidate.day != nil {
 				day.consider(candidate, score)
 			}
-			if candidate.clock != nil {
-				isTiedInProse := score > 0 && score == clock.score && score < genericTimeLabelScore
-				if isTiedInProse && !candidate.clock.resolve(m.sentAt).Equal(clock.value.clock.resolve(m.sentAt)) {
+			if candidate.timeOfDay != nil {
+				isTiedInProse := score > 0 && score == timeOfDay.score && score < genericTimeLabelScore
+				if isTiedInProse && !candidate.timeOfDay.resolve(m.sentAt).Equal(timeOfDay.value.timeOfDay.resolve(m.sentAt)) {
 					disputedScore = score
 				}
-				clock.consider(candidate, score)
+				timeOfDay.consider(candidate, score)
 			}
 		}
 	}
-	if clock.score == disputedScore {
-		clock = bestCandidate[moment]{}
+	if timeOfDay.score == disputedScore {
+		timeOfDay = bestCandidate[dateTime]{}
 	}
-	if day.score > 0 && day.score < changedMomentScore {
-		isOnAnotherDay := clock.value.day != nil && !clock.value.day.resolve(m.sentAt, time.Time{}).Equal(day.value.day.resolve(m.sentAt, time.Time{}))
-		if isOnAnotherDay || clock.score < subjectLineScore && unsetTimePhrases.occursIn(strings.Join(m.lines, "\n")) {
-			clock = bestCandidate[moment]{}
+	if day.score > 0 && day.score < changedDateTimeScore {
+		isOnAnotherDay := timeOfDay.value.day != nil && !timeOfDay.value.day.resolve(m.sentAt, time.Time{}).Equal(day.value.day.resolve(m.sentAt, time.Time{}))
+		if isOnAnotherDay || timeOfDay.score < subjectLineScore && unsetTimePhrases.occursIn(strings.Join(m.lines, "\n")) {
+			timeOfDay = bestCandidate[dateTime]{}
 		}
 	}
-	return day, clock
+	return day, timeOfDay
 }
 
 var replyPrefixes = newPhraseSet(`re, fw, fwd`)
@@ -137,42 +137,42 @@ func isReplySubject(subjectLine string) bool {
 	return replyPrefixes.matchesStart(subjectLine)
 }
 
-func scoreAppointmentMoment(p *passage, candidate moment) int {
-	completeness := countTrue(candidate.day != nil && candidate.clock != nil)
-	leadIn := p.getLeadIn(candidate.span)
+func scoreAppointmentDateTime(p *passage, candidate dateTime) int {
+	completeness := countTrue(candidate.day != nil && candidate.timeOfDay != nil)
+	prefix := p.getPrefix(candidate.span)
 	isStatusBar := p.previous == nil && candidate.start == 0 && candidate.day == nil && p.label.text == "" &&
 		candidate.end <= len("12:00") && !isSentenceLike(p.text)
 	isPast := candidate.day != nil && candidate.day.kind == calendarReference && !candidate.resolvePast(p.message.sentAt).After(p.message.sentAt)
-	isLetterDate := isPast && p.label.text == "" && candidate.clock == nil && p.fillsLine(candidate.span)
+	isLetterDate := isPast && p.label.text == "" && candidate.timeOfDay == nil && p.fillsLine(candidate.span)
 	switch {
 	case isStatusBar || isLetterDate:
 		return 0
 	case p.isSubjectLine:
 		return subjectLineScore + completeness
 	case p.announcesChange(candidate) && (!isPast || completeness == 0):
-		return changedMomentScore + completeness
+		return changedDateTimeScore + completeness
 	case p.getSubject() == signingSubject && closingLabels.occursIn(p.label.text):
 		return closingTimeLabelScore + completeness
 	case p.getSubject() == signingSubject:
 		return signingTimeLabelScore + completeness
-	case isPast && !appointmentCues.occursIn(getLastLine(leadIn)):
-		return pastMomentScore + 3*countTrue(p.label.attribute == timeAttribute)
+	case isPast && !appointmentCues.occursIn(getLastLine(prefix)):
+		return pastDateTimeScore + 3*countTrue(p.label.attribute == timeAttribute)
 	case p.label.attribute == timeAttribute && isCommonWord(p.label.text):
 		return genericTimeLabelScore + completeness
-	case appointmentCues.occursIn(getLastStatement(leadIn)) || p.label.attribute == timeAttribute:
-		return cuedMomentScore + completeness
+	case appointmentCues.occursIn(getLastStatement(prefix)) || p.label.attribute == timeAttribute:
+		return cuedDateTimeScore + completeness
 	case completeness > 0:
-		return completeMomentScore
+		return completeDateTimeScore
 	default:
-		return uncuedMomentScore + 2*countTrue(len(p.addresses) > 0)
+		return uncuedDateTimeScore + 2*countTrue(len(p.addresses) > 0)
 	}
 }
 
-func (p *passage) announcesChange(candidate moment) bool {
+func (p *passage) announcesChange(candidate dateTime) bool {
 	after := getFirstClause(p.getTextAfter(candidate.span))
-	return changePhrases.occursIn(getLastLine(p.getLeadIn(candidate.span))+after) ||
-		acceptanceLeadIns.matchesEnd(p.getTextBefore(candidate.span)) || acceptanceEndings.matchesStart(after) ||
-		slices.ContainsFunc(p.moments, func(other moment) bool { return p.isSuperseded(other.span) })
+	return changePhrases.occursIn(getLastLine(p.getPrefix(candidate.span))+after) ||
+		acceptancePrefixes.matchesEnd(p.getTextBefore(candidate.span)) || acceptanceSuffixes.matchesStart(after) ||
+		slices.ContainsFunc(p.dateTimes, func(other dateTime) bool { return p.isSuperseded(other.span) })
 }
 
 func findStatedZone(m *message) *time.Location {

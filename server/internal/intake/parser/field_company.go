@@ -19,20 +19,20 @@ const (
 )
 
 var (
-	hiringLeadIns = newPhraseSet(`assignment from, order from, request from, offer from, signing from, message from,
+	hiringPrefixes = newPhraseSet(`assignment from, order from, request from, offer from, signing from, message from,
 		confirmation from, job from, hired by, assigned by, requested by, ordered by, booked by, paid by, you by, bill, invoice,
 		invoice to, invoices to, billed to, working with, thank you for choosing`)
-	hiringEndings = newPhraseSet(`has assigned, assigned you, has hired, hired you, has booked, booked you, picked you, has selected,
+	hiringSuffixes = newPhraseSet(`has assigned, assigned you, has hired, hired you, has booked, booked you, picked you, has selected,
 		selected you, has confirmed, confirmed you, has sent, sent you, has a signing, has a new, has an order, needs a notary,
 		needs a signing, is requesting, requests, is offering, is looking for, would like, invites you, has invited, has scheduled,
 		will pay, pays you, is paying, engages, here`)
-	introductionLeadIns = newPhraseSet(`with, at, from, of, this is, it's`)
-	platformLeadIns     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from,
+	introductionPrefixes = newPhraseSet(`with, at, from, of, this is, it's`)
+	platformPrefixes     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from,
 		loan through, financed by, servicer, serviced by, underwritten by, agent for, insured by, branch of`)
-	thirdPartyLeadIns = newPhraseSet(`my lawyer, our lawyer, my attorney, our attorney, his attorney, her attorney, their attorney,
+	thirdPartyPrefixes = newPhraseSet(`my lawyer, our lawyer, my attorney, our attorney, his attorney, her attorney, their attorney,
 		their agent, my agent, my realtor, copying, cc'ing`)
-	clientLeadIns = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
-	senderDivider = regexp.MustCompile(`(?i) via | on behalf of |[(|]| - `)
+	clientPrefixes = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
+	senderDivider  = regexp.MustCompile(`(?i) via | on behalf of |[(|]| - `)
 )
 
 type companyMention struct {
@@ -106,7 +106,7 @@ func matchOwnerCompany(name string, owner Owner) string {
 
 func readSenderCompany(m *message) companyMention {
 	name := m.getSenderName()
-	if organizations := findOrganizations(name); len(organizations) > 0 && !platformLeadIns.matchesEnd(name[:organizations[0].start]) {
+	if organizations := findOrganizations(name); len(organizations) > 0 && !platformPrefixes.matchesEnd(name[:organizations[0].start]) {
 		return companyMention{name[organizations[0].start:organizations[0].end], senderCompanyScore}
 	}
 	if name = strings.TrimSpace(senderDivider.Split(name, 2)[0]); isBrandName(name) || m.hasDomainOf(name) && !isProperName(name) {
@@ -122,7 +122,7 @@ func listCompanyMentions(p *passage, knownCompanies phraseSet) []companyMention 
 		// Under a label, a name needs no word such as "Title".
 		name := readLabelledCompanyName(p.masked)
 		isWholeName := len(organizations) == 0 && (!isProperName(name) || !strings.HasSuffix(p.label.text, "by") || !strings.Contains(name, " ")) ||
-			len(organizations) > 0 && organizations[0].end <= len(name) && !introductionLeadIns.occursIn(name[:organizations[0].start])
+			len(organizations) > 0 && organizations[0].end <= len(name) && !introductionPrefixes.occursIn(name[:organizations[0].start])
 		if isWholeName && !isSentenceLike(name) && !placeholders.matchesAll(name) {
 			return []companyMention{{strings.TrimSuffix(name, "."), score}}
 		}
@@ -193,22 +193,22 @@ func scoreOrganization(p *passage, organization span) int {
 	isSetApart := !isSentenceLike(before+after) || isWordless(before) && strings.IndexAny(strings.TrimSpace(after), ":-]") == 0 ||
 		isWordless(after) && strings.ContainsAny(before[max(0, len(before)-2):], ",-")
 	switch {
-	case platformLeadIns.matchesEnd(before):
+	case platformPrefixes.matchesEnd(before):
 		return excludedCompanyScore
-	case hiringLeadIns.matchesEnd(p.label.text+" "+before) || hiringEndings.matchesStart(after):
+	case hiringPrefixes.matchesEnd(p.label.text+" "+before) || hiringSuffixes.matchesStart(after):
 		return hiringCueScore
 	case startsInLowercase(name) && !isSelfIntroduction(before) && !isWordless(before):
 		return 0
 	case lenderWords.occursIn(name) && !tradeWords.occursIn(name) && labelScore >= 0 && labelScore < hiringCueScore:
 		// A lender hires the notary only when the message is its own.
 		return (senderCompanyScore - 1) * countTrue(p.label.text == "" && (p.fillsLine(organization) || isSelfIntroduction(before)))
-	case thirdPartyLeadIns.occursIn(before):
+	case thirdPartyPrefixes.occursIn(before):
 		return 0
 	case labelScore != 0:
 		return labelScore
-	case canBeHeading && !p.fillsLine(organization) && !introductionLeadIns.matchesEnd(before) && !strings.HasPrefix(after, ":"):
+	case canBeHeading && !p.fillsLine(organization) && !introductionPrefixes.matchesEnd(before) && !strings.HasPrefix(after, ":"):
 		return namedPartyScore * countTrue(!p.isSubjectLine && isSetApart)
-	case clientLeadIns.matchesEnd(before):
+	case clientPrefixes.matchesEnd(before):
 		return namedPartyScore
 	case isSetApart || isSelfIntroduction(before):
 		return senderCompanyScore - countTrue(!tradeWords.occursIn(name))
@@ -220,6 +220,6 @@ func scoreOrganization(p *passage, organization span) int {
 // isSelfIntroduction reports whether text ends like "this is Bree at".
 func isSelfIntroduction(text string) bool {
 	words := strings.Fields(strings.NewReplacer(" here ", " ", " over ", " ").Replace(text))
-	return len(words) >= 2 && introductionLeadIns.matchesEnd(text) &&
+	return len(words) >= 2 && introductionPrefixes.matchesEnd(text) &&
 		(isProperName(restoreCase(words[len(words)-2])) || selfIntroductions.matchesEnd(text))
 }

@@ -10,7 +10,7 @@ var (
 	capitalizedRunPattern = regexp.MustCompile(`\p{Lu}[\pL\d']*(?: (?:& )?\p{Lu}[\pL\d']*){0,3}`)
 	brandStemPattern      = regexp.MustCompile(`(?i)\bsign|[a-z]{3}signs?\b|signing|notar|clos(?:e|ing)|title|escrow|settle|docs?\b`)
 	automatedTextPhrases  = newPhraseSet(`reply stop, text stop, txt stop, opt out, reply y, reply yes, reply 1, reply c, to accept`)
-	employerLeadIns       = newPhraseSet(`with, at`)
+	employerPrefixes      = newPhraseSet(`with, at`)
 )
 
 // listBrandMentions finds the company names that do not end in a word such as "Title", which only their position reveals.
@@ -27,13 +27,13 @@ func listBrandMentions(p *passage) []companyMention {
 		isTextPrefix := p.previous == nil && !p.isSubjectLine && match.start <= 1 && strings.IndexAny(after, ":]") == 0
 		isBrand := isBrandName(name) || p.message.hasDomainOf(name) && !isSamePerson(name, p.message.getSenderName())
 		switch {
-		case platformLeadIns.matchesEnd(before):
+		case platformPrefixes.matchesEnd(before):
 			mentions = append(mentions, companyMention{name, excludedCompanyScore})
-		case isBrand && (isTextPrefix || hiringEndings.matchesStart(after)),
+		case isBrand && (isTextPrefix || hiringSuffixes.matchesStart(after)),
 			isTextPrefix && automatedTextPhrases.occursIn(strings.Join(p.message.lines, " ")):
 			mentions = append(mentions, companyMention{name, senderCompanyScore - 1})
 		case isBrand && (p.fillsLine(match.span) && !p.isSubjectLine || isSelfIntroduction(before)),
-			isSelfIntroduction(before) && selfIntroductions.occursIn(before) && employerLeadIns.matchesEnd(before) && !placeWords.occursIn(name):
+			isSelfIntroduction(before) && selfIntroductions.occursIn(before) && employerPrefixes.matchesEnd(before) && !venueWords.occursIn(name):
 			mentions = append(mentions, companyMention{name, proseMentionScore})
 		}
 	}

@@ -18,12 +18,12 @@ var (
 // findDueBackTime returns the first deadline for the signed documents in the newest message that has one, or the zero time.
 func findDueBackTime(passages []*passage, appointment appointment) time.Time {
 	for _, p := range passages {
-		for index, candidate := range p.moments {
-			if candidate.clock == nil || p.classifyMoment(index) != deadlineRole {
+		for index, candidate := range p.dateTimes {
+			if candidate.timeOfDay == nil || p.classifyDateTime(index) != deadlineRole {
 				continue
 			}
 			if index > 0 && backReferences.matchesStart(p.getTextAfter(candidate.span)) {
-				candidate.day = p.moments[index-1].day
+				candidate.day = p.dateTimes[index-1].day
 			} else if candidate.day == nil {
 				candidate.day = findDeadlineDay(p)
 			}
@@ -45,8 +45,8 @@ func findDeadlineDay(p *passage) *dayReference {
 		sources = append(sources, p.previous)
 	}
 	for _, source := range sources {
-		for index, candidate := range source.moments {
-			if candidate.clock == nil && source.classifyMoment(index) == deadlineRole {
+		for index, candidate := range source.dateTimes {
+			if candidate.timeOfDay == nil && source.classifyDateTime(index) == deadlineRole {
 				return candidate.day
 			}
 		}
@@ -54,7 +54,7 @@ func findDeadlineDay(p *passage) *dayReference {
 	return nil
 }
 
-func resolveDeadline(deadline moment, sentAt time.Time, appointment appointment) time.Time {
+func resolveDeadline(deadline dateTime, sentAt time.Time, appointment appointment) time.Time {
 	day := appointment.day
 	if deadline.day != nil {
 		if deadline.day.kind == weekdayReference && !deadline.day.isNextWeek && !day.IsZero() {
@@ -65,7 +65,7 @@ func resolveDeadline(deadline moment, sentAt time.Time, appointment appointment)
 	if day.IsZero() {
 		return time.Time{}
 	}
-	return deadline.clock.resolve(day)
+	return deadline.timeOfDay.resolve(day)
 }
 
 // findPeriodAfterStart reads a deadline such as "within 3 hours of the appointment", and returns 0 when p has none.

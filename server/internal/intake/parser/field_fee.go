@@ -47,14 +47,14 @@ var (
 		errors, mistake, mistakes, missed, missing, penalty, chargeback, deduct, deducted, deduction, docked, reduce, reduces,
 		reduction, reduced by, be reduced, forfeit, are charged, be charged, late fee, late scans, late arrival, print only,
 		trip only, travel only, first trip, last time, refer, referral, failure, if needed, if required, if requested, if applicable`)
-	unitPriceEndings = newPhraseSet(`per, each, ea, a page, a mile, a signature, a stamp, page, mile, mi, signature, hr, hour, month,
+	unitPriceSuffixes = newPhraseSet(`per, each, ea, a page, a mile, a signature, a stamp, page, mile, mi, signature, hr, hour, month,
 		mo, year, yr`)
 	raisePhrases = newPhraseSet(`raise, raised, raising, increase, increased, increasing, bump, bumped, bumping, up, lowered,
 		reduced, adjusted, approved, okayed, agreed`)
-	differenceLeadIns = newPhraseSet(`by`)
-	targetLeadIns     = newPhraseSet(`to, now, at`)
-	purposeOpeners    = newPhraseSet(`for`)
-	amountFillers     = newPhraseSet(`a, an, the, you, fee, fees, charge, of, is, for, allowance, reimbursement, pay, sets, set, 1, 2,
+	differencePrefixes = newPhraseSet(`by`)
+	targetPrefixes     = newPhraseSet(`to, now, at`)
+	purposeOpeners     = newPhraseSet(`for`)
+	amountFillers      = newPhraseSet(`a, an, the, you, fee, fees, charge, of, is, for, allowance, reimbursement, pay, sets, set, 1, 2,
 		required, yes`)
 	baseFeeNames    = newPhraseSet(`base, signing, notary, closing, notarization`)
 	notaryFeeLabels = newPhraseSet(`notary, your, you, total fee, total pay, print, printing, edocs, travel, mileage, scanback,
@@ -123,13 +123,13 @@ func classifyAmount(p *passage, index int) amountRole {
 	isLabelledValue := index == 0 && p.label.text != "" && isWordless(p.getTextBefore(candidate.span))
 	switch {
 	case candidate.cents > maxFeeCents, otherMoneyCues.occursAfter(feeCues, before), otherMoneyCues.matchesStart(after),
-		p.isSuperseded(candidate.span), p.changesFee() && originLeadIns.matchesEnd(before),
-		unitPriceEndings.matchesStart(after) && !feeCues.occursIn(after),
+		p.isSuperseded(candidate.span), p.changesFee() && originPrefixes.matchesEnd(before),
+		unitPriceSuffixes.matchesStart(after) && !feeCues.occursIn(after),
 		isPartOfFirstAmount(p, index), isConditionalAmount(p, index):
 		return unrelatedAmount
 	case totalCues.occursIn(before) || totalCues.matchesStart(after) || strings.HasSuffix(strings.TrimSpace(before), "="):
 		return totalAmount
-	case isExtraAmount(before, after, isLabelledValue, index) || p.changesFee() && differenceLeadIns.matchesEnd(before):
+	case isExtraAmount(before, after, isLabelledValue, index) || p.changesFee() && differencePrefixes.matchesEnd(before):
 		return extraAmount
 	case feeCues.occursIn(before) || feeCues.occursIn(after) || p.label.attribute == amountAttribute:
 		return baseAmount
@@ -156,7 +156,7 @@ func isConditionalAmount(p *passage, index int) bool {
 	if len(p.amounts) == 1 && isSentenceLike(before) && p.label.attribute != amountAttribute {
 		after = p.getTextAfter(p.amounts[index].span)
 	}
-	return conditionCues.occursIn(p.getLeadIn(p.amounts[index].span) + " " + after)
+	return conditionCues.occursIn(p.getPrefix(p.amounts[index].span) + " " + after)
 }
 
 func isExtraAmount(before, after string, isLabelledValue bool, index int) bool {
@@ -164,7 +164,7 @@ func isExtraAmount(before, after string, isLabelledValue bool, index int) bool {
 	switch {
 	case additionCues.matchesEndBefore(amountFillers, before) || additionCues.matchesStart(after):
 		return true
-	case inclusionCues.occursIn(before) || negatedReturns.occursIn(before) || targetLeadIns.matchesEnd(before):
+	case inclusionCues.occursIn(before) || negatedReturns.occursIn(before) || targetPrefixes.matchesEnd(before):
 		return false
 	case isLabelledValue:
 		return (extraCues.occursIn(before) || additionCues.occursIn(before)) && !baseFeeNames.occursIn(before)

@@ -60,19 +60,19 @@ func findFileNumber(passages []*passage) string {
 }
 
 func scoreIdentifier(p *passage, candidate span) int {
-	leadIn := parenthesisPattern.ReplaceAllString(p.getLeadIn(candidate), "")
+	prefix := parenthesisPattern.ReplaceAllString(p.getPrefix(candidate), "")
 	for _, rule := range identifierRules {
-		if rule.phrases.matchesEndBefore(identifierFillers, getLastLine(leadIn)) {
+		if rule.phrases.matchesEndBefore(identifierFillers, getLastLine(prefix)) {
 			return rule.value + countTrue(p.label.text != "")
 		}
 	}
 	text := p.text[candidate.start:candidate.end]
-	hasNumberSign := strings.HasSuffix(strings.TrimSpace(leadIn), "#") && len(text) > minIdentifierLength
+	hasNumberSign := strings.HasSuffix(strings.TrimSpace(prefix), "#") && len(text) > minIdentifierLength
 	isCode := codePattern.MatchString(text) || p.isSubjectLine && len(text) > len("12345") && strings.Contains(text, "-")
 	if (hasNumberSign || isCode) && p.getSubject() != lenderSubject && p.getSubject() != notarySubject && p.getSubject() != returnSubject {
 		return uncuedIdentifierScore
 	}
-	if p.section == orderSubject && identifierFillers.matchesAll(leadIn) {
+	if p.section == orderSubject && identifierFillers.matchesAll(prefix) {
 		return orderNumberScore
 	}
 	return 0

@@ -26,38 +26,38 @@ const jobTitleList = `officer, processor, scheduler, coordinator, realtor, broke
 		manager, closer, specialist, notary, notary public, esq, lpo, department, team`
 
 var (
-	jobTitles  = newPhraseSet(jobTitleList)
-	bystanders = newPhraseSet(jobTitleList, `witness, witnesses, interpreter, translator, nurse, caregiver, social worker,
+	jobTitles       = newPhraseSet(jobTitleList)
+	thirdPartyRoles = newPhraseSet(jobTitleList, `witness, witnesses, interpreter, translator, nurse, caregiver, social worker,
 		ask for, attn, contact, cc, lo`)
-	signerLeadIns = newPhraseSet(signerRoleList, `client, clients, customer, customers, patient, resident, member, members, owner,
+	signerPrefixes = newPhraseSet(signerRoleList, `client, clients, customer, customers, patient, resident, member, members, owner,
 		owners, signing for, signing with, closing for, refi for, refinance for, heloc for, purchase for, mod for, modification for,
 		mortgage for, package for, docs for, documents for, appointment for, appointment with, appt with, notarization for,
 		notary for, signature of, signatures of, legal name, full name, his name, her name, their names, signed by, signing will be,
 		signing are, signing is`)
-	relativeLeadIns = newPhraseSet(spouseList, relativeList)
-	nameFillers     = newPhraseSet(`is, are, will be, name, names, named, his, her, their, the, our, my, just, only, here,
+	relativePrefixes = newPhraseSet(spouseList, relativeList)
+	nameFillers      = newPhraseSet(`is, are, will be, name, names, named, his, her, their, the, our, my, just, only, here,
 		on this one`)
-	weakNameLeadIns = newPhraseSet(`for, with, meet, meeting, see, visit, attend, sign, signing, have, got, it's, re, confirmed,
+	weakNamePrefixes = newPhraseSet(`for, with, meet, meeting, see, visit, attend, sign, signing, have, got, it's, re, confirmed,
 		refi, refinance, heloc, purchase, mod`)
-	signerEndings = newPhraseSet(signerRoleList, `will sign, will be signing, is signing, are signing, signs, sign, to sign, needs,
+	signerSuffixes = newPhraseSet(signerRoleList, `will sign, will be signing, is signing, are signing, signs, sign, to sign, needs,
 		need, wants to, want to, would like to, can sign, has to sign, have to sign, must sign, is selling, are selling, is buying,
 		are buying, is refinancing, are refinancing, is purchasing, are purchasing, is closing, are closing, is ready, are ready,
 		is expecting, are expecting, will meet you, is the signer, are the signers, is the only, is the borrower, is the seller,
 		is the buyer, is our seller, is our buyer, is our borrower, are our, both`)
-	// nonPersonLeadIns precede a place, a product or a person to report to.
-	nonPersonLeadIns = newPhraseSet(`in, at, near, to, from, on, of, off, outside, around, by, via, through, the, a, an, use,
+	// nonPersonPrefixes precede a place, a product or a person to report to.
+	nonPersonPrefixes = newPhraseSet(`in, at, near, to, from, on, of, off, outside, around, by, via, through, the, a, an, use,
 		using, call, text, email, per, thanks, thank you`)
-	employerEndings = newPhraseSet(`from, of, here, in our office, at our office, referred, recommended, gave me, said, says,
+	employerSuffixes = newPhraseSet(`from, of, here, in our office, at our office, referred, recommended, gave me, said, says,
 		will send, will email, will call`)
-	attendanceEndings = newPhraseSet(`will be present, will be there, will attend, will sit in, will let you in, will meet you,
+	attendanceSuffixes = newPhraseSet(`will be present, will be there, will attend, will sit in, will let you in, will meet you,
 		will translate, will interpret`)
-	pastSigningEndings = newPhraseSet(`signed, has signed, have signed`)
-	additionEndings    = newPhraseSet(`will also sign, will also be signing, is also signing, also signs, also needs to sign,
+	pastSigningSuffixes = newPhraseSet(`signed, has signed, have signed`)
+	additionSuffixes    = newPhraseSet(`will also sign, will also be signing, is also signing, also signs, also needs to sign,
 		also has to sign, must also sign, will sign too, is signing too, needs to sign too, has to sign too, will be signing too,
 		will sign as well, will be signing as well, needs to sign as well, has been added, was added, will also need to sign,
 		is on title`)
-	additionLeadIns = newPhraseSet(`add, adding, added, also signing, additional signer, second signer`)
-	absencePhrases  = newPhraseSet(`not signing, not sign, not be signing, won't sign, won't be signing, doesn't sign, isn't signing,
+	additionPrefixes = newPhraseSet(`add, adding, added, also signing, additional signer, second signer`)
+	absencePhrases   = newPhraseSet(`not signing, not sign, not be signing, won't sign, won't be signing, doesn't sign, isn't signing,
 		no longer signing, signs nothing, non signing, not a signer, not need to sign, doesn't need to sign, separately,
 		separate appointment, already signed, signed already, signed yesterday, signed last, pre signed, elsewhere, another notary,
 		different notary, not with you, not attending, not present, not on the loan, not on title, deceased, passed away,
@@ -72,18 +72,18 @@ var (
 func classifyNameList(p *passage, list nameList, documentType api.DocumentType) nameRole {
 	before, after := getLastLine(p.getTextBefore(list.span)), getFirstLine(p.getTextAfter(list.span))
 	remark := getRemark(after)
-	leadIn := p.label.text + " " + before
+	prefix := p.label.text + " " + before
 	isLabelled := hasSignerLabel(p)
-	isBystander := bystanders.matchesEndBefore(nameFillers, before) || bystanders.matchesStart(remark) ||
-		isLabelled && bystanders.occursIn(remark)
+	isThirdParty := thirdPartyRoles.matchesEndBefore(nameFillers, before) || thirdPartyRoles.matchesStart(remark) ||
+		isLabelled && thirdPartyRoles.occursIn(remark)
 	switch {
-	case absencePhrases.occursIn(p.label.text+" "+remark) || pastSigningEndings.matchesStart(remark):
+	case absencePhrases.occursIn(p.label.text+" "+remark) || pastSigningSuffixes.matchesStart(remark):
 		return absentName
-	case representedPattern.MatchString(before) && (isLabelled || len(findNameLists(before)) > 0), isOtherSide(leadIn, remark, documentType):
+	case representedPattern.MatchString(before) && (isLabelled || len(findNameLists(before)) > 0), isOtherSide(prefix, remark, documentType):
 		return unrelatedName
-	case isBystander && !capacities.occursIn(remark):
+	case isThirdParty && !capacities.occursIn(remark):
 		return unrelatedName
-	case attendanceEndings.matchesStart(remark) && relativeLeadIns.matchesEnd(before) && !signingVocabulary.occursIn(remark):
+	case attendanceSuffixes.matchesStart(remark) && relativePrefixes.matchesEnd(before) && !signingVocabulary.occursIn(remark):
 		return unrelatedName
 	case isLabelled && p.getSubject() == signerSubject:
 		return labelledSignerName
@@ -97,20 +97,20 @@ func classifyNameList(p *passage, list nameList, documentType api.DocumentType) 
 var capacities = newPhraseSet(`attorney in fact, as agent, as manager, manager of, managing member, power of attorney`)
 
 func classifyProseNameList(p *passage, list nameList, before, remark string) nameRole {
-	hasWeakCue := weakNameLeadIns.matchesEnd(before) || relativeLeadIns.matchesEndBefore(nameFillers, before)
+	hasWeakCue := weakNamePrefixes.matchesEnd(before) || relativePrefixes.matchesEndBefore(nameFillers, before)
 	isTypedInLowercase := startsInLowercase(p.text[list.start:])
 	switch {
-	case signerLeadIns.matchesEndBefore(nameFillers, before) && !additionLeadIns.occursIn(before):
+	case signerPrefixes.matchesEndBefore(nameFillers, before) && !additionPrefixes.occursIn(before):
 		return cuedSignerName
 	case isTypedInLowercase:
 		return unrelatedName
-	case additionEndings.occursIn(remark) || additionLeadIns.occursIn(before) && !bystanders.occursIn(remark):
+	case additionSuffixes.occursIn(remark) || additionPrefixes.occursIn(before) && !thirdPartyRoles.occursIn(remark):
 		return addedSignerName
-	case bystanders.occursIn(remark) && !signerEndings.matchesStart(remark) && !hasWeakCue:
+	case thirdPartyRoles.occursIn(remark) && !signerSuffixes.matchesStart(remark) && !hasWeakCue:
 		return unrelatedName
 	case selfIntroductions.matchesEnd(before) || p.isInSignature || containsPerson(p.message.sender, p.text[list.start:list.end]):
 		return senderName
-	case signerEndings.matchesStart(remark) || signerEndings.matchesStart(appositionPattern.ReplaceAllString(remark, "")):
+	case signerSuffixes.matchesStart(remark) || signerSuffixes.matchesStart(appositionPattern.ReplaceAllString(remark, "")):
 		return cuedSignerName
 	case list.isFamily, hasWeakCue && !strings.HasPrefix(remark, "'s"):
 		return probableSignerName
@@ -123,7 +123,7 @@ func classifyProseNameList(p *passage, list nameList, before, remark string) nam
 	case isWordless(remark) && (isWordless(before) || strings.HasSuffix(strings.TrimSpace(before), "-")):
 		return senderName
 	case isSentenceLike(p.text) && list.runs[len(list.runs)-1].isFullName() &&
-		!nonPersonLeadIns.matchesEnd(before) && !employerEndings.matchesStart(remark):
+		!nonPersonPrefixes.matchesEnd(before) && !employerSuffixes.matchesStart(remark):
 		return mentionedName
 	default:
 		return unrelatedName
@@ -167,10 +167,10 @@ func getRemark(after string) string {
 }
 
 // isOtherSide reports whether a name is given as the buyer at a seller's signing, or as the seller at a buyer's.
-func isOtherSide(leadIn, remark string, documentType api.DocumentType) bool {
+func isOtherSide(prefix, remark string, documentType api.DocumentType) bool {
 	otherSide := map[api.DocumentType]phraseSet{api.DocumentTypeSeller: buyerPhrases, api.DocumentTypePurchase: sellerPhrases}[documentType]
-	isBothSides := buyerPhrases.occursIn(leadIn) && sellerPhrases.occursIn(leadIn) && !isSentenceLike(leadIn[strings.IndexByte(leadIn, ' ')+1:])
-	return !isBothSides && otherSide.matchesEndBefore(plainNameFillers, leadIn) || strings.HasPrefix(remark, " (") && otherSide.matchesStart(remark)
+	isBothSides := buyerPhrases.occursIn(prefix) && sellerPhrases.occursIn(prefix) && !isSentenceLike(prefix[strings.IndexByte(prefix, ' ')+1:])
+	return !isBothSides && otherSide.matchesEndBefore(plainNameFillers, prefix) || strings.HasPrefix(remark, " (") && otherSide.matchesStart(remark)
 }
 
 var plainNameFillers = newPhraseSet(`is, are, name, names, 1, 2`)
@@ -179,14 +179,14 @@ var plainNameFillers = newPhraseSet(`is, are, name, names, 1, 2`)
 func isListItem(before, after string) bool {
 	before, after = strings.TrimSpace(before), strings.TrimSpace(after)
 	return (before == "" || strings.ContainsAny(before[len(before)-1:], ",;:-/_.0123456789")) &&
-		(after == "" || strings.ContainsAny(after[:1], ",;-/_.(@") || placeLeadIns.matchesStart(after) || classifyDocumentType(getFirstClause(after)) != "")
+		(after == "" || strings.ContainsAny(after[:1], ",;-/_.(@") || locationPrefixes.matchesStart(after) || classifyDocumentType(getFirstClause(after)) != "")
 }
 
 // isNextToOrderFact reports whether an address follows list, or list stands between the other facts of a terse order.
 func isNextToOrderFact(p *passage, list nameList) bool {
-	hasFactAfter := strings.ContainsRune(p.masked[list.end:], maskCharacter) && len(p.addresses)+len(p.moments)+len(p.amounts) > 0
+	hasFactAfter := strings.ContainsRune(p.masked[list.end:], maskCharacter) && len(p.addresses)+len(p.dateTimes)+len(p.amounts) > 0
 	nextLine := getFirstLine(strings.TrimLeft(p.getTextAfter(list.span), "\n, "))
 	isSignature := len(findOrganizations(getFirstClause(nextLine))) > 0 || jobTitles.occursIn(getFirstClause(nextLine))
-	isAfterFacts := len(p.addresses) > 0 && len(p.moments) > 0 && !strings.HasSuffix(strings.TrimSpace(p.getTextBefore(list.span)), "-")
+	isAfterFacts := len(p.addresses) > 0 && len(p.dateTimes) > 0 && !strings.HasSuffix(strings.TrimSpace(p.getTextBefore(list.span)), "-")
 	return (hasFactAfter || isAfterFacts) && !isSignature
 }

@@ -59,17 +59,17 @@ func isRepeatedName(a, b string) bool {
 
 // prepareNameText masks the companies in p and the greeting of the owner.
 func prepareNameText(p *passage, owner Owner) string {
-	scratch := passage{masked: p.getCapitalizedText()}
-	for _, organization := range findOrganizations(scratch.masked) {
+	maskedCopy := passage{masked: p.getCapitalizedText()}
+	for _, organization := range findOrganizations(maskedCopy.masked) {
 		if !activityWords.matchesEnd(p.masked[organization.start:organization.end]) {
-			scratch.maskSpan(organization)
+			maskedCopy.maskSpan(organization)
 		}
 	}
 	greeting := getFirstClause(p.masked)
 	if len(splitWords(greeting)) <= 3 && isSamePerson(greeting[strings.LastIndexByte(greeting, ' ')+1:], owner.Name) {
-		scratch.maskSpan(span{0, len(greeting)})
+		maskedCopy.maskSpan(span{0, len(greeting)})
 	}
-	return scratch.masked
+	return maskedCopy.masked
 }
 
 // addPrivateClient adds the writer of a message without a company, when the writer is the one who needs the notary.
@@ -86,7 +86,7 @@ func addPrivateClient(signerNames []string, passages []*passage, senderNames []s
 				return lists[0].listFullNames()
 			}
 		}
-		if len(signerNames) == 0 && firstPersonNeeds.occursIn(p.masked) && !relativeLeadIns.occursIn(strings.ReplaceAll(p.masked, "'s", "")) {
+		if len(signerNames) == 0 && firstPersonNeeds.occursIn(p.masked) && !relativePrefixes.occursIn(strings.ReplaceAll(p.masked, "'s", "")) {
 			return senderNames[:1]
 		}
 	}

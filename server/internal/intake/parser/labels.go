@@ -104,8 +104,8 @@ var (
 		mailing, current, new, updated, revised, confirmed, agreed, approved, offered, base, flat, payable, details, detail,
 		information, info, summary, assigned, assignment, special, required, needed, code, line, local, print, printing, edoc, edocs,
 		travel, trip, mileage, credit, purchase price, sales, field, value, fax, end, ends, must, be`)
-	labelVocabulary     = buildLabelVocabulary()
-	labelWordsByOutline = indexByOutline(labelVocabulary)
+	labelVocabulary      = buildLabelVocabulary()
+	labelWordsByGlyphKey = indexByGlyphKey(labelVocabulary)
 	// similarGlyphs maps the characters that OCR confuses to one of them.
 	similarGlyphs      = strings.NewReplacer("0", "o", "1", "l", "i", "l", "5", "s", "rn", "m", "q", "g", "c", "e")
 	parenthesisPattern = regexp.MustCompile(`\([^()]*\)`)
@@ -128,7 +128,7 @@ func buildLabelVocabulary() phraseSet {
 	return vocabulary
 }
 
-func indexByOutline(vocabulary phraseSet) map[string]string {
+func indexByGlyphKey(vocabulary phraseSet) map[string]string {
 	const minWordLength = 4
 	words := map[string]string{}
 	for word := range vocabulary {
@@ -146,7 +146,7 @@ func parseLabel(text string) (parsed label, isKnown bool) {
 		return label{}, false
 	}
 	for index, word := range words {
-		if labelWord, exists := labelWordsByOutline[similarGlyphs.Replace(word)]; exists {
+		if labelWord, exists := labelWordsByGlyphKey[similarGlyphs.Replace(word)]; exists {
 			words[index] = labelWord
 		}
 	}

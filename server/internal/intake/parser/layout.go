@@ -153,12 +153,12 @@ func continuesValue(labelCell *cell, value string, below *cell, current row, isS
 	}
 }
 
-// hasValueAcrossLines reports whether an address or a moment starts in text and ends in nextLine.
+// hasValueAcrossLines reports whether an address or a dateTime starts in text and ends in nextLine.
 func hasValueAcrossLines(text, nextLine string) bool {
 	joined := newPassage(label{}, text+"\n"+nextLine)
 	boundary := strings.LastIndexByte(joined.text, '\n')
 	return slices.ContainsFunc(joined.addresses, func(a address) bool { return a.start < boundary && boundary < a.end }) ||
-		slices.ContainsFunc(joined.moments, func(m moment) bool { return m.start < boundary && boundary < m.end })
+		slices.ContainsFunc(joined.dateTimes, func(m dateTime) bool { return m.start < boundary && boundary < m.end })
 }
 
 func getDistance(a, b int) int {

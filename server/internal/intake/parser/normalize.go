@@ -26,13 +26,13 @@ var (
 	misreadDigits = strings.NewReplacer("O", "0", "o", "0", "l", "1", "I", "1", "S", "5")
 	// misreadWordPattern matches a word in which OCR has read one letter as a digit.
 	misreadWordPattern = regexp.MustCompile(`^\pL\p{Ll}*[01]\p{Ll}{2,}[,.:]?$|^\pL\p{Ll}{2,}[01]\p{Ll}+[,.:]?$`)
-	// splitClockPattern and joinedZIPPattern match a space that OCR has added or dropped.
-	splitClockPattern = regexp.MustCompile(`(\d)(?: : ?|: )(\d\d ?[APap]\.?[Mm])`)
-	joinedZIPPattern  = regexp.MustCompile(`(, ?[A-Z]{2})(\d{5}(?:\n|$))`)
-	misreadLetters    = strings.NewReplacer("0", "o", "1", "l")
-	tokenPattern      = regexp.MustCompile(`\S+`)
-	letterRunPattern  = regexp.MustCompile(`[\pL\d]+(?:'[sS]\b)?`)
-	uppercaseWords    = newPhraseSet(`llc, llp, pllc, pc, lp, usa, ii, iii, iv, ne, nw, se, sw, fm, us, cr`)
+	// splitTimePattern and joinedZIPPattern match a space that OCR has added or dropped.
+	splitTimePattern = regexp.MustCompile(`(\d)(?: : ?|: )(\d\d ?[APap]\.?[Mm])`)
+	joinedZIPPattern = regexp.MustCompile(`(, ?[A-Z]{2})(\d{5}(?:\n|$))`)
+	misreadLetters   = strings.NewReplacer("0", "o", "1", "l")
+	tokenPattern     = regexp.MustCompile(`\S+`)
+	letterRunPattern = regexp.MustCompile(`[\pL\d]+(?:'[sS]\b)?`)
+	uppercaseWords   = newPhraseSet(`llc, llp, pllc, pc, lp, usa, ii, iii, iv, ne, nw, se, sw, fm, us, cr`)
 )
 
 // normalizeText reduces the many spellings of spaces, quotes, dashes and bullets to one each, and drops links and emoji.
@@ -46,7 +46,7 @@ func normalizeText(text string) string {
 		return r
 	}, text)
 	text = dotLeaderPattern.ReplaceAllString(linkPattern.ReplaceAllString(text, ""), "   ")
-	text = joinedZIPPattern.ReplaceAllString(splitClockPattern.ReplaceAllString(text, "$1:$2"), "$1 $2")
+	text = joinedZIPPattern.ReplaceAllString(splitTimePattern.ReplaceAllString(text, "$1:$2"), "$1 $2")
 	return tokenPattern.ReplaceAllStringFunc(text, repairMisreadToken)
 }
 

@@ -19,12 +19,12 @@ const (
 type passage struct {
 	label label
 	text  string
-	// masked is text with each phone, amount, address and moment overwritten by maskCharacter.
+	// masked is text with each phone, amount, address and dateTime overwritten by maskCharacter.
 	masked    string
 	phones    []span
 	amounts   []amount
 	addresses []address
-	moments   []moment
+	dateTimes []dateTime
 
 	message  *message
 	previous *passage
@@ -53,15 +53,15 @@ func newPassage(label label, text string) *passage {
 	}
 	p := &passage{label: label, text: text, masked: text}
 	// Each step masks what it finds, so the unambiguous forms go first: "May 5" is a date, but "12 Sunday Ln" is not.
-	var moments []moment
+	var dateTimes []dateTime
 	if hasDigit(text) {
 		p.phones = p.scanPhones()
-		moments = append(p.scanExplicitClocks(), p.scanCalendarDays()...)
+		dateTimes = append(p.scanExplicitTimes(), p.scanCalendarDays()...)
 		p.amounts = limitValues(p.scanAmounts())
 		p.addresses = limitValues(p.scanAddresses())
 	}
-	moments = append(moments, p.scanSpokenDays()...)
-	p.moments = limitValues(p.mergeMoments(append(moments, p.scanSpokenClocks()...)))
+	dateTimes = append(dateTimes, p.scanInformalDays()...)
+	p.dateTimes = limitValues(p.mergeDateTimes(append(dateTimes, p.scanInformalTimes()...)))
 	return p
 }
 
@@ -79,8 +79,8 @@ func (p *passage) getTextBefore(s span) string {
 	return p.masked[max(0, s.start-maxContextBytes):s.start]
 }
 
-// getLeadIn returns the label and the text before s.
-func (p *passage) getLeadIn(s span) string {
+// getPrefix returns the label and the text before s.
+func (p *passage) getPrefix(s span) string {
 	return p.label.text + " " + p.getTextBefore(s)
 }
 

@@ -17,11 +17,11 @@ var (
 	amountPattern = regexp.MustCompile(`(?i)(?P<prefix>\$ ?|\busd ?)?` +
 		`\b(?P<dollars>\d{1,3}(?:,\d{3}){1,2}|\d{1,9})(?:[.,](?P<cents>\d\d?))?(?P<scale>k| ?million)?\b` +
 		`(?P<suffix> ?(?:dollars|bucks|usd)\b|\$)?`)
-	// bareAmountLeadIns identify an amount that has no currency sign.
-	bareAmountLeadIns = newPhraseSet(`fee, fee is, fee of, fee to, pay, pays, paying, pay is, pay you, pay u, rate is, do it for,
+	// bareAmountPrefixes identify an amount that has no currency sign.
+	bareAmountPrefixes = newPhraseSet(`fee, fee is, fee of, fee to, pay, pays, paying, pay is, pay you, pay u, rate is, do it for,
 		it's, usual, i need, i charge, bill me, bill us, invoice me, invoice us, invoice for, give you, get you, offering`)
-	bareAmountEndings = newPhraseSet(`flat, all in, total, cash, ok, okay`)
-	periodNouns       = newPhraseSet(`days, business days, weeks`)
+	bareAmountSuffixes = newPhraseSet(`flat, all in, total, cash, ok, okay`)
+	periodNouns        = newPhraseSet(`days, business days, weeks`)
 )
 
 func (p *passage) scanAmounts() []amount {
@@ -51,14 +51,14 @@ func (p *passage) isAmount(match patternMatch) bool {
 		isCapitalized(strings.TrimPrefix(after, " ")) && !isCommonWord(tokenPattern.FindString(after)):
 		return false
 	default:
-		return bareAmountLeadIns.matchesEnd(p.getLeadIn(match.span)) || bareAmountEndings.matchesStart(getFirstClause(after))
+		return bareAmountPrefixes.matchesEnd(p.getPrefix(match.span)) || bareAmountSuffixes.matchesStart(getFirstClause(after))
 	}
 }
 
 // getAmountContext returns the words that belong to the amount at index and not to its neighbours.
 func getAmountContext(p *passage, index int) (before, after string) {
 	candidate := p.amounts[index]
-	before, after = p.getLeadIn(candidate.span), p.getTextAfter(candidate.span)
+	before, after = p.getPrefix(candidate.span), p.getTextAfter(candidate.span)
 	if index > 0 {
 		_, before = splitBetweenAmounts(p.masked[p.amounts[index-1].end:candidate.start])
 	} else if p.label.text == "" {
@@ -75,7 +75,7 @@ func getAmountContext(p *passage, index int) (before, after string) {
 var amountBoundaryPattern = regexp.MustCompile(`(?i)[,;(+=\n]| - | / |\b(?:plus|and|but)\b`)
 
 // splitBetweenAmounts divides gap into the words of the amount before it and those of the amount after it.
-func splitBetweenAmounts(gap string) (ending, leadIn string) {
+func splitBetweenAmounts(gap string) (suffix, prefix string) {
 	if bounds := amountBoundaryPattern.FindStringIndex(gap); bounds != nil {
 		return gap[:bounds[0]], gap[bounds[0]:]
 	}

@@ -44,12 +44,12 @@ var (
 		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of | |-)` + monthExpression + `(?:,? 20|-20|-)(?P<year>\d\d)\b`),
 		regexp.MustCompile(`(?i)\b` + monthExpression + `\.?\s?(?:the )?` + dayExpression + `\b(?:,?\s?(?P<year>20[23]\d)\b)?`),
 	}
-	// spokenDayPatterns could match a part of an address.
-	spokenDayPatterns = []*regexp.Regexp{
+	// informalDayPatterns could match a part of an address.
+	informalDayPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of | )` + monthExpression + `\b`),
 		regexp.MustCompile(`(?i)\b(?P<day>\d\d?)(?:st|nd|rd|th)\b`),
 	}
-	dayOfMonthLeadIns = newPhraseSet(`the, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri,
+	dayOfMonthPrefixes = newPhraseSet(`the, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri,
 		sat`)
 	ordinalNouns = newPhraseSet(`floor, fl, page, signer, borrower, lien, mortgage, house, door, building, attempt, trip, time,
 		one, set, st, street`)
@@ -74,28 +74,28 @@ var (
 		{dayReference{kind: appointmentOffsetReference}, newPhraseSet(`same day, same night, same evening, same date, that day,
 			that night, that evening, that afternoon, day of`)},
 	}
-	nextWeekLeadIns = newPhraseSet(`next, next week, next week on`)
-	nextWeekPhrases = newPhraseSet(`next week, of next week`)
+	nextWeekPrefixes = newPhraseSet(`next, next week, next week on`)
+	nextWeekPhrases  = newPhraseSet(`next week, of next week`)
 )
 
-func (p *passage) scanCalendarDays() []moment {
+func (p *passage) scanCalendarDays() []dateTime {
 	return p.scanDayPatterns(calendarDayPatterns)
 }
 
-func (p *passage) scanDayPatterns(patterns []*regexp.Regexp) []moment {
-	var moments []moment
+func (p *passage) scanDayPatterns(patterns []*regexp.Regexp) []dateTime {
+	var dateTimes []dateTime
 	for _, pattern := range patterns {
 		if !hasDigit(p.masked) {
 			break
 		}
 		for _, match := range findMatches(pattern, p.masked) {
 			if day, isValid := p.parseCalendarDay(match); isValid {
-				moments = append(moments, moment{span: match.span, day: &day})
+				dateTimes = append(dateTimes, dateTime{span: match.span, day: &day})
 				p.maskSpan(match.span)
 			}
 		}
 	}
-	return moments
+	return dateTimes
 }
 
 func (p *passage) parseCalendarDay(match patternMatch) (day dayReference, isValid bool) {
@@ -105,7 +105,7 @@ func (p *passage) parseCalendarDay(match patternMatch) (day dayReference, isVali
 	case monthText == "":
 		day.kind = dayOfMonthReference
 		return day, day.day >= 1 && day.day <= 31 &&
-			dayOfMonthLeadIns.matchesEnd(p.getTextBefore(match.span)) && !ordinalNouns.matchesStart(p.getTextAfter(match.span))
+			dayOfMonthPrefixes.matchesEnd(p.getTextBefore(match.span)) && !ordinalNouns.matchesStart(p.getTextAfter(match.span))
 	case !hasDigit(monthText):
 		day.month = strings.Index(monthAbbreviations, monthText[:3])/len("jan ") + 1
 	}
@@ -118,29 +118,29 @@ func (p *passage) parseCalendarDay(match patternMatch) (day dayReference, isVali
 	return day, int(month) == day.month && dayOfMonth == day.day && !isPartOfIdentifier
 }
 
-// scanSpokenDays finds the days written in words: "the 14th", "Friday", "tomorrow" and "the next morning".
-func (p *passage) scanSpokenDays() []moment {
-	moments := p.scanDayPatterns(spokenDayPatterns)
+// scanInformalDays finds the days written in words: "the 14th", "Friday", "tomorrow" and "the next morning".
+func (p *passage) scanInformalDays() []dateTime {
+	dateTimes := p.scanDayPatterns(informalDayPatterns)
 	bounds := wordPattern.FindAllStringIndex(p.masked, -1)
 	words := make([]string, len(bounds))
 	for index, bound := range bounds {
 		words[index] = strings.ToLower(p.masked[bound[0]:bound[1]])
 	}
 	for index := 0; index < len(words); index++ {
-		day, wordCount := parseSpokenDay(words[index:])
+		day, wordCount := parseInformalDay(words[index:])
 		if wordCount == 0 {
 			continue
 		}
 		daySpan := span{bounds[index][0], bounds[index+wordCount-1][1]}
-		day.isNextWeek = nextWeekLeadIns.matchesEnd(p.getTextBefore(daySpan)) || nextWeekPhrases.matchesStart(p.getTextAfter(daySpan))
-		moments = append(moments, moment{span: daySpan, day: &day})
+		day.isNextWeek = nextWeekPrefixes.matchesEnd(p.getTextBefore(daySpan)) || nextWeekPhrases.matchesStart(p.getTextAfter(daySpan))
+		dateTimes = append(dateTimes, dateTime{span: daySpan, day: &day})
 		p.maskSpan(daySpan)
 		index += wordCount - 1
 	}
-	return moments
+	return dateTimes
 }
 
-func parseSpokenDay(words []string) (day dayReference, wordCount int) {
+func parseInformalDay(words []string) (day dayReference, wordCount int) {
 	if weekday, exists := weekdaysByName[words[0]]; exists {
 		return dayReference{kind: weekdayReference, weekday: weekday}, 1
 	}

@@ -34,15 +34,15 @@ const (
 
 var (
 	nameWordPattern     = regexp.MustCompile(`[\pL\d_][\pL\d_'-]*\.?`)
-	pluralEndingPattern = regexp.MustCompile(`(?:([sxz]|[cs]h)e)?s$`)
+	pluralSuffixPattern = regexp.MustCompile(`(?:([sxz]|[cs]h)e)?s$`)
 	honorifics          = newPhraseSet(`mr, mrs, ms, miss, mx, dr, rev, prof, hon, sgt, capt, col, lt`)
 	nameSuffixes        = newPhraseSet(`jr, sr, ii, iii, iv`)
 	nameParticles       = newPhraseSet(`de, del, della, la, los, da, dos, di, du, van, von, der, den, bin, ibn, al, el, st`)
 	listConnectors      = newPhraseSet(spouseList, relativeList, `and, his, her, their, plus, along with, together with, co borrower,
 		co signer, non borrowing`)
 	listConjunction = newPhraseSet(`and, plus, with`)
-	// placeWords end the name of a venue or a legal entity.
-	placeWords = newPhraseSet(`hospital, medical, center, centre, rehab, rehabilitation, hospice, clinic, care, living, nursing,
+	// venueWords end the name of a venue or a legal entity.
+	venueWords = newPhraseSet(`hospital, medical, center, centre, rehab, rehabilitation, hospice, clinic, care, living, nursing,
 		manor, village, library, cafe, coffee, starbucks, panera, bakery, diner, restaurant, hotel, inn, suites, apartments, towers,
 		plaza, mall, school, university, jail, facility, airport, trust, family, revocable, estate, estates, county, room, building,
 		store, community, health, homes, retirement`)
@@ -100,7 +100,7 @@ func findNameRuns(text string) []nameRun {
 		case honorifics.matchesAll(word):
 			endRun()
 			run = nameRun{span: span{bounds[0], bounds[1]}, hasHonorific: true}
-		case isCapitalized(word) && (placeWords.matchesAll(word) || organizationWords.matchesAll(word) && !activityWords.matchesAll(word)):
+		case isCapitalized(word) && (venueWords.matchesAll(word) || organizationWords.matchesAll(word) && !activityWords.matchesAll(word)):
 			run = nameRun{}
 		case isNameWord(word) || len(run.words) > 0 && nameParticles.matchesAll(word) || countFullWords(run.words) == 1 && canBeSurname(word):
 			isPossessive := strings.HasSuffix(word, "'s")
@@ -159,7 +159,7 @@ func (l nameList) listFullNames() []string {
 		words, suffix := run.words, run.suffix
 		switch {
 		case index == 0 && l.isFamily && !slices.ContainsFunc(l.runs, nameRun.isFullName):
-			sharedSurname = []string{pluralEndingPattern.ReplaceAllString(run.words[0], "$1")}
+			sharedSurname = []string{pluralSuffixPattern.ReplaceAllString(run.words[0], "$1")}
 			continue
 		case l.isSurnameFirst(index):
 			index++

@@ -54,12 +54,12 @@ func statesAmount(passages []*passage, cents int) bool {
 
 // statesInstant reports whether passages mention both the day and the time of instant.
 func statesInstant(passages []*passage, instant time.Time) bool {
-	hasDay, hasClock := false, false
+	hasDay, hasTime := false, false
 	for _, p := range passages {
-		for _, m := range p.moments {
+		for _, m := range p.dateTimes {
 			hasDay = hasDay || m.day != nil && m.day.resolve(p.message.sentAt, time.Time{}).Format(time.DateOnly) == instant.Format(time.DateOnly)
-			hasClock = hasClock || m.clock != nil && m.clock.resolve(instant).Equal(instant)
+			hasTime = hasTime || m.timeOfDay != nil && m.timeOfDay.resolve(instant).Equal(instant)
 		}
 	}
-	return hasDay && hasClock
+	return hasDay && hasTime
 }

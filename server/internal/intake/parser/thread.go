@@ -132,17 +132,17 @@ func (s *threadSplitter) consumeChatTimestamp(line string) bool {
 	if len(strings.Fields(line)) > maxTimestampWordCount {
 		return false
 	}
-	stamp := newPassage(label{}, line)
-	if len(stamp.moments) != 1 || stamp.moments[0].day == nil || stamp.moments[0].clock == nil || s.current.endsWithLabel() {
+	timestamp := newPassage(label{}, line)
+	if len(timestamp.dateTimes) != 1 || timestamp.dateTimes[0].day == nil || timestamp.dateTimes[0].timeOfDay == nil || s.current.endsWithLabel() {
 		return false
 	}
-	moment := stamp.moments[0]
-	before := stamp.getTextBefore(moment.span)
+	dateTime := timestamp.dateTimes[0]
+	before := timestamp.getTextBefore(dateTime.span)
 	isOpening := !slices.ContainsFunc(s.current.lines, isSentenceLike)
-	isAlone := isWordless(stamp.getTextAfter(moment.span)) && (isWordless(before) || isOpening && isProperName(before))
+	isAlone := isWordless(timestamp.getTextAfter(dateTime.span)) && (isWordless(before) || isOpening && isProperName(before))
 	// A weekday could as well be the appointment, which starts on a quarter hour.
-	isPast := moment.day.kind != weekdayReference || moment.clock.minute%15 != 0
-	sentAt := moment.resolvePast(s.referenceTime)
+	isPast := dateTime.day.kind != weekdayReference || dateTime.timeOfDay.minute%15 != 0
+	sentAt := dateTime.resolvePast(s.referenceTime)
 	if !isAlone || !isPast || sentAt.After(s.referenceTime) {
 		return false
 	}
@@ -155,11 +155,11 @@ func (s *threadSplitter) consumeChatTimestamp(line string) bool {
 func (s *threadSplitter) setSentTime(text string) bool {
 	sentAt, err := mail.ParseDate(text)
 	if err != nil {
-		moments := newPassage(label{}, text).moments
-		if len(moments) == 0 || moments[0].day == nil {
+		dateTimes := newPassage(label{}, text).dateTimes
+		if len(dateTimes) == 0 || dateTimes[0].day == nil {
 			return false
 		}
-		sentAt = moments[0].resolvePast(s.referenceTime)
+		sentAt = dateTimes[0].resolvePast(s.referenceTime)
 	}
 	const maxZoneDifference = 6 * time.Hour
 	if sentAt.After(s.referenceTime.Add(maxZoneDifference)) {

@@ -6,17 +6,17 @@ import (
 	"time"
 )
 
-// moment is a day, a time of day, or both, written together.
-type moment struct {
+// dateTime is a day, a time of day, or both, written together.
+type dateTime struct {
 	span
-	day   *dayReference
-	clock *clockTime
+	day       *dayReference
+	timeOfDay *timeReference
 }
 
-type momentRole int
+type dateTimeRole int
 
 const (
-	unrelatedRole momentRole = iota
+	unrelatedRole dateTimeRole = iota
 	appointmentRole
 	// supersededRole is a time that the appointment had before a change.
 	supersededRole
@@ -24,7 +24,7 @@ const (
 )
 
 var (
-	momentConnectors = newPhraseSet(`at, on, the, of, this, next, week, coming, around, about, from, starting, start, time, is, for,
+	dateTimeConnectors = newPhraseSet(`at, on, the, of, this, next, week, coming, around, about, from, starting, start, time, is, for,
 		say, in, morning, afternoon, evening, night, sharp, promptly, approx, approximately, local, by, before, no later than,
 		between`)
 	rangeConnectors  = newPhraseSet(`to, until, till, through`)
@@ -34,15 +34,15 @@ var (
 		switch, switched, reschedule, rescheduled, rescheduling, postponed, new time, new date, new appointment, new signing time,
 		new signing date, new appt, updated, update, revised, correction, actually, let's make it, we make it, make that, how about,
 		what about`)
-	supersededLeadIns = newPhraseSet(`instead of, rather than, not, was, were, originally, previously, formerly, no longer, had,
+	supersededPrefixes = newPhraseSet(`instead of, rather than, not, was, were, originally, previously, formerly, no longer, had,
 		can't, can't do, cannot do, can't make, cannot make, no longer do, no longer make, unable to make, not available,
 		unavailable, booked up, scratch, forget, disregard, ignore, cancel, replaces, original, old, previous`)
 	supersededFillers = newPhraseSet(`at, on, for, the, it, this, scheduled, set, booked, time, date, of, appointment, said, posted,
 		offered, a`)
-	supersededEndings = newPhraseSet(`is off, is out, is cancelled, is canceled, was cancelled, was canceled, no longer,
+	supersededSuffixes = newPhraseSet(`is off, is out, is cancelled, is canceled, was cancelled, was canceled, no longer,
 		is no longer, doesn't work, does not work, won't work, will not work, isn't going to work, is no good, fell through,
 		changed to, is too, was a typo, was wrong, was a mistake`)
-	movedEndings = newPhraseSet(`to _, to the _, for _, until _, now _, now at _, now on _, to this _, to next _`)
+	movedSuffixes = newPhraseSet(`to _, to the _, for _, until _, now _, now at _, now on _, to this _, to next _`)
 
 	appointmentCues = newPhraseSet(`sign, signing, closing, close, appointment, appt, meet, meeting, scheduled, see you, see them,
 		be there, arrive, come, go to, attend, visit, expecting, expect you, you're on, set for, confirmed, confirming, booked,
@@ -61,38 +61,38 @@ var (
 		open, hours, out of the office, out of office, read, spoke, talked, leave, leaves, leaving, flies, flight, surgery, off work,
 		works until, another signing, another appointment, another closing, a conflict, doctor's appointment, dr appt, dentist, busy,
 		happy, gets off, get off, stuck, was out`)
-	deadlineLeadIns = newPhraseSet(`by, before, than, nlt, until, till, due, deadline, cutoff`)
-	deadlineEndings = newPhraseSet(`at the latest, latest, deadline, cutoff`)
-	openEndLeadIns  = newPhraseSet(`after, between, anytime, any time`)
+	deadlinePrefixes = newPhraseSet(`by, before, than, nlt, until, till, due, deadline, cutoff`)
+	deadlineSuffixes = newPhraseSet(`at the latest, latest, deadline, cutoff`)
+	openEndPrefixes  = newPhraseSet(`after, between, anytime, any time`)
 )
 
-// mergeMoments sorts the days and times of a passage, and joins those that are written together.
-func (p *passage) mergeMoments(parts []moment) []moment {
-	slices.SortFunc(parts, func(a, b moment) int { return a.start - b.start })
-	var moments []moment
+// mergeDateTimes sorts the days and times of a passage, and joins those that are written together.
+func (p *passage) mergeDateTimes(parts []dateTime) []dateTime {
+	slices.SortFunc(parts, func(a, b dateTime) int { return a.start - b.start })
+	var dateTimes []dateTime
 	for _, part := range parts {
-		if len(moments) == 0 || !p.extendMoment(&moments[len(moments)-1], part) {
-			moments = append(moments, part)
+		if len(dateTimes) == 0 || !p.extendDateTime(&dateTimes[len(dateTimes)-1], part) {
+			dateTimes = append(dateTimes, part)
 		}
 	}
-	return moments
+	return dateTimes
 }
 
-// extendMoment adds next to current, and reports whether it belongs there.
-func (p *passage) extendMoment(current *moment, next moment) bool {
+// extendDateTime adds next to current, and reports whether it belongs there.
+func (p *passage) extendDateTime(current *dateTime, next dateTime) bool {
 	gap := splitWords(p.masked[min(current.end, next.start):next.start])
 	switch {
-	case next.clock != nil && current.clock != nil && len(gap) > 0 && choiceConnectors.coversWords(gap):
-		current.clock = nil
-	case next.clock != nil && current.clock != nil:
+	case next.timeOfDay != nil && current.timeOfDay != nil && len(gap) > 0 && choiceConnectors.coversWords(gap):
+		current.timeOfDay = nil
+	case next.timeOfDay != nil && current.timeOfDay != nil:
 		// The end of a range adds nothing, and neither does the same time in a second zone.
-		if len(gap) > 0 && (!rangeConnectors.coversWords(gap) || changePhrases.occursIn(p.getLeadIn(current.span))) {
+		if len(gap) > 0 && (!rangeConnectors.coversWords(gap) || changePhrases.occursIn(p.getPrefix(current.span))) {
 			return false
 		}
-	case !momentConnectors.coversWords(gap):
+	case !dateTimeConnectors.coversWords(gap):
 		return false
-	case next.clock != nil:
-		current.clock = next.clock
+	case next.timeOfDay != nil:
+		current.timeOfDay = next.timeOfDay
 	case current.day != nil && current.day.kind == next.day.kind:
 		return false
 	case current.day == nil || next.day.kind > current.day.kind:
@@ -102,13 +102,13 @@ func (p *passage) extendMoment(current *moment, next moment) bool {
 	return true
 }
 
-// classifyMoment returns what the moment at index is the time of.
-func (p *passage) classifyMoment(index int) momentRole {
-	current := p.moments[index]
+// classifyDateTime returns what the dateTime at index is the time of.
+func (p *passage) classifyDateTime(index int) dateTimeRole {
+	current := p.dateTimes[index]
 	before := p.getTextBefore(current.span)
 	clause := getLastStatement(before)
-	isDeadline := deadlineLeadIns.matchesEndBefore(momentConnectors, p.getLeadIn(current.span)) ||
-		deadlineLeadIns.occursIn(p.text[current.start:current.end]) || deadlineEndings.matchesStart(p.getTextAfter(current.span))
+	isDeadline := deadlinePrefixes.matchesEndBefore(dateTimeConnectors, p.getPrefix(current.span)) ||
+		deadlinePrefixes.occursIn(p.text[current.start:current.end]) || deadlineSuffixes.matchesStart(p.getTextAfter(current.span))
 	isReturn := p.label.subject == returnSubject || p.label.subject == noSubject && p.section == returnSubject
 	switch {
 	case p.isSuperseded(current.span) || withdrawals.occursIn(clause):
@@ -138,8 +138,8 @@ var (
 		to the borrower, get back to, payment, invoice`)
 	handoverPhrases = newPhraseSet(`i need, we need, i'll need, we'll need, have to have, must have, in hand,
 		bring everything, bring the, bring them, bring it, get them, get it, have them, have it, send me, send us, email me, email us`)
-	withdrawals   = newPhraseSet(`never mind, nevermind, disregard`)
-	originLeadIns = newPhraseSet(`from`)
+	withdrawals    = newPhraseSet(`never mind, nevermind, disregard`)
+	originPrefixes = newPhraseSet(`from`)
 )
 
 func (p *passage) hasUnrelatedTimeLabel() bool {
@@ -149,27 +149,27 @@ func (p *passage) hasUnrelatedTimeLabel() bool {
 	case noSubject:
 		return unrelatedCues.occursIn(p.label.text)
 	default:
-		return p.label.attribute == timeAttribute || len(p.moments) == 1 && p.fillsLine(p.moments[0].span) && p.moments[0].start == 0
+		return p.label.attribute == timeAttribute || len(p.dateTimes) == 1 && p.fillsLine(p.dateTimes[0].span) && p.dateTimes[0].start == 0
 	}
 }
 
 // isSuperseded reports whether the words around s say that its value no longer applies.
 func (p *passage) isSuperseded(s span) bool {
-	before, after := p.getLeadIn(s), p.getTextAfter(s)
+	before, after := p.getPrefix(s), p.getTextAfter(s)
 	before = before[strings.LastIndexAny(before, ",;")+1:]
-	isMoved := originLeadIns.matchesEndBefore(supersededFillers, before) || movedEndings.occursIn(getFirstClause(after))
-	return supersededLeadIns.matchesEndBefore(supersededFillers, before) || supersededEndings.matchesStart(getFirstClause(after)) ||
-		isMoved && changePhrases.occursIn(p.getLeadIn(s)+after)
+	isMoved := originPrefixes.matchesEndBefore(supersededFillers, before) || movedSuffixes.occursIn(getFirstClause(after))
+	return supersededPrefixes.matchesEndBefore(supersededFillers, before) || supersededSuffixes.matchesStart(getFirstClause(after)) ||
+		isMoved && changePhrases.occursIn(p.getPrefix(s)+after)
 }
 
-// resolvePast returns the instant of a moment that has a day and is not after referenceTime, such as a timestamp.
-func (m moment) resolvePast(referenceTime time.Time) time.Time {
+// resolvePast returns the instant of a dateTime that has a day and is not after referenceTime, such as a timestamp.
+func (m dateTime) resolvePast(referenceTime time.Time) time.Time {
 	day := m.day.resolve(referenceTime, referenceTime)
 	if m.day.kind == weekdayReference {
 		day = day.AddDate(0, 0, -daysPerWeek)
 	}
-	if m.clock == nil {
+	if m.timeOfDay == nil {
 		return day
 	}
-	return m.clock.resolve(day)
+	return m.timeOfDay.resolve(day)
 }

@@ -8,8 +8,8 @@ import (
 	_ "time/tzdata" // The zones that a confirmation names must resolve on a host without a zone database.
 )
 
-// clockTime is a time of day. A nil zone means the zone of the owner.
-type clockTime struct {
+// timeReference is a time of day. A nil zone means the zone of the owner.
+type timeReference struct {
 	hour, minute int
 	zone         *time.Location
 	// isDaylightTime is true when the source says so, as in "MDT".
@@ -17,7 +17,7 @@ type clockTime struct {
 }
 
 var (
-	explicitClockPattern = regexp.MustCompile(`(?i)(?:\b|T)(?P<hour>\d\d?)(?:` +
+	explicitTimePattern = regexp.MustCompile(`(?i)(?:\b|T)(?P<hour>\d\d?)(?:` +
 		`(?:[:.]?(?P<minute>\d\d))?(?::\d\d)?\s?(?P<meridiem>[ap])(?:m\b|\. ?m\b\.?)|` +
 		`:(?P<minute>\d\d)(?::\d\d)?(?:(?P<meridiem>[ap])|ish)?\b)`)
 	bareHourPattern = regexp.MustCompile(`(?i)\b(?P<hour>\d\d??)(?P<minute>\d\d)?(?:(?P<meridiem>[ap])|(?P<marker>-?ish| o'?clock| ?hrs| noon))?\b`)
@@ -28,10 +28,10 @@ var (
 	hourWordList     = []string{"one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven", "twelve"}
 	hourWords        = newPhraseSet(strings.Join(hourWordList, ","), `noon, midday, midnight`)
 	minutesByWord    = map[string]int{"fifteen": 15, "thirty": 30, "halfpast": 30, "fortyfive": 45}
-	bareHourLeadIns  = newPhraseSet(`get there is, time is, earliest is, appointment is, signing is,
+	bareHourPrefixes = newPhraseSet(`get there is, time is, earliest is, appointment is, signing is,
 		at, by, around, about, before, until, till, than, say, make it, make that, do, to, for, from,
 		instead of, not, now, between`)
-	fullHourLeadIns  = newPhraseSet(`at, by, around, time`)
+	fullHourPrefixes = newPhraseSet(`at, by, around, time`)
 	bareHourFollowUp = newPhraseSet(`_, on, at, in, with, for, to, or, and, if, so, then, sharp, instead, works, please, pls, is,
 		this, that, the, next, same, ok, but, now, eastern, central, mountain, pacific`)
 	morningPhrases = newPhraseSet(`morning, breakfast, before work`)
@@ -60,70 +60,70 @@ func mustLoadZone(name string) *time.Location {
 	return zone
 }
 
-// scanExplicitClocks finds the times that have a colon, AM or PM.
-func (p *passage) scanExplicitClocks() []moment {
-	var moments []moment
-	for _, match := range findMatches(explicitClockPattern, p.masked) {
+// scanExplicitTimes finds the times that have a colon, AM or PM.
+func (p *passage) scanExplicitTimes() []dateTime {
+	var dateTimes []dateTime
+	for _, match := range findMatches(explicitTimePattern, p.masked) {
 		if p.masked[match.start] == 'T' {
 			match.start++
 		}
-		moments = p.appendClock(moments, match, match.getNumber("hour"), match.getNumber("minute"))
+		dateTimes = p.appendTime(dateTimes, match, match.getNumber("hour"), match.getNumber("minute"))
 	}
-	return moments
+	return dateTimes
 }
 
-// scanSpokenClocks finds the times that only their context identifies: "at 2", "5p", "1430 hrs" and "noon".
-func (p *passage) scanSpokenClocks() []moment {
-	var moments []moment
+// scanInformalTimes finds the times that only their context identifies: "at 2", "5p", "1430 hrs" and "noon".
+func (p *passage) scanInformalTimes() []dateTime {
+	var dateTimes []dateTime
 	if hasDigit(p.masked) {
 		for _, match := range findMatches(bareHourPattern, p.masked) {
 			isDuration := strings.Contains(strings.ToLower(match.groups["marker"]), "hrs") && match.groups["minute"] == ""
-			if !isDuration && match.getNumber("minute")%5 == 0 && p.isSpokenClock(match) {
-				moments = p.appendClock(moments, match, match.getNumber("hour"), match.getNumber("minute"))
+			if !isDuration && match.getNumber("minute")%5 == 0 && p.isInformalTime(match) {
+				dateTimes = p.appendTime(dateTimes, match, match.getNumber("hour"), match.getNumber("minute"))
 			}
 		}
 	}
 	if !hourWords.occursIn(p.masked) {
-		return moments
+		return dateTimes
 	}
 	for _, match := range findMatches(hourWordPattern, p.masked) {
 		switch word := strings.ToLower(match.groups["word"]); {
 		case word == "noon" || word == "midday":
-			moments = p.appendClock(moments, match, 12, 0)
+			dateTimes = p.appendTime(dateTimes, match, 12, 0)
 		case word == "midnight":
-			moments = p.appendClock(moments, match, 23, 59)
-		case p.isSpokenClock(match):
+			dateTimes = p.appendTime(dateTimes, match, 23, 59)
+		case p.isInformalTime(match):
 			minute := minutesByWord[ToComparisonKey(match.groups["half"]+match.groups["minutes"])]
-			moments = p.appendClock(moments, match, slices.Index(hourWordList, word)+1, minute)
+			dateTimes = p.appendTime(dateTimes, match, slices.Index(hourWordList, word)+1, minute)
 		}
 	}
-	return moments
+	return dateTimes
 }
 
-func (p *passage) isSpokenClock(match patternMatch) bool {
+func (p *passage) isInformalTime(match patternMatch) bool {
 	before, after := p.getTextBefore(match.span), p.getTextAfter(match.span)
 	if strings.HasSuffix(before, "#") || strings.HasSuffix(before, "-") && !strings.HasSuffix(before, "_-") || p.label.attribute == identifierAttribute {
 		return false
 	}
 	if match.groups["meridiem"] != "" || match.groups["marker"] != "" ||
-		rangeEndPattern.MatchString(p.text[match.end:]) || deadlineEndings.matchesStart(after) {
+		rangeEndPattern.MatchString(p.text[match.end:]) || deadlineSuffixes.matchesStart(after) {
 		return true
 	}
-	leadIns := bareHourLeadIns
+	prefixes := bareHourPrefixes
 	if match.groups["minute"] != "" {
-		leadIns = fullHourLeadIns
+		prefixes = fullHourPrefixes
 	}
-	hasLeadIn := leadIns.matchesEnd(p.getLeadIn(match.span)) || p.label.attribute == timeAttribute && strings.HasSuffix(before, "_ ")
-	return hasLeadIn && (clauseEndPattern.MatchString(after) || bareHourFollowUp.matchesStart(after))
+	hasPrefix := prefixes.matchesEnd(p.getPrefix(match.span)) || p.label.attribute == timeAttribute && strings.HasSuffix(before, "_ ")
+	return hasPrefix && (clauseEndPattern.MatchString(after) || bareHourFollowUp.matchesStart(after))
 }
 
-// appendClock masks match and the zone after it, and appends the time to moments if it is valid.
-func (p *passage) appendClock(moments []moment, match patternMatch, hour, minute int) []moment {
+// appendTime masks match and the zone after it, and appends the time to dateTimes if it is valid.
+func (p *passage) appendTime(dateTimes []dateTime, match patternMatch, hour, minute int) []dateTime {
 	if hour > 23 || minute > 59 {
-		return moments
+		return dateTimes
 	}
 	zoneText := zoneSuffixPattern.FindString(p.getTextAfter(match.span))
-	clock := clockTime{
+	timeOfDay := timeReference{
 		hour:           p.resolveHour(match, hour),
 		minute:         minute,
 		zone:           applyFirstRule(zoneRules, zoneText),
@@ -131,7 +131,7 @@ func (p *passage) appendClock(moments []moment, match patternMatch, hour, minute
 	}
 	match.end += len(zoneText)
 	p.maskSpan(match.span)
-	return append(moments, moment{span: match.span, clock: &clock})
+	return append(dateTimes, dateTime{span: match.span, timeOfDay: &timeOfDay})
 }
 
 // resolveHour returns hour on the 24-hour clock. Without AM, PM or a part of the day, it is between 8 AM and 8 PM.
@@ -154,9 +154,9 @@ func (p *passage) resolveHour(match patternMatch, hour int) int {
 }
 
 // resolve returns the instant of c on day, in the zone of day.
-func (c clockTime) resolve(day time.Time) time.Time {
+func (c timeReference) resolve(day time.Time) time.Time {
 	zone := day.Location()
-	// "Mountain" written to a notary in Arizona means the notary's own clock.
+	// "Mountain" written to a notary in Arizona means the notary's own time zone.
 	if c.zone != nil && (c.isDaylightTime || c.zone.String() != "America/Denver" || zone.String() != "America/Phoenix") {
 		zone = c.zone
 	}
