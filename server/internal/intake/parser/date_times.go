@@ -38,7 +38,7 @@ var (
 		can't, can't do, cannot do, can't make, cannot make, no longer do, no longer make, unable to make, not available,
 		unavailable, booked up, scratch, forget, disregard, ignore, cancel, replaces, original, old, previous`)
 	supersededFillers = newPhraseSet(`at, on, for, the, it, this, scheduled, set, booked, time, date, of, appointment, said, posted,
-		offered, a`)
+		offered, offer, fee, a`)
 	supersededSuffixes = newPhraseSet(`is off, is out, is cancelled, is canceled, was cancelled, was canceled, no longer,
 		is no longer, doesn't work, does not work, won't work, will not work, isn't going to work, is no good, fell through,
 		changed to, is too, was a typo, was wrong, was a mistake`)
@@ -120,11 +120,11 @@ func (p *passage) classifyDateTime(index int) dateTimeRole {
 		return deadlineRole
 	case returnCues.occursAfter(appointmentCues, clause) && !negatedReturns.occursIn(clause),
 		isDeadline && (returnCues.occursIn(p.masked) || handoverPhrases.occursIn(clause)):
-		if incomingDocumentPhrases.occursIn(p.masked) {
+		if incomingDocumentPhrases.occursIn(p.masked) || !isDeadline && current.timeOfDay != nil {
 			return unrelatedRole
 		}
 		return deadlineRole
-	case isDeadline || p.hasUnrelatedTimeLabel():
+	case isDeadline || p.hasUnrelatedTimeLabel() || absencePhrases.occursIn(getFirstClause(p.getTextAfter(current.span))):
 		return unrelatedRole
 	default:
 		return appointmentRole
@@ -162,14 +162,18 @@ func (p *passage) isSuperseded(s span) bool {
 		isMoved && changePhrases.occursIn(p.getPrefix(s)+after)
 }
 
+func (d dateTime) isPast(referenceTime time.Time) bool {
+	return d.day != nil && d.day.kind == calendarReference && !d.resolvePast(referenceTime).After(referenceTime)
+}
+
 // resolvePast returns the instant of a dateTime that has a day and is not after referenceTime, such as a timestamp.
-func (m dateTime) resolvePast(referenceTime time.Time) time.Time {
-	day := m.day.resolve(referenceTime, referenceTime)
-	if m.day.kind == weekdayReference {
+func (d dateTime) resolvePast(referenceTime time.Time) time.Time {
+	day := d.day.resolve(referenceTime, referenceTime)
+	if d.day.kind == weekdayReference {
 		day = day.AddDate(0, 0, -daysPerWeek)
 	}
-	if m.timeOfDay == nil {
+	if d.timeOfDay == nil {
 		return day
 	}
-	return m.timeOfDay.resolve(day)
+	return d.timeOfDay.resolve(day)
 }

@@ -39,7 +39,7 @@ var (
 		purchase of, refinance of, refi of, refi on, heloc on, loan on, closing on, house on, condo on, moved out, rental,
 		collateral, secured by, vacant`)
 	shippingCues = newPhraseSet(`return, returned, ship, shipped, send, sent, mail, mailed, drop, dropped, deliver, delivered,
-		overnight, fedex, ups, back to, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to`)
+		overnight, fedex, ups, back to, due back, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to`)
 	companyAddressLabels = newPhraseSet(`company, firm, business, office, our`)
 	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved, powered by, sent through, sent via,
 		sent by, headquarters`)
@@ -78,7 +78,22 @@ func findSigningAddress(passages []*passage, documentType api.DocumentType, owne
 			return referenced
 		}
 	}
-	return best.value
+	// The city alone would be a wrong value for an address whose street could not be read.
+	if bestRole < uncuedAddress && slices.ContainsFunc(passages, hasUnreadStreet) {
+		return ""
+	}
+	return best.getUnambiguousValue(isEitherPrefix)
+}
+
+// hasUnreadStreet reports whether p has a capitalized street suffix after a name, outside any address.
+func hasUnreadStreet(p *passage) bool {
+	words := strings.Fields(p.masked)
+	for index := 1; index < len(words); index++ {
+		if isCapitalized(words[index-1]) && isCapitalized(words[index]) && streetSuffixes.matchesAll(words[index]) {
+			return len(findOrganizations(p.masked)) == 0
+		}
+	}
+	return false
 }
 
 // resolveAddressReference reads a signing location that is given as "same as property", "borrower's home" or "our office".

@@ -90,6 +90,7 @@ func (a appointment) applyMessage(m *message) appointment {
 // pickAppointmentDateTimes returns the best dateTime with a day and the best with a time. isScheduled is true in a reply.
 func pickAppointmentDateTimes(m *message, isScheduled bool) (day, timeOfDay bestCandidate[dateTime]) {
 	changeCount, disputedScore := 0, 0
+	hasUpcomingTime := slices.ContainsFunc(m.passages, (*passage).hasUpcomingTime)
 	for _, p := range m.passages {
 		isUnansweredProposal := m.age == 0 && m.isFromOwner && strings.HasSuffix(p.text, "?")
 		if isScheduled && (p.isSubjectLine && isReplySubject(p.text) || isUnansweredProposal) || p.isInSignature && p.label.text == "" {
@@ -102,7 +103,7 @@ func pickAppointmentDateTimes(m *message, isScheduled bool) (day, timeOfDay best
 			if openEndPrefixes.matchesEnd(p.getTextBefore(candidate.span)) {
 				candidate.timeOfDay = nil
 			}
-			score := scoreAppointmentDateTime(p, candidate)
+			score := scoreAppointmentDateTime(p, candidate, hasUpcomingTime)
 			if score >= changedDateTimeScore {
 				changeCount++
 				score += 2 * changeCount
@@ -137,12 +138,17 @@ func isReplySubject(subjectLine string) bool {
 	return replyPrefixes.matchesStart(subjectLine)
 }
 
-func scoreAppointmentDateTime(p *passage, candidate dateTime) int {
+// hasUpcomingTime reports whether p has a day with a time that is later than its message.
+func (p *passage) hasUpcomingTime() bool {
+	return slices.ContainsFunc(p.dateTimes, func(d dateTime) bool { return d.day != nil && d.timeOfDay != nil && !d.isPast(p.message.sentAt) })
+}
+
+func scoreAppointmentDateTime(p *passage, candidate dateTime, hasUpcomingTime bool) int {
 	completeness := countTrue(candidate.day != nil && candidate.timeOfDay != nil)
 	prefix := p.getPrefix(candidate.span)
 	isStatusBar := p.previous == nil && candidate.start == 0 && candidate.day == nil && p.label.text == "" &&
 		candidate.end <= len("12:00") && !isSentenceLike(p.text)
-	isPast := candidate.day != nil && candidate.day.kind == calendarReference && !candidate.resolvePast(p.message.sentAt).After(p.message.sentAt)
+	isPast := candidate.isPast(p.message.sentAt)
 	isLetterDate := isPast && p.label.text == "" && candidate.timeOfDay == nil && p.fillsLine(candidate.span)
 	switch {
 	case isStatusBar || isLetterDate:
@@ -155,6 +161,8 @@ func scoreAppointmentDateTime(p *passage, candidate dateTime) int {
 		return closingTimeLabelScore + completeness
 	case p.getSubject() == signingSubject:
 		return signingTimeLabelScore + completeness
+	case isPast && p.label.text == "" && hasUpcomingTime:
+		return 0
 	case isPast && !appointmentCues.occursIn(getLastLine(prefix)):
 		return pastDateTimeScore + 3*countTrue(p.label.attribute == timeAttribute)
 	case p.label.attribute == timeAttribute && isCommonWord(p.label.text):
@@ -171,8 +179,13 @@ func scoreAppointmentDateTime(p *passage, candidate dateTime) int {
 func (p *passage) announcesChange(candidate dateTime) bool {
 	after := getFirstClause(p.getTextAfter(candidate.span))
 	return changePhrases.occursIn(getLastLine(p.getPrefix(candidate.span))+after) ||
-		acceptancePrefixes.matchesEnd(p.getTextBefore(candidate.span)) || acceptanceSuffixes.matchesStart(after) ||
+		p.isAccepted(candidate.span) ||
 		slices.ContainsFunc(p.dateTimes, func(other dateTime) bool { return p.isSuperseded(other.span) })
+}
+
+// isAccepted reports whether the words around s agree to its value.
+func (p *passage) isAccepted(s span) bool {
+	return acceptancePrefixes.matchesEnd(p.getTextBefore(s)) || acceptanceSuffixes.matchesStart(getFirstClause(p.getTextAfter(s)))
 }
 
 func findStatedZone(m *message) *time.Location {

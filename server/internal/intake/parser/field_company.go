@@ -197,12 +197,12 @@ func scoreOrganization(p *passage, organization span) int {
 		return excludedCompanyScore
 	case hiringPrefixes.matchesEnd(p.label.text+" "+before) || hiringSuffixes.matchesStart(after):
 		return hiringCueScore
-	case startsInLowercase(name) && !isSelfIntroduction(before) && !isWordless(before):
+	case startsInLowercase(name) && !isSelfIntroduction(before, after) && !isWordless(before):
 		return 0
 	case lenderWords.occursIn(name) && !tradeWords.occursIn(name) && labelScore >= 0 && labelScore < hiringCueScore:
 		// A lender hires the notary only when the message is its own.
-		return (senderCompanyScore - 1) * countTrue(p.label.text == "" && (p.fillsLine(organization) || isSelfIntroduction(before)))
-	case thirdPartyPrefixes.occursIn(before):
+		return (senderCompanyScore - 1) * countTrue(p.label.text == "" && (p.fillsLine(organization) || isSelfIntroduction(before, after)))
+	case thirdPartyPrefixes.occursIn(before) || generalPhrases.matchesAll(name):
 		return 0
 	case labelScore != 0:
 		return labelScore
@@ -210,16 +210,23 @@ func scoreOrganization(p *passage, organization span) int {
 		return namedPartyScore * countTrue(!p.isSubjectLine && isSetApart)
 	case clientPrefixes.matchesEnd(before):
 		return namedPartyScore
-	case isSetApart || isSelfIntroduction(before):
+	case isSetApart || isSelfIntroduction(before, after):
 		return senderCompanyScore - countTrue(!tradeWords.occursIn(name))
 	default:
-		return proseMentionScore * countTrue(tradeWords.occursIn(name))
+		return proseMentionScore * countTrue(tradeWords.occursIn(name) && !endsWithEmployee(before))
 	}
 }
 
-// isSelfIntroduction reports whether text ends like "this is Bree at".
-func isSelfIntroduction(text string) bool {
-	words := strings.Fields(strings.NewReplacer(" here ", " ", " over ", " ").Replace(text))
-	return len(words) >= 2 && introductionPrefixes.matchesEnd(text) &&
-		(isProperName(restoreCase(words[len(words)-2])) || selfIntroductions.matchesEnd(text))
+// isSelfIntroduction reports whether the text around a company name reads like "this is Bree at" or "Bree at <name>.".
+// Any other sentence that names a person at a company can be about a third party.
+func isSelfIntroduction(before, after string) bool {
+	isWholeClause := !isSentenceLike(before[strings.LastIndexAny(before, ",-")+1:]) && !startsInLowercase(strings.TrimSpace(after))
+	return introductionPrefixes.matchesEnd(before) && selfIntroductions.matchesEnd(before) ||
+		endsWithEmployee(before) && (isWholeClause || selfIntroductions.occursIn(before) || strings.Contains(before, " here "))
+}
+
+// endsWithEmployee reports whether the text before a company name ends like "Bree at".
+func endsWithEmployee(before string) bool {
+	words := strings.Fields(strings.NewReplacer(" here ", " ", " over ", " ").Replace(before))
+	return len(words) >= 2 && introductionPrefixes.matchesEnd(before) && isProperName(restoreCase(words[len(words)-2]))
 }

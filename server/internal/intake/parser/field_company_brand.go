@@ -32,8 +32,8 @@ func listBrandMentions(p *passage) []companyMention {
 		case isBrand && (isTextPrefix || hiringSuffixes.matchesStart(after)),
 			isTextPrefix && automatedTextPhrases.occursIn(strings.Join(p.message.lines, " ")):
 			mentions = append(mentions, companyMention{name, senderCompanyScore - 1})
-		case isBrand && (p.fillsLine(match.span) && !p.isSubjectLine || isSelfIntroduction(before)),
-			isSelfIntroduction(before) && selfIntroductions.occursIn(before) && employerPrefixes.matchesEnd(before) && !venueWords.occursIn(name):
+		case isBrand && (p.fillsLine(match.span) && !p.isSubjectLine || isSelfIntroduction(before, after)),
+			isSelfIntroduction(before, after) && selfIntroductions.occursIn(before) && employerPrefixes.matchesEnd(before) && !venueWords.occursIn(name):
 			mentions = append(mentions, companyMention{name, proseMentionScore})
 		}
 	}

@@ -66,7 +66,7 @@ func findDocumentType(passages []*passage) api.DocumentType {
 	case product.value == api.DocumentTypePurchase && labelledSide == api.DocumentTypeSeller && !buyerPhrases.occursIn(strings.Join(signerLabels, " ")):
 		return labelledSide
 	case product.value != "":
-		return product.value
+		return product.getUnambiguousValue(func(a, b api.DocumentType) bool { return a == b })
 	case labelledSide != "":
 		return labelledSide
 	default:

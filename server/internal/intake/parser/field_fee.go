@@ -70,6 +70,8 @@ func findFeeCents(messages []*message) *int {
 		base, extraCents := sumMessageFee(message, feeCents != nil)
 		switch {
 		case isUnansweredCounteroffer:
+		case len(base.tiedValues) > 0:
+			feeCents = nil
 		case base.score > 0:
 			feeCents = new(base.value + extraCents)
 		// A reply that repeats the extra of the message before it approves that extra.
@@ -105,9 +107,11 @@ func sumMessageFee(m *message, isReply bool) (base bestCandidate[int], extraCent
 			switch {
 			case role == extraAmount:
 				extraCents += candidate.cents
-			// In a negotiation the last word counts, whereas a form states its fee before its fine print.
-			case score > base.score || isChange || role == totalAmount && !hasTotal || p.label.attribute != amountAttribute && base.score <= int(baseAmount):
-				base, hasTotal = bestCandidate[int]{candidate.cents, score}, role == totalAmount
+			case score > base.score || isChange || role == totalAmount && !hasTotal || p.isAccepted(candidate.span):
+				base, hasTotal = bestCandidate[int]{value: candidate.cents, score: score}, role == totalAmount
+			// A labelled fee outranks an amount in a sentence. Between two sentences, a cue word is not enough to decide.
+			case candidate.cents != base.value && (score == base.score || base.score <= int(baseAmount)):
+				base.tiedValues = append(base.tiedValues, candidate.cents)
 			}
 		}
 	}

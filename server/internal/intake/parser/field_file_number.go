@@ -56,7 +56,7 @@ func findFileNumber(passages []*passage) string {
 			best.consider(p.text[candidate.start:candidate.end], scoreIdentifier(p, candidate))
 		}
 	}
-	return best.value
+	return best.getUnambiguousValue(isEitherPrefix)
 }
 
 func scoreIdentifier(p *passage, candidate span) int {

@@ -23,7 +23,7 @@ const (
 )
 
 const jobTitleList = `officer, processor, scheduler, coordinator, realtor, broker, agent, attorney, lawyer, paralegal, assistant,
-		manager, closer, specialist, notary, notary public, esq, lpo, department, team`
+		manager, director, president, closer, specialist, notary, notary public, esq, lpo, department, team`
 
 var (
 	jobTitles       = newPhraseSet(jobTitleList)
@@ -47,7 +47,7 @@ var (
 	// nonPersonPrefixes precede a place, a product or a person to report to.
 	nonPersonPrefixes = newPhraseSet(`in, at, near, to, from, on, of, off, outside, around, by, via, through, the, a, an, use,
 		using, call, text, email, per, thanks, thank you`)
-	employerSuffixes = newPhraseSet(`from, of, here, in our office, at our office, referred, recommended, gave me, said, says,
+	employerSuffixes = newPhraseSet(`from, of, in our office, at our office, referred, recommended, gave me, said, says,
 		will send, will email, will call`)
 	attendanceSuffixes = newPhraseSet(`will be present, will be there, will attend, will sit in, will let you in, will meet you,
 		will translate, will interpret`)
@@ -108,13 +108,14 @@ func classifyProseNameList(p *passage, list nameList, before, remark string) nam
 		return addedSignerName
 	case thirdPartyRoles.occursIn(remark) && !signerSuffixes.matchesStart(remark) && !hasWeakCue:
 		return unrelatedName
-	case selfIntroductions.matchesEnd(before) || p.isInSignature || containsPerson(p.message.sender, p.text[list.start:list.end]):
+	case selfIntroductions.matchesEnd(before) || strings.HasPrefix(remark, " here") || p.isInSignature ||
+		containsPerson(p.message.sender, p.text[list.start:list.end]):
 		return senderName
 	case signerSuffixes.matchesStart(remark) || signerSuffixes.matchesStart(appositionPattern.ReplaceAllString(remark, "")):
 		return cuedSignerName
 	case list.isFamily, hasWeakCue && !strings.HasPrefix(remark, "'s"):
 		return probableSignerName
-	case isValueOfOtherLabel(p, list):
+	case isValueOfOtherLabel(p, list) || startsWithEmployer(getFirstClause(p.getTextAfter(list.span))):
 		return unrelatedName
 	case isListItem(before, remark) && isNextToOrderFact(p, list):
 		return uncuedName
@@ -128,6 +129,12 @@ func classifyProseNameList(p *passage, list nameList, before, remark string) nam
 	default:
 		return unrelatedName
 	}
+}
+
+// startsWithEmployer reports whether the text after a name reads like "at Oak Title".
+func startsWithEmployer(after string) bool {
+	organizations := findOrganizations(after)
+	return len(organizations) > 0 && introductionPrefixes.matchesAll(after[:organizations[0].start])
 }
 
 func isValueOfOtherLabel(p *passage, list nameList) bool {
@@ -159,7 +166,7 @@ var plainNameLabels = newPhraseSet(`name, names, your, full, first, legal, 1, 2`
 func getRemark(after string) string {
 	after, _, _ = strings.Cut(after, ";")
 	for _, run := range findNameRuns(after) {
-		if run.isFullName() && !isInParentheses(after[:run.start]) {
+		if run.isFullName() {
 			return after[:run.start]
 		}
 	}

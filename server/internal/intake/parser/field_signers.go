@@ -17,30 +17,19 @@ var (
 
 // findSignerNames returns the people with the best evidence of signing at this appointment. The result is never nil.
 func findSignerNames(passages []*passage, documentType api.DocumentType, companyName string, owner Owner) []string {
-	namesByRole := map[nameRole][]string{}
-	for _, p := range passages {
-		for _, list := range findNameLists(prepareNameText(p, owner)) {
-			if names := list.listFullNames(); len(names) > 0 {
-				role := classifyNameList(p, list, documentType)
-				names = slices.DeleteFunc(names, func(name string) bool {
-					return containsPerson(name, owner.Name) || role < cuedSignerName && containsPerson(companyName, name)
-				})
-				namesByRole[role] = append(namesByRole[role], names...)
-			}
-		}
-	}
-	var candidates []string
-	for role := labelledSignerName; role > senderName && len(candidates) == 0; role-- {
-		candidates = slices.DeleteFunc(namesByRole[role], func(name string) bool {
-			return slices.Contains(namesByRole[absentName], name) || role < cuedSignerName && slices.Contains(namesByRole[senderName], name)
-		})
-	}
-	if companyName == "" && len(namesByRole[labelledSignerName]) == 0 {
-		candidates = addPrivateClient(candidates, passages, namesByRole[senderName])
+	listsByRole := groupNameLists(passages, documentType, companyName, owner)
+	absentNames, senderNames := slices.Concat(listsByRole[absentName]...), slices.Concat(listsByRole[senderName]...)
+	candidates := selectSignerCandidates(listsByRole, absentNames, senderNames)
+	if companyName == "" && len(listsByRole[labelledSignerName]) == 0 {
+		candidates = addPrivateClient(candidates, passages, senderNames)
 	}
 
 	signerNames := []string{}
-	for _, name := range slices.Concat(candidates, namesByRole[addedSignerName]) {
+	for _, name := range slices.Concat(candidates, slices.Concat(listsByRole[addedSignerName]...)) {
+		// A given name alone does not establish who is absent, so the whole list is in doubt.
+		if slices.Contains(absentNames, strings.Fields(name)[0]) {
+			return []string{}
+		}
 		isListed := slices.ContainsFunc(signerNames, func(listed string) bool { return isRepeatedName(listed, name) })
 		if !isListed && utf8.RuneCountInString(name) <= maxNameLength {
 			signerNames = append(signerNames, name)
@@ -50,6 +39,53 @@ func findSignerNames(passages []*passage, documentType api.DocumentType, company
 		}
 	}
 	return signerNames
+}
+
+// groupNameLists returns the names of each list in passages by role. Only absentName has given names without a surname.
+func groupNameLists(passages []*passage, documentType api.DocumentType, companyName string, owner Owner) map[nameRole][][]string {
+	listsByRole := map[nameRole][][]string{}
+	for _, p := range passages {
+		hasAbsence := absencePhrases.occursIn(p.masked)
+		for _, list := range findNameLists(prepareNameText(p, owner)) {
+			if names := list.listFullNames(); len(names) > 0 {
+				role := classifyNameList(p, list, documentType)
+				names = slices.DeleteFunc(names, func(name string) bool {
+					return containsPerson(name, owner.Name) || role < cuedSignerName && containsPerson(companyName, name)
+				})
+				if len(names) > 0 {
+					listsByRole[role] = append(listsByRole[role], names)
+				}
+			} else if hasAbsence && classifyNameList(p, list, documentType) == absentName {
+				listsByRole[absentName] = append(listsByRole[absentName], list.runs[0].words)
+			}
+		}
+	}
+	return listsByRole
+}
+
+// selectSignerCandidates returns the names of the highest role. Below cuedSignerName the evidence is too weak to choose
+// between people, so the result is nil when the same role or the next lower one has a list of other names.
+func selectSignerCandidates(listsByRole map[nameRole][][]string, absentNames, senderNames []string) []string {
+	var candidates []string
+	lowestRole := mentionedName
+	for role := labelledSignerName; role >= lowestRole; role-- {
+		for _, names := range listsByRole[role] {
+			names = slices.DeleteFunc(names, func(name string) bool {
+				return slices.Contains(candidates, name) || slices.Contains(absentNames, name) ||
+					role < cuedSignerName && slices.Contains(senderNames, name)
+			})
+			switch {
+			case len(names) == 0:
+			case role >= cuedSignerName:
+				candidates, lowestRole = append(candidates, names...), role
+			case len(candidates) > 0:
+				return nil
+			default:
+				candidates, lowestRole = names, max(role-1, mentionedName)
+			}
+		}
+	}
+	return candidates
 }
 
 // isRepeatedName reports whether two names differ at most by a middle name. "Jr." makes another person.

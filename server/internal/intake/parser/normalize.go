@@ -26,6 +26,8 @@ var (
 	misreadDigits = strings.NewReplacer("O", "0", "o", "0", "l", "1", "I", "1", "S", "5")
 	// misreadWordPattern matches a word in which OCR has read one letter as a digit.
 	misreadWordPattern = regexp.MustCompile(`^\pL\p{Ll}*[01]\p{Ll}{2,}[,.:]?$|^\pL\p{Ll}{2,}[01]\p{Ll}+[,.:]?$`)
+	// misreadPronounPattern matches the pronoun "I" that OCR has read as a vertical bar.
+	misreadPronounPattern = regexp.MustCompile(`\|(\s+(?:am|can|have|need|was|will|would)\b)`)
 	// splitTimePattern and joinedZIPPattern match a space that OCR has added or dropped.
 	splitTimePattern = regexp.MustCompile(`(\d)(?: : ?|: )(\d\d ?[APap]\.?[Mm])`)
 	joinedZIPPattern = regexp.MustCompile(`(, ?[A-Z]{2})(\d{5}(?:\n|$))`)
@@ -47,6 +49,7 @@ func normalizeText(text string) string {
 	}, text)
 	text = dotLeaderPattern.ReplaceAllString(linkPattern.ReplaceAllString(text, ""), "   ")
 	text = joinedZIPPattern.ReplaceAllString(splitTimePattern.ReplaceAllString(text, "$1:$2"), "$1 $2")
+	text = misreadPronounPattern.ReplaceAllString(text, "I$1")
 	return tokenPattern.ReplaceAllStringFunc(text, repairMisreadToken)
 }
 

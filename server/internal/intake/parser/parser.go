@@ -5,6 +5,7 @@
 package parser
 
 import (
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -43,6 +44,13 @@ func Parse(text string, referenceTime time.Time, owner Owner) api.ExtractedField
 	documentType := findDocumentType(passages)
 	companyName := findCompanyName(messages, owner)
 	signerNames := findSignerNames(passages, documentType, companyName, owner)
+	wraps := findPossibleWraps(strings.Split(text, "\n"))
+	if !slices.Contains(owner.CompanyNames, companyName) && mayBeTruncated(companyName, wraps) {
+		companyName = ""
+	}
+	if slices.ContainsFunc(signerNames, func(name string) bool { return mayBeTruncated(name, wraps) }) {
+		signerNames = []string{}
+	}
 	appointment := findAppointment(messages)
 	fields := api.ExtractedFields{
 		CompanyName: toOptionalText(companyName, maxNameLength),
@@ -77,12 +85,31 @@ func listPassages(messages []*message) []*passage {
 type bestCandidate[Value any] struct {
 	value Value
 	score int
+	// tiedValues are the later values with the same score.
+	tiedValues []Value
 }
 
 func (b *bestCandidate[Value]) consider(value Value, score int) {
 	if score > b.score {
-		b.value, b.score = value, score
+		*b = bestCandidate[Value]{value: value, score: score}
+	} else if score == b.score {
+		b.tiedValues = append(b.tiedValues, value)
 	}
+}
+
+// getUnambiguousValue returns the zero value when a value that is not equivalent to the best has the same score.
+func (b *bestCandidate[Value]) getUnambiguousValue(isEquivalent func(a, b Value) bool) Value {
+	if slices.ContainsFunc(b.tiedValues, func(tied Value) bool { return !isEquivalent(b.value, tied) }) {
+		var zero Value
+		return zero
+	}
+	return b.value
+}
+
+// isEitherPrefix reports whether a starts with b or b with a, ignoring case and punctuation.
+func isEitherPrefix(a, b string) bool {
+	a, b = ToComparisonKey(a), ToComparisonKey(b)
+	return strings.HasPrefix(a, b) || strings.HasPrefix(b, a)
 }
 
 func toOptional[Value comparable](value Value) *Value {

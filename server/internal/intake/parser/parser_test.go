@@ -68,16 +68,17 @@ func readSamples(t testing.TB, pattern string) []string {
 
 func TestStartTime(t *testing.T) {
 	assertField(t, "startsAt", map[string]string{
-		"Can you do tomorrow at 2?":                          "2027-01-21T14:00:00-06:00",
-		"Meet them next Tuesday at 9":                        "2027-01-26T09:00:00-06:00",
-		"When: 3/16 3:00 PM Eastern":                         "2027-03-16T14:00:00-05:00",
-		"We moved it from Thursday 2pm to Friday 4pm.":       "2027-01-22T16:00:00-06:00",
-		"Order date: 1/19/2027 9:00 AM\nAppt: 1/22 10:30 AM": "2027-01-22T10:30:00-06:00",
-		"9:41\nThe signing is on Friday.":                    "",
-		"Friday 2pm. Friday 4pm.":                            "",
-		"They can sign Friday at 2pm or 4pm.":                "",
-		"Date: 1/22/2027\nTime: TBD":                         "",
-		"Date: 2/30/2027\nTime: 2 PM":                        "",
+		"Thanks for the closing on 1/15 at 6 PM. Next one is Friday 5 PM.": "2027-01-22T17:00:00-06:00",
+		"Can you do tomorrow at 2?":                                        "2027-01-21T14:00:00-06:00",
+		"Meet them next Tuesday at 9":                                      "2027-01-26T09:00:00-06:00",
+		"When: 3/16 3:00 PM Eastern":                                       "2027-03-16T14:00:00-05:00",
+		"We moved it from Thursday 2pm to Friday 4pm.":                     "2027-01-22T16:00:00-06:00",
+		"Order date: 1/19/2027 9:00 AM\nAppt: 1/22 10:30 AM":               "2027-01-22T10:30:00-06:00",
+		"9:41\nThe signing is on Friday.":                                  "",
+		"Friday 2pm. Friday 4pm.":                                          "",
+		"They can sign Friday at 2pm or 4pm.":                              "",
+		"Date: 1/22/2027\nTime: TBD":                                       "",
+		"Date: 2/30/2027\nTime: 2 PM":                                      "",
 	})
 }
 
@@ -90,6 +91,7 @@ func TestAppointmentDateIsSetOnlyWithoutATime(t *testing.T) {
 
 func TestDueBackTime(t *testing.T) {
 	assertField(t, "dueBackAt", map[string]string{
+		"When: 1/22 2 PM\nThe signer is back in town at 3 PM.":           "",
 		"When: 1/22 2 PM\nShip by noon the next business day.":           "2027-01-25T12:00:00-06:00",
 		"When: 1/22 2 PM\nScans are due within 2 hours of the start.":    "2027-01-22T16:00:00-06:00",
 		"When: 1/22 2 PM\nScans are due within 2 hours of completion.":   "",
@@ -99,6 +101,7 @@ func TestDueBackTime(t *testing.T) {
 
 func TestFee(t *testing.T) {
 	assertField(t, "feeCents", map[string]string{
+		"We pay $100. The title company pays $175.":             "",
 		"We pay $100 plus $25 for printing.":                    "12500",
 		"Fee: $150 (includes $25 travel)":                       "15000",
 		"I raised the fee from $100 to $130.":                   "13000",
@@ -109,6 +112,9 @@ func TestFee(t *testing.T) {
 
 func TestSigningAddress(t *testing.T) {
 	assertField(t, "address", map[string]string{
+		"Location: 1 Elm St, Waco, TX 76701\nLocation: 2 Oak Ave, Waco, TX 76702":     "",
+		"Meet at 18 Elm St, Kansas City":                                              "18 Elm St, Kansas City",
+		"Location: Old Mill Rd, Waco, TX 76701":                                       "",
 		"Property: 1 Elm St, Waco, TX 76701\nLocation: 2 OAK AVE APT 4 WACO TX 76702": "2 Oak Ave Apt 4 Waco, TX 76702",
 		"Property: 1 Elm St, Waco, TX 76701\nSigning address: same as property":       "1 Elm St, Waco, TX 76701",
 		"Property: 1 Elm St, Waco, TX 76701":                                          "",
@@ -119,6 +125,7 @@ func TestSigningAddress(t *testing.T) {
 
 func TestFileNumber(t *testing.T) {
 	assertField(t, "fileNumber", map[string]string{
+		"File #: 555123\nFile #: 555987":        "",
 		"Order #: 555123\nEscrow #: TX-27-0042": "TX-27-0042",
 		"Loan file 8812345, order 555123":       "555123",
 	})
@@ -126,6 +133,7 @@ func TestFileNumber(t *testing.T) {
 
 func TestCompanyName(t *testing.T) {
 	assertField(t, "companyName", map[string]string{
+		"Nina Castell at Brightline Title gave me your number.": "",
 		"Lender: Northgale Bank\nHired by: Brightline Closings": "Brightline Closings",
 		"LONE OAK TITLE":                     "Lone Oak Title, LLC",
 		"Another one from Amberly for you.":  "Amberly",
@@ -137,11 +145,13 @@ func TestCompanyName(t *testing.T) {
 
 func TestSignerNames(t *testing.T) {
 	assertField(t, "signerNames", map[string]string{
-		"Borrowers: OKAFOR, ADA & EMEKA":                   "[Ada Okafor Emeka Okafor]",
-		"Signers: Tom, Ann and Bob Becker":                 "[Tom Becker Ann Becker Bob Becker]",
-		"Seller: Dr. Tom Becker, Jr., Trustee":             "[Tom Becker Jr.]",
-		"Type: Seller\nBuyer: Mei Lin\nSeller: Amy Good":   "[Amy Good]",
-		"Notary: Dana Reyes\nLoan officer: Trent Majewski": "[]",
+		"Primary borrower: Ada Ngozi\nOkafor Becker":                   "[]",
+		"The buyers are Mei Lin and Tom Becker. Tom signs separately.": "[]",
+		"Borrowers: OKAFOR, ADA & EMEKA":                               "[Ada Okafor Emeka Okafor]",
+		"Signers: Tom, Ann and Bob Becker":                             "[Tom Becker Ann Becker Bob Becker]",
+		"Seller: Dr. Tom Becker, Jr., Trustee":                         "[Tom Becker Jr.]",
+		"Type: Seller\nBuyer: Mei Lin\nSeller: Amy Good":               "[Amy Good]",
+		"Notary: Dana Reyes\nLoan officer: Trent Majewski":             "[]",
 	})
 }
 
@@ -154,6 +164,12 @@ func TestSignerPhone(t *testing.T) {
 		"The borrower is Ada Okafor. If she is late, call me at (512) 555-0100.": "",
 		"Signer: Ada Okafor\nIf Ada has questions, call us at (512) 555-0100.":   "",
 	})
+}
+
+func TestBulkMailIsNotAnOrder(t *testing.T) {
+	fields := parseText(t, "Learn the HELOC signing on Friday at 7 PM.\nLocation: 1 Elm St, Waco, TX 76701\nFee: $79\nUnsubscribe")
+
+	assert.Equal(t, api.ExtractedFields{SignerNames: []string{}}, fields)
 }
 
 func TestTypographyDoesNotChangeTheResult(t *testing.T) {
@@ -183,10 +199,18 @@ func FuzzParseReturnsSchemaValidFields(f *testing.F) {
 	})
 }
 
+func repeatToMaxLength(text string) string {
+	return strings.Repeat(text, parser.MaxTextBytes/len(text)+1)
+}
+
 func BenchmarkParse(b *testing.B) {
 	sample := readSamples(b, "base/dev-08.txt")[0]
 	for name, text := range map[string]string{
-		"long confirmation": sample, "maximum length": strings.Repeat(sample, 12), "only amounts": strings.Repeat("$1 ", 5000),
+		"long confirmation":  sample,
+		"maximum length":     repeatToMaxLength(sample),
+		"only amounts":       repeatToMaxLength("$1 "),
+		"dense sentences":    repeatToMaxLength("Ada Okafor signs 1/22 at 2 PM at 18 Elm St, Waco, TX 76701 for $150.\n"),
+		"only wrapped names": repeatToMaxLength("Borrowers: Tom Becker and Ada\nOkafor\n"),
 	} {
 		b.Run(name, func(b *testing.B) {
 			for b.Loop() {

@@ -11,6 +11,8 @@ const (
 	maskCharacter = '_'
 	// maxContextBytes bounds the text on each side of a value in which its cues are looked up.
 	maxContextBytes = 200
+	// maxPassageBytes bounds a sentence, because masking each of its values copies it.
+	maxPassageBytes = 2000
 	// sectionColumnTolerance is how far a label can be indented from its heading.
 	sectionColumnTolerance = 12
 )
@@ -48,6 +50,9 @@ var (
 )
 
 func newPassage(label label, text string) *passage {
+	if len(text) > maxPassageBytes {
+		text = text[:strings.LastIndexAny(text[:maxPassageBytes], " \n")+1]
+	}
 	if strings.Contains(text, "@") {
 		text = emailPattern.ReplaceAllString(text, "")
 	}

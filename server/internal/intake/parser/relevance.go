@@ -8,7 +8,9 @@ var (
 	signingVocabulary = newPhraseSet(`sign, signs, signed, signing, signings, signer, signers, notary, notaries, settlement,
 		settlements, abstract, notarize, notarized, notarizing, notarization, closing, closings, closer, borrower, borrowers, escrow,
 		title, scanbacks, docs`)
-	fileWords = newPhraseSet(`file, gf`)
+	fileWords       = newPhraseSet(`file, gf`)
+	signerRoles     = newPhraseSet(signerRoleList)
+	bulkMailPhrases = newPhraseSet(`unsubscribe, view in browser, email preferences`)
 	// otherMailOpenings announce mail that a notary receives and that is not an order.
 	otherMailOpenings = newPhraseSet(`upgrade, offer ends,
 		remittance, payment sent, payment received, payment notification, payment confirmation,
@@ -25,6 +27,8 @@ func isOrder(text string, fields api.ExtractedFields) bool {
 	keyFactCount := countTrue(hasSigner, fields.Address != nil, fields.StartsAt != nil, fields.FileNumber != nil)
 	factCount := keyFactCount + countTrue(fields.AppointmentDate != nil, fields.FeeCents != nil, fields.DocType != nil)
 	switch {
+	case fields.FileNumber == nil && bulkMailPhrases.occursIn(text) && !signerRoles.occursIn(text):
+		return false
 	case otherMailOpenings.occursIn(text[:min(len(text), openingByteCount)]):
 		return fields.Address != nil && (hasSigner || fields.FileNumber != nil) && factCount >= 4
 	case fields.DocType != nil || signingVocabulary.occursIn(text):

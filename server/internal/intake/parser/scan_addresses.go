@@ -47,7 +47,6 @@ var (
 		number, no, box, pmb, tower`)
 	// numberedRoadWords precede a number that is a part of the street name, as in "County Road 12" and "W 7460 S".
 	numberedRoadWords = newPhraseSet(directionList, `hwy, highway, route, rte, rt, road, rd, fm, rm, cr, sr, us, loop, interstate, ih`)
-	marketRoads       = newPhraseSet(`farm to, ranch to`)
 	addressParticles  = newPhraseSet(`in, of, the, de, del, la, las, los, el`)
 	addressStopWords  = newPhraseSet(`_, at, is, to, for, on, from, with, and, or, near, by, be, are, was, a, an, my, his, her,
 		their, our, your, you, it, we, i, pages, pgs, miles, mi, minutes, min, hours, signers, signing, docs, refi, heloc`)
@@ -82,12 +81,22 @@ func splitAddressTokens(text string) []addressToken {
 		if text[start] == ' ' {
 			start++
 		}
+		separator := text[previousEnd:start]
+		// A line break between "Apt" and its number is a wrap, not the end of an address part.
+		if separator == "\n" && hasDigit(text[start:end]) && endsWithUnitWord(tokens) {
+			separator = " "
+		}
 		if text[start] != '(' {
-			tokens = append(tokens, addressToken{span{start, end}, text[start:end], text[previousEnd:start]})
+			tokens = append(tokens, addressToken{span{start, end}, text[start:end], separator})
 		}
 		previousEnd = end
 	}
 	return tokens
+}
+
+// endsWithUnitWord is false for "5th Floor", which already has its number.
+func endsWithUnitWord(tokens []addressToken) bool {
+	return len(tokens) > 1 && unitWords.matchesAll(tokens[len(tokens)-1].text) && !ordinalPattern.MatchString(tokens[len(tokens)-2].text)
 }
 
 func (t addressToken) continuesAddress() bool {
@@ -109,7 +118,7 @@ func readAddressAroundState(tokens []addressToken, stateIndex int) (address, boo
 	hasZIP := end < len(tokens) && zipPattern.MatchString(tokens[end].text) && tokens[end].continuesAddress()
 	if hasZIP {
 		end++
-	} else if isCode && state.text != strings.ToUpper(state.text) || !state.startsPart() || hasStateWithin(tokens[end:]) {
+	} else if isCode && state.text != strings.ToUpper(state.text) || !state.startsPart() || continuesCityName(tokens[end:], isCode) {
 		return address{}, false
 	}
 	if start := findHouseNumber(tokens, stateIndex); start >= 0 {
@@ -120,14 +129,14 @@ func readAddressAroundState(tokens []addressToken, stateIndex int) (address, boo
 		start--
 	}
 	isCity := isCityWord(tokens[start].text) || hasZIP && !isCommonWord(tokens[start].text) && !isCommonWord(state.text)
-	// The city alone would be a wrong value for an address whose street could not be read.
-	followsStreet := start > 0 && tokens[start].continuesAddress() &&
-		streetSuffixes.matchesAll(tokens[start-1].text) && isCapitalized(tokens[start-1].text)
-	return buildAddress(tokens[start:end], false, stateIndex-start), isCity && !followsStreet
+	return buildAddress(tokens[start:end], false, stateIndex-start), isCity
 }
 
-// hasStateWithin reports whether a state and ZIP code follow soon, as they do after "Washington" in "Washington, DC 20001".
-func hasStateWithin(tokens []addressToken) bool {
+// continuesCityName reports whether tokens make the state name before them a city: "Kansas City", "Washington, DC 20001".
+func continuesCityName(tokens []addressToken, followsStateCode bool) bool {
+	if !followsStateCode && len(tokens) > 0 && tokens[0].separator == " " && isCityWord(tokens[0].text) {
+		return true
+	}
 	for _, token := range tokens[:min(len(tokens), maxStreetWordCount)] {
 		if !token.continuesAddress() || !isCityWord(token.text) && !stateCodes.matchesAll(token.text) && !hasDigit(token.text) {
 			return false
@@ -158,7 +167,7 @@ func findHouseNumber(tokens []addressToken, stateIndex int) int {
 		switch {
 		case !tokens[index+1].continuesAddress():
 			return numberIndex
-		case isUnit || ordinalPattern.MatchString(token.text) || marketRoads.matchesAll(previousWord+" "+token.text):
+		case isUnit || ordinalPattern.MatchString(token.text):
 		case houseNumberPattern.MatchString(token.text):
 			isWrapped := tokens[index+1].separator == "\n" &&
 				slices.ContainsFunc(tokens[index:stateIndex], func(t addressToken) bool { return streetSuffixes.matchesAll(t.text) })

@@ -106,7 +106,7 @@ func (s *threadSplitter) consumeHeaders(lines []string) int {
 		headers[name] = match[2]
 		lineCount++
 	}
-	if headers["subject"] == "" && (headers["from"] == "" || headers["to"] == "") {
+	if headers["subject"] == "" && (headers["from"] == "" || headers["to"] == "" && headers["date"] == "") {
 		return 0
 	}
 	s.startOlderMessage()

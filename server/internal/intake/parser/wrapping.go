@@ -1,27 +1,88 @@
 package parser
 
-import "strings"
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
 
 const (
 	minWrappedLineLength   = 26
 	minFullWidthLineLength = 65
+	// minWrapCount is above 1 because the longest line of any text looks wrapped.
+	minWrapCount = 3
 )
 
-// measureWrapWidth returns the length at which lines were wrapped, or 0 when no line continues a sentence.
-// The result allows for a proportional font, in which lines of one width differ in length.
-func measureWrapWidth(lines []string) int {
-	maxLength, hasContinuation := 0, false
+// nameRemainderPattern matches a line whose first clause is one word, unless that is a city before its state code.
+var nameRemainderPattern = regexp.MustCompile(`^[\pL'-]+(?:$|[.;]| \(|,$|, (?:\P{Lu}|.\P{Lu}))`)
+
+// lineBreak is two adjacent lines, without their indentation.
+type lineBreak struct{ line, nextLine string }
+
+// measureLineWidth returns the length of the longest line without columns, or 0 when it is too short to have been wrapped.
+func measureLineWidth(lines []string) int {
+	maxLength := 0
 	for _, line := range lines {
-		line = strings.TrimSpace(line)
-		hasContinuation = hasContinuation || startsInLowercase(line)
-		if !strings.Contains(line, "   ") {
+		if line = strings.TrimSpace(line); !strings.Contains(line, "   ") {
 			maxLength = max(maxLength, len(line))
 		}
 	}
-	if !hasContinuation || maxLength < minWrappedLineLength {
+	if maxLength < minWrappedLineLength {
 		return 0
 	}
-	return maxLength - maxLength/16
+	return maxLength
+}
+
+// measureWrapWidth returns the length at which lines were wrapped, or 0 when no line continues a sentence or a name.
+// The result allows for a proportional font, in which lines of one width differ in length.
+func measureWrapWidth(lines []string) int {
+	wraps := findPossibleWraps(lines)
+	continuesSentence := slices.ContainsFunc(lines, func(line string) bool { return startsInLowercase(strings.TrimSpace(line)) })
+	continuesName := len(wraps) >= minWrapCount &&
+		slices.ContainsFunc(wraps, func(b lineBreak) bool { return nameRemainderPattern.MatchString(b.nextLine) && b.maySplitName() })
+	if !continuesSentence && !continuesName {
+		return 0
+	}
+	lineWidth := measureLineWidth(lines)
+	return lineWidth - lineWidth/16
+}
+
+// findPossibleWraps returns the line breaks at which the next word would reach the last eighth of the line width.
+func findPossibleWraps(lines []string) []lineBreak {
+	var wraps []lineBreak
+	lineWidth := measureLineWidth(lines)
+	for index := 1; index < len(lines) && lineWidth > 0; index++ {
+		line, nextLine := strings.TrimSpace(lines[index-1]), strings.TrimSpace(lines[index])
+		nextWord, _, _ := strings.Cut(nextLine, " ")
+		if nextWord != "" && len(line)+len(nextWord) >= lineWidth-lineWidth/8 && !hasColumns(line) && !hasColumns(nextLine) {
+			wraps = append(wraps, lineBreak{line, nextLine})
+		}
+	}
+	return wraps
+}
+
+// maySplitName reports whether the words on both sides of b can belong to one name of a person or a company.
+func (b lineBreak) maySplitName() bool {
+	lastWord := b.line[strings.LastIndexByte(b.line, ' ')+1:]
+	nextWord, _, _ := strings.Cut(b.nextLine, " ")
+	if strings.ContainsAny(lastWord, ".,;:!?)") && !isInitial(lastWord) || !isOrganizationPart(lastWord) || !isOrganizationPart(nextWord) {
+		return false
+	}
+	// The end of a company name, such as "Signing Services", also reads as a label.
+	nextLabel, _ := splitLabel(b.nextLine)
+	return nextLabel.text == "" || organizationWords.matchesAll(nextLabel.text) && !organizationWords.matchesAll(lastWord)
+}
+
+// mayBeTruncated reports whether name starts or ends at one of wraps, where the name as written can continue.
+func mayBeTruncated(name string, wraps []lineBreak) bool {
+	key := ToComparisonKey(name)
+	return slices.ContainsFunc(wraps, func(b lineBreak) bool {
+		return (strings.HasSuffix(ToComparisonKey(b.line), key) || strings.HasPrefix(ToComparisonKey(b.nextLine), key)) && b.maySplitName()
+	})
+}
+
+func hasColumns(line string) bool {
+	return strings.Contains(line, "   ") || strings.ContainsAny(line, "\t|")
 }
 
 // isWrapped reports whether current continues previousLine, the last line of previous.
