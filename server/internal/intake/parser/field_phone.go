@@ -35,6 +35,10 @@ func findSignerPhone(passages []*passage, signerNames []string) string {
 }
 
 func (p *passage) scanPhones() []span {
+	const phoneDigitCount = 10
+	if countDigits(p.masked) < phoneDigitCount {
+		return nil
+	}
 	var phones []span
 	for _, match := range findMatches(phonePattern, p.masked) {
 		isCued := p.label.attribute == phoneAttribute || phoneCues.matchesEndBefore(phoneFillers, p.getTextBefore(match.span))

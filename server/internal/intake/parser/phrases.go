@@ -139,6 +139,14 @@ func hasDigit(text string) bool {
 	return strings.ContainsAny(text, "0123456789")
 }
 
+func countDigits(text string) int {
+	count := 0
+	for _, r := range text {
+		count += countTrue(unicode.IsDigit(r))
+	}
+	return count
+}
+
 func isCapitalized(text string) bool {
 	first, _ := utf8.DecodeRuneInString(text)
 	return unicode.IsUpper(first)

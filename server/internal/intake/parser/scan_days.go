@@ -2,6 +2,7 @@ package parser
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"time"
 )
@@ -37,10 +38,12 @@ const (
 )
 
 var (
-	calendarDayPatterns = []*regexp.Regexp{
+	numericDayPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`\b(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)(?:T|\b)`),
 		regexp.MustCompile(`\b(?P<month>\d\d?)[-/.](?P<day>\d\d?)[-/.](?P<year>20\d\d|\d\d)\b`),
 		regexp.MustCompile(`\b(?P<month>\d\d?)/(?P<day>\d\d?)\b`),
+	}
+	monthNameDayPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of | |-)` + monthExpression + `(?:,? 20|-20|-)(?P<year>\d\d)\b`),
 		regexp.MustCompile(`(?i)\b` + monthExpression + `\.?\s?(?:the )?` + dayExpression + `\b(?:,?\s?(?P<year>20[23]\d)\b)?`),
 	}
@@ -78,8 +81,17 @@ var (
 	nextWeekPhrases  = newPhraseSet(`next week, of next week`)
 )
 
+// scanCalendarDays skips the patterns that cannot match, because they are slow.
 func (p *passage) scanCalendarDays() []dateTime {
-	return p.scanDayPatterns(calendarDayPatterns)
+	var dateTimes []dateTime
+	if strings.ContainsAny(strings.TrimSuffix(p.masked, "."), "-/.") {
+		dateTimes = p.scanDayPatterns(numericDayPatterns)
+	}
+	text := strings.ToLower(p.masked)
+	if slices.ContainsFunc(strings.Fields(monthAbbreviations), func(month string) bool { return strings.Contains(text, month) }) {
+		dateTimes = append(dateTimes, p.scanDayPatterns(monthNameDayPatterns)...)
+	}
+	return dateTimes
 }
 
 func (p *passage) scanDayPatterns(patterns []*regexp.Regexp) []dateTime {
