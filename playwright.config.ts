@@ -40,7 +40,7 @@ export default defineConfig({
     {
       ...serverOptions,
       command: `npx ${buildMetroCommand(ADDRESSES)}`,
-      url: `http://127.0.0.1:${ADDRESSES.previewPort}/dev/main.bundle?platform=web&minify=false&dev=false`,
+      url: ADDRESSES.optimizedBundleUrl,
     },
   ],
 });

@@ -3,7 +3,7 @@ import { createStore, entries, promisifyRequest } from 'idb-keyval';
 import type { RecordStorage, SessionStorage } from '../../src/services/services';
 import { createMemoryStore } from '../memory/memoryStorage';
 
-const SESSION_KEY = 'inkroute.session';
+export const SESSION_KEY = 'inkroute.session';
 
 export const browserSessionStorage: SessionStorage = {
   readSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null'),

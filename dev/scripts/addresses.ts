@@ -3,6 +3,7 @@ export interface Addresses {
   previewPort: string;
   apiUrl: string;
   previewUrl: string;
+  optimizedBundleUrl: string;
 }
 
 /** PORT and PREVIEW_PORT override the defaults. The preview's default port follows that of the API. */
@@ -14,6 +15,7 @@ export function getAddresses(defaultApiPort: number): Addresses {
     previewPort,
     apiUrl: `http://127.0.0.1:${apiPort}`,
     previewUrl: `http://127.0.0.1:${previewPort}/dev/index.html?apiPort=${apiPort}`,
+    optimizedBundleUrl: `http://127.0.0.1:${previewPort}/dev/main.bundle?platform=web&minify=false&dev=false`,
   };
 }
 

@@ -1,5 +1,6 @@
 import { test as base, type BrowserContext, expect } from '@playwright/test';
 
+import { SESSION_KEY } from '../../dev/browser/storage';
 import { signInTestUser, type TestLogin } from '../../dev/demo/testLogin';
 import { toInstant } from '../../src/domain/dates';
 import { buildRateChanges, LATEST_IRS_RATE } from '../../src/domain/mileage/rates';
@@ -44,7 +45,7 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await provide(async ({ session, time } = {}) => {
-      const localStorage = session ? [{ name: 'inkroute.session', value: JSON.stringify(session) }] : [];
+      const localStorage = session ? [{ name: SESSION_KEY, value: JSON.stringify(session) }] : [];
       const origins = [{ origin: new URL(ADDRESSES.previewUrl).origin, localStorage }];
       const context = await browser.newContext({ storageState: { cookies: [], origins } });
       contexts.push(context);
