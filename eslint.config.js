@@ -14,6 +14,7 @@ const PHONE_ONLY_IMPORTS = {
     'react-native-keychain',
     'react-native-maps',
     'react-native-mmkv',
+    'react-native-permissions',
     'react-native-share',
     'react-native-webview',
     '**/services/native/*',

@@ -1,4 +1,4 @@
-import { MINUTE_MS, toInstant } from '../src/domain/dates';
+import { MINUTE_MS, toCalendarDate, toInstant } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
 import { openOrderForm } from './support/flows';
 import type { Phone } from './support/Phone';
@@ -177,10 +177,9 @@ test('the order form shows the distance from home', async ({ account, openPhone 
   await openOrderForm(phone);
 
   await phone.fill('Signing address', '418 Larkspur Dr, Round Rock, TX 78664');
-  await phone.tap(/^Date: /);
-  await phone.tap('Save');
+  await phone.pickDate('Date', toCalendarDate(Date.now()));
   await phone.tap(/^Time: /);
-  await phone.tap('Ok');
+  await phone.tap(/^Set time/);
 
   await phone.expectText('You’re free then · about 23 mi from home');
 });

@@ -50,7 +50,7 @@ test('the form warns of an overlapping appointment', async ({ account, openPhone
 
   await phone.pickDate('Date', today);
   await phone.tap(/^Time: /);
-  await phone.tap('Ok');
+  await phone.tap(/^Set time/);
 
   await phone.expectText('10:00 AM', 'Overlaps your Okafor signing');
 });

@@ -1,3 +1,4 @@
+import { toCalendarDate } from '../../src/domain/dates';
 import { openOrderForm } from '../support/flows';
 import { captureScreen, test } from './capture';
 
@@ -34,10 +35,11 @@ test('the order form', async ({ demoPhone: phone }) => {
   await phone.fill('Signers', 'Priya & Arjun Raman');
   await phone.tap(/^Date: /);
   await captureScreen(phone, 'date-picker');
-  await phone.tap('Save');
+  await phone.tap('Close sheet');
+  await phone.pickDate('Date', toCalendarDate(Date.now()));
   await phone.tap(/^Time: /);
   await captureScreen(phone, 'time-picker');
-  await phone.tap('Ok');
+  await phone.tap(/^Set time/);
   await captureScreen(phone, 'order-form');
   await phone.fill('Fee', '12,50');
   await phone.tap('Save order');

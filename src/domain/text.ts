@@ -1,5 +1,7 @@
 import { formatNumber } from './numbers';
 
+const nameCollator = new Intl.Collator('en-US');
+
 /** Formats as "1 invoice" or "2 invoices". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
@@ -43,4 +45,8 @@ export function getInitials(name: string): string {
     .map(word => [...word][0])
     .join('')
     .toUpperCase();
+}
+
+export function compareByName(a: { name: string }, b: { name: string }): number {
+  return nameCollator.compare(a.name, b.name);
 }

@@ -16,12 +16,12 @@ import { syncScreens } from '../screens/sync/routes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
+/** From iOS 26, a slide anywhere on a screen goes back, which takes over sliders and rows. The edge still does. */
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      screenLayout={renderScreenLayout}
-    >
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {assistantScreens}
       {checkInScreens}

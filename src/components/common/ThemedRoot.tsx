@@ -13,11 +13,8 @@ import { ToastProvider } from './ToastProvider';
 
 /** The icons that Paper's date and time pickers ask for, by their Material Community names. */
 const PAPER_ICONS: Record<string, IconName> = {
-  close: 'close',
   'chevron-left': 'chevron-left',
   'chevron-right': 'chevron-right',
-  'clock-outline': 'schedule',
-  'keyboard-outline': 'keyboard',
   'menu-down': 'arrow-drop-down',
   'menu-up': 'arrow-drop-up',
 };

@@ -1,6 +1,6 @@
 import { parse, parseISO } from 'date-fns';
 import { type ReactElement, useState } from 'react';
-import { DatePickerModal, en, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import {
   formatDate,
@@ -12,10 +12,14 @@ import {
 } from '../../domain/dates';
 import { useToday } from '../../hooks/useNow';
 import type { CalendarDate } from '../../types/records';
+import { Box, Sheet } from '../ui';
 import { PickerField, type PickerFieldProps } from './PickerField';
+import { TimeSheet } from './TimeSheet';
 
 registerTranslation('en', en);
 
+/** Fits a month that spans six weeks. */
+const CALENDAR_HEIGHT = 440;
 const DEFAULT_TIME: TimeOfDay = '10:00';
 /** A day without a daylight-saving change, on which every time of day exists. */
 const REFERENCE_DAY = new Date(2000, 0, 1);
@@ -49,20 +53,18 @@ export function DateField({ value, onChange, ...field }: ValueProps<CalendarDate
         {...field}
       />
       {isOpen && (
-        <DatePickerModal
-          visible
-          locale="en"
-          mode="single"
-          label={field.label}
-          date={parseISO(value ?? today)}
-          inputEnabled={false}
-          allowEditing={false}
-          startYear={2000}
-          endYear={2100}
-          onChange={pickDate}
-          onConfirm={pickDate}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <Sheet title={field.label} background="surface" onClose={() => setIsOpen(false)}>
+          <Box height={CALENDAR_HEIGHT} mx="bleed">
+            <Calendar
+              locale="en"
+              mode="single"
+              date={parseISO(value ?? today)}
+              startYear={2000}
+              endYear={2100}
+              onChange={pickDate}
+            />
+          </Box>
+        </Sheet>
       )}
     </>
   );
@@ -81,17 +83,13 @@ export function TimeField({ value, onChange, ...field }: ValueProps<TimeOfDay>):
         {...field}
       />
       {isOpen && (
-        <TimePickerModal
-          visible
-          locale="en"
-          label={field.label}
-          use24HourClock={false}
-          hours={time.getHours()}
-          minutes={time.getMinutes()}
-          onDismiss={() => setIsOpen(false)}
-          onConfirm={({ hours, minutes }) => {
+        <TimeSheet
+          title={field.label}
+          initialTime={time}
+          onClose={() => setIsOpen(false)}
+          onPick={pickedTime => {
             setIsOpen(false);
-            onChange(toTimeOfDay(new Date(REFERENCE_DAY).setHours(hours, minutes)));
+            onChange(toTimeOfDay(pickedTime));
           }}
         />
       )}

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { Box, IconButton, Row, Text } from '../ui';
+import { Box, IconButton, RevealViewContext, Row, Text } from '../ui';
 
 export interface FieldProps {
   label: string;
@@ -28,11 +29,22 @@ export function Field({ label, error, hint, children }: FieldProps & { children:
   );
 }
 
+/** An error that scrolls into view when it appears. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  return message ? (
-    <Text role="alert" variant="captionStrong" color="danger">
-      {message}
-    </Text>
+  const revealView = useContext(RevealViewContext);
+  const viewRef = useRef<View>(null);
+  const hasError = Boolean(message);
+  useEffect(() => {
+    if (hasError && viewRef.current) {
+      revealView(viewRef.current);
+    }
+  }, [hasError, revealView]);
+  return hasError ? (
+    <View ref={viewRef} collapsable={false}>
+      <Text role="alert" variant="captionStrong" color="danger">
+        {message}
+      </Text>
+    </View>
   ) : null;
 }
 

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type FormikValues, useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import type { z } from 'zod';
 
 import { UserError } from '../../domain/UserError';
 import { useConfirm } from '../common/ConfirmProvider';
 import { useToast } from '../common/ToastProvider';
+import { IsInSheetContext } from '../ui';
 
 /** The props that connect a field component to a form value. */
 export interface FieldBinding<Value> {
@@ -44,6 +45,7 @@ export function useForm<Values extends FormikValues, Output>({
   showsErrorToast = true,
 }: FormOptions<Values, Output>): Form<Values> {
   const { showError } = useToast();
+  const isInSheet = useContext(IsInSheetContext);
   const [firstValues] = useState(initialValues);
   const isSavedRef = useRef(false);
 
@@ -53,11 +55,13 @@ export function useForm<Values extends FormikValues, Output>({
     }
     try {
       const result = schema.safeParse(values);
-      if (!result.success) {
+      if (result.success) {
+        isSavedRef.current = true;
+        await onSubmit(result.data);
+      } else if (!isInSheet) {
+        // In a sheet every field is in sight, and the toast would cover them.
         throw new UserError('Check the fields marked in red.');
       }
-      isSavedRef.current = true;
-      await onSubmit(result.data);
     } catch (error) {
       isSavedRef.current = false;
       if (showsErrorToast) {

@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
 import { Box } from './Box';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -40,15 +41,14 @@ export function Screen({
     <Box flex={1} bg="background" style={frameStyle}>
       <ScreenHeader {...header} />
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <ScreenScrollView
           bottomOffset={footerHeight + spacing.xl}
           contentContainerStyle={contentStyle}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
+
           refreshControl={refreshControl}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ScreenScrollView>
       ) : (
         <Box flex={1}>{children}</Box>
       )}

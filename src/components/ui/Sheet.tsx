@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,19 +10,29 @@ import { IconButton } from './IconButton';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { Text } from './Text';
 
+export const IsInSheetContext = createContext(false);
+
 interface SheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
   /** Fills the screen and leaves the scrolling to children, for a searchable list. */
   isFullHeight?: boolean;
+  /** "surface" suits content without cards, such as a picker. */
+  background?: 'background' | 'surface';
 }
 
 /**
  * A bottom sheet, open while it is mounted. It is drawn inside the app's own view rather than as a native modal,
  * because iOS refuses to present a picker or a share sheet while a native modal is closing.
  */
-export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  isFullHeight,
+  background = 'background',
+}: SheetProps): ReactElement {
   const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   // On iOS, Paper's Modal adds a view that ignores flex, so the sheet needs its height in points.
@@ -40,7 +50,7 @@ export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): R
           aria-label={title}
           height={isFullHeight ? maxHeight : undefined}
           maxHeight={maxHeight}
-          bg="background"
+          bg={background}
           borderTopLeftRadius="sheet"
           borderTopRightRadius="sheet"
           style={{ paddingBottom }}
@@ -51,15 +61,17 @@ export function Sheet({ title, onClose, children, isFullHeight }: SheetProps): R
             </Text>
             <IconButton icon="close" label="Close sheet" variant="muted" onPress={onClose} />
           </Row>
-          {isFullHeight ? (
-            <Box flex={1}>{children}</Box>
-          ) : (
-            <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-              <Box px="l" pb="l" gap="m">
-                {children}
-              </Box>
-            </ScrollView>
-          )}
+          <IsInSheetContext value>
+            {isFullHeight ? (
+              <Box flex={1}>{children}</Box>
+            ) : (
+              <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+                <Box px="l" pb="l" gap="m">
+                  {children}
+                </Box>
+              </ScrollView>
+            )}
+          </IsInSheetContext>
           <KeyboardSpacer bottomInset={paddingBottom} />
         </Box>
       </Modal>

@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, useContext, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, type TouchableOpacityProps } from 'react-native';
 import SwipeButton from 'rn-swipe-button';
 
@@ -20,9 +19,6 @@ interface SlideToConfirmProps {
 /** A slider for an action that must not happen by accident. */
 export function SlideToConfirm({ label, onConfirm, onPress }: SlideToConfirmProps): ReactElement {
   const { colors } = useAppTheme();
-  const navigation = useContext(NavigationContext);
-  // From iOS 26, a slide to the right anywhere on a screen goes back. A slide from the edge still does.
-  useEffect(() => navigation?.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   // SwipeButton keeps the callback of its first render.
   const onConfirmRef = useRef(onConfirm);
   onConfirmRef.current = onConfirm;

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { TONES } from '../../theme/colors';
@@ -55,7 +56,7 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
             </Touchable>
           ))}
       </Box>,
-      <Box key="row" bg="surface">
+      <Box key="row" bg="surface" style={isRevealed && styles.revealedRow}>
         {children}
       </Box>,
     ],
@@ -77,3 +78,6 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
     </Box>
   );
 }
+
+// The touch that slides the row must not also press it.
+const styles = StyleSheet.create({ revealedRow: { pointerEvents: 'box-only' } });

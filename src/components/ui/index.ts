@@ -14,6 +14,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './Screen';
 export * from './ScreenHeader';
+export { RevealViewContext } from './ScreenScrollView';
 export * from './Seal';
 export * from './Section';
 export * from './Sheet';

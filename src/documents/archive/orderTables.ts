@@ -6,6 +6,7 @@ import {
   ORDER_FEE_LABELS,
 } from '../../domain/orders/orderLabels';
 import { ORDER_STATUS_LABELS } from '../../domain/orders/orderStatus';
+import { compareByName } from '../../domain/text';
 import { selectOrderSummaries, selectOrderSummary } from '../../store/selectors/orders';
 import type { RootState } from '../../store/store';
 import type { OrderEventKind } from '../../types/api';
@@ -70,7 +71,7 @@ export function defineOrderTables(
     },
     companies: {
       fileName: 'companies',
-      listRows: () => [...tables.companies.byId.values()].sort((a, b) => a.name.localeCompare(b.name)),
+      listRows: () => [...tables.companies.byId.values()].sort(compareByName),
       columns: {
         Name: row => row.name,
         Kind: row => COMPANY_KIND_LABELS[row.kind],

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { useToast } from '../../components/common';
-import { Banner, ListCard, SwitchRow } from '../../components/ui';
+import { Banner, ListCard, ListRow, SwitchRow } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { updateProfile } from '../../store/actions/profile';
@@ -57,6 +58,13 @@ export function NotificationSettings(): ReactElement {
             onChange={isEnabled => runAction(() => dispatch(updateProfile({ [field]: isEnabled })))}
           />
         ))}
+        {Platform.OS === 'android' && permission === 'granted' && (
+          <ListRow
+            title="Reminders arriving late?"
+            subtitle="Allow Alarms & reminders in your phone’s settings"
+            onPress={() => runAction(() => links.openAppSettings())}
+          />
+        )}
       </ListCard>
     </>
   );

@@ -1,5 +1,5 @@
 import { findLatestOrder } from '../../domain/orders/orderWarnings';
-import { toSearchText } from '../../domain/text';
+import { compareByName, toSearchText } from '../../domain/text';
 import type { Company } from '../../types/api';
 import type { RootState } from '../store';
 import { getChildRows } from '../tables';
@@ -7,11 +7,9 @@ import { cacheByObject } from './cacheByObject';
 import { createAppSelector } from './createAppSelector';
 import { selectProfile } from './profile';
 
-const nameCollator = new Intl.Collator('en-US');
-
 /** Sorted by name. */
 export const selectCompanies = createAppSelector([state => state.tables.companies], companies =>
-  [...companies.byId.values()].sort((a, b) => nameCollator.compare(a.name, b.name)),
+  [...companies.byId.values()].sort(compareByName),
 );
 
 /** Returns the fee of a company's latest order, or else the agent's default fee. */
