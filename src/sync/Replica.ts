@@ -28,6 +28,8 @@ export class Replica {
   private readonly outbox: OutboxQueue;
   private readonly companyAliases: Map<string, string>;
   private readonly publisher: TablePublisher;
+  /** Outlives a failed pull, because the next one skips the rows that are already stored. */
+  private readonly unpublishedKeys: RowKey[] = [];
 
   constructor(
     private readonly storage: AccountStorage,
@@ -148,13 +150,11 @@ export class Replica {
     }
   }
 
-  storePulledRows(records: RecordSet): void {
-    const writtenKeys: RowKey[] = [];
-    try {
-      this.writeNewerRows(records, writtenKeys);
-    } finally {
-      // After a failed write, the next pull skips the rows that were written, so they must be published now.
-      this.publisher.publishRows(writtenKeys);
+  /** Stores one page. The rows are published with the last page, because each publication copies its tables. */
+  storePulledRows(records: RecordSet, hasMore = false): void {
+    this.writeNewerRows(records, this.unpublishedKeys);
+    if (!hasMore) {
+      this.publisher.publishRows(this.unpublishedKeys.splice(0));
     }
   }
 

@@ -70,7 +70,7 @@ export class SyncEngine {
     let pullState = storage.readPullState();
     for (let hasMore = true; hasMore;) {
       const page = await this.receiveReply(api.pullRecords(pullState.cursor));
-      replica.storePulledRows(page.records);
+      replica.storePulledRows(page.records, page.hasMore);
       hasMore = page.hasMore;
       pullState = { cursor: page.cursor, lastSyncedAt: hasMore ? pullState.lastSyncedAt : clock.now() };
       storage.writePullState(pullState);

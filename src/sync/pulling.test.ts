@@ -1,5 +1,5 @@
 import { TestDevice } from '../../dev/testing/TestDevice';
-import { ApiError } from '../services/api';
+import { ApiError, NetworkError } from '../services/api';
 import { changeOrderStatus } from '../store/actions/orders';
 
 const CURSOR_AHEAD = new ApiError(409, { code: 'cursor_ahead', message: '' });
@@ -38,6 +38,21 @@ it('does not move the cursor past a row that it failed to store', async () => {
   await tablet.sync();
 
   expect([tablet.listRows('companies').length, tablet.listRows('orders').length]).toEqual([1, 1]);
+});
+
+it('shows the rows of every page once an interrupted pull finishes', async () => {
+  phone.addOrder();
+  await phone.sync();
+  jest
+    .spyOn(tablet.account.api, 'pullRecords')
+    .mockResolvedValueOnce({ ...phone.server.pullRecords(''), hasMore: true })
+    .mockRejectedValueOnce(new NetworkError());
+  await tablet.sync();
+  expect(tablet.listRows('orders')).toEqual([]);
+
+  await tablet.sync();
+
+  expect(tablet.listRows('orders')).toHaveLength(1);
 });
 
 it('shows a pending change on top of a newly pulled row', async () => {
