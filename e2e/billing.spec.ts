@@ -1,5 +1,5 @@
 import { buildInvoiceLine } from '../dev/testing/rowBuilders';
-import { addCalendarDays, toCalendarDate } from '../src/domain/dates';
+import { addCalendarDays, MINUTE_MS, toCalendarDate } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { addCompany, addInvoice, addOrder } from './support/records';
@@ -97,6 +97,19 @@ test.describe('the invoice of an order', () => {
 
     await phone.expectText('Save invoice · $150.00');
   });
+});
+
+test('a double tap on Create invoice leaves a draft', async ({ account, openPhone }) => {
+  await addOrder(account, await addCompany(account), { status: 'completed' });
+  const phone = await openPhone({ session: account.session, time: Date.now() });
+  await openOrder(phone);
+  const button = phone.getControl('Create invoice · $150.00');
+  await button.hover();
+  await phone.page.clock.pauseAt(Date.now() + MINUTE_MS);
+
+  await button.dblclick();
+
+  await phone.expectText('Draft');
 });
 
 test('a write-off lowers the balance and keeps its reason', async ({ account, openPhone }) => {

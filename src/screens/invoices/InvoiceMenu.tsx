@@ -68,7 +68,7 @@ export function InvoiceMenu({
               onPress: () => navigation.navigate('RecordPayment', { invoiceId }),
             },
             {
-              label: isDraft ? 'Change the email and send' : 'Email it again',
+              label: isDraft ? 'Change the email and send' : 'Email a copy',
               icon: 'send',
               tone: 'info',
               onPress: onEmail,
