@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         key={route.key}
         role="tab"
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(route.name, route.params)}
+        onPress={() => navigation.navigate(route.name, undefined, { merge: true })}
         flex={1}
         minHeight={60}
         alignItems="center"

@@ -22,6 +22,7 @@ interface Toast {
 interface ToastControls {
   showToast(toast: Toast): void;
   showError(error: unknown): void;
+  hideError(): void;
   /** Runs a user action, and shows its error if it throws or rejects. */
   runAction(action: () => unknown): Promise<void>;
 }
@@ -42,7 +43,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         showError(error);
       }
     }
-    return { showToast: setToast, showError, runAction };
+    const hideError = (): void => setToast(current => (current?.isError ? null : current));
+    return { showToast: setToast, showError, hideError, runAction };
   }, []);
 
   useEffect(() => {

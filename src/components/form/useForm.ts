@@ -44,7 +44,7 @@ export function useForm<Values extends FormikValues, Output>({
   onSubmit,
   showsErrorToast = true,
 }: FormOptions<Values, Output>): Form<Values> {
-  const { showError } = useToast();
+  const { showError, hideError } = useToast();
   const isInSheet = useContext(IsInSheetContext);
   const [firstValues] = useState(initialValues);
   const isSavedRef = useRef(false);
@@ -57,6 +57,7 @@ export function useForm<Values extends FormikValues, Output>({
       const result = schema.safeParse(values);
       if (result.success) {
         isSavedRef.current = true;
+        hideError();
         await onSubmit(result.data);
       } else if (!isInSheet) {
         // In a sheet every field is in sight, and the toast would cover them.

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +31,10 @@ interface Cell<Item> {
   item?: Item;
 }
 
+type ListContent<Item> = Pick<FlashListProps<Cell<Item>>, 'keyExtractor' | 'renderItem'> & {
+  data: Cell<Item>[];
+};
+
 /** The list lays out this many cells at first, and as many more each time its end comes near. */
 const CELL_BATCH_SIZE = 60;
 
@@ -46,29 +50,28 @@ export function GroupedList<Item extends object>({
   const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [cellLimit, setCellLimit] = useState(CELL_BATCH_SIZE);
-  const cells = useMemo(() => listCells(groups, cellLimit), [groups, cellLimit]);
+  const content = useMemo(
+    (): ListContent<Item> => ({
+      data: listCells(groups, cellLimit),
+      keyExtractor: ({ group, item }) => (item ? getKey(item) : `title:${group.key}`),
+      renderItem: ({ item: cell }) => renderCell(cell, renderItem),
+    }),
+    [groups, cellLimit, getKey, renderItem],
+  );
+  // Rows render in the background, so that the header answers a tap or a keystroke first.
+  const deferredContent = useDeferredValue(content, { ...content, data: [] });
   return (
     <FlashList
-      data={cells}
-      keyExtractor={({ group, item }) => (item ? getKey(item) : `title:${group.key}`)}
+      {...deferredContent}
       getItemType={({ item }) => (item ? 'row' : 'title')}
-      renderItem={({ item: { group, item } }) =>
-        item ? (
-          <CardSlice isFirst={item === group.items[0]} isLast={item === group.items.at(-1)}>
-            {renderItem(item)}
-          </CardSlice>
-        ) : (
-          <GroupTitle group={group} />
-        )
-      }
-      onEndReached={() => setCellLimit(cells.length + CELL_BATCH_SIZE)}
+      onEndReached={() => setCellLimit(deferredContent.data.length + CELL_BATCH_SIZE)}
       onEndReachedThreshold={2}
       ListHeaderComponent={
         <Box gap="m" pt="xs" pb={header ? 'm' : 'none'}>
           {header}
         </Box>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={content.data.length === 0 ? emptyState : undefined}
       contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: spacing.xxl + insets.bottom }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -92,6 +95,17 @@ function listCells<Item>(groups: readonly ListGroup<Item>[], cellLimit: number):
     items.forEach(item => cells.push({ group, item }));
   }
   return cells;
+}
+
+function renderCell<Item>({ group, item }: Cell<Item>, renderItem: (item: Item) => ReactNode): ReactElement {
+  if (!item) {
+    return <GroupTitle group={group} />;
+  }
+  return (
+    <CardSlice isFirst={item === group.items[0]} isLast={item === group.items.at(-1)}>
+      {renderItem(item)}
+    </CardSlice>
+  );
 }
 
 function GroupTitle({ group }: { group: ListGroup<unknown> }): ReactElement {

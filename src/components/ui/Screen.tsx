@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
 import { Box } from './Box';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -59,13 +60,12 @@ export function Screen({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
             px="l"
             pt="m"
-            gap="s"
             bg="surface"
             borderTopWidth={1}
             borderColor="border"
             style={{ paddingBottom: insets.bottom + spacing.m }}
           >
-            {footer}
+            <DoubleTapGuard>{footer}</DoubleTapGuard>
           </Box>
         </KeyboardStickyView>
       )}

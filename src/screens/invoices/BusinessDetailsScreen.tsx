@@ -4,7 +4,7 @@ import { TextField, useDiscardGuard, useForm } from '../../components/form';
 import { Button, Screen, Text } from '../../components/ui';
 import { businessDetailsSchema } from '../../domain/profile/profileForms';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { editBusinessDetails } from '../../store/actions/invoiceDelivery';
+import { editBusinessDetails } from '../../store/actions/profile';
 import { selectProfile } from '../../store/selectors/profile';
 import type { ScreenProps } from '../../types/navigation';
 

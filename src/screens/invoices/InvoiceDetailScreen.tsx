@@ -10,7 +10,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectInvoiceSummary } from '../../store/selectors/invoices';
 import { selectProfile } from '../../store/selectors/profile';
 import type { ScreenProps } from '../../types/navigation';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { InvoiceBalanceCard } from './InvoiceBalanceCard';
 import { InvoiceLinks, InvoicePayments } from './InvoiceLinks';
 import { InvoiceMenu } from './InvoiceMenu';
@@ -34,7 +33,7 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
   const openPreview = (): void => navigation.navigate('InvoicePreview', { invoiceId });
 
   const draftFooter = isDraft && (
-    <DoubleTapGuard>
+    <>
       <Button
         label={`Send invoice · ${formatMoney(summary.totalCents)}`}
         icon="send"
@@ -47,7 +46,7 @@ export function InvoiceDetailScreen({ navigation, route }: ScreenProps<'InvoiceD
         isDisabled={delivery.isSending}
         onPress={delivery.markSent}
       />
-    </DoubleTapGuard>
+    </>
   );
   // A reminder confirms its address first, because its button replaces "Mark as sent" between the taps of a double tap.
   const openFooter = isInvoiceOpen(summary) && (

@@ -4,7 +4,7 @@ import { buildCompanyValues } from '../../domain/companies/company';
 import { selectOrderSummary } from '../selectors/orders';
 import { selectProfile } from '../selectors/profile';
 import { deleteCompany, saveCompany } from './companies';
-import { editBusinessDetails } from './invoiceDelivery';
+import { editBusinessDetails } from './profile';
 import { invoiceOrder, saveInvoice, voidInvoice } from './invoices';
 import { editOrder } from './orders';
 import { updateProfile } from './profile';

@@ -5,22 +5,11 @@ import { deriveId } from '../../domain/ids';
 import { UserError } from '../../domain/UserError';
 import { NetworkError } from '../../services/api';
 import type { LocalFile } from '../../services/files';
-import type { Profile } from '../../types/api';
-import type { RowValues } from '../../types/records';
 import { selectProfile } from '../selectors/profile';
 import { selectRowSyncStatus } from '../selectors/sync';
 import type { AppThunk } from '../store';
 import { requireInvoice } from './invoices';
 import { requireRow } from './requireRow';
-
-/** Stores the sender's details that invoices print. initialProfile is the row as it was when the form opened. */
-export function editBusinessDetails(
-  initialProfile: Profile,
-  values: Partial<RowValues<'profiles'>>,
-): AppThunk {
-  return (_dispatch, _getState, { replica }) =>
-    replica.commit('Edited your business details', [updateRow('profiles', initialProfile, values)]);
-}
 
 /** Stores where to email an invoice: on the invoice for a private client, and otherwise on its company. */
 export function setRecipientEmail(invoiceId: string, email: string): AppThunk {

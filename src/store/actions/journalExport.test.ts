@@ -93,6 +93,6 @@ it('shows no other entry of the same signing in the PDF of one entry', async () 
 
   await phone.dispatch(shareEntryPdf(phone.listRows('journalEntries')[0]!.id));
 
-  expect(await readSharedText()).toMatch(/Quitclaim Deed[^]*Inkroute gives no legal advice/);
+  expect(await readSharedText()).toMatch(/Inkroute gives no legal advice[^]*Quitclaim Deed/);
   expect(await readSharedText()).not.toMatch(/Name Affidavit|Okafor/);
 });

@@ -20,6 +20,15 @@ export function editProfile(profile: Profile, { defaultFee, ...values }: Profile
     ]);
 }
 
+/** Stores the sender's details that invoices print. initialProfile is the row as it was when the form opened. */
+export function editBusinessDetails(
+  initialProfile: Profile,
+  values: Partial<RowValues<'profiles'>>,
+): AppThunk {
+  return (_dispatch, _getState, { replica }) =>
+    replica.commit('Edited your business details', [updateRow('profiles', initialProfile, values)]);
+}
+
 /** Stores the phone's zone, in which the server resolves "today" and "this month". */
 export function storePhoneTimezone(): AppThunk {
   return updateProfile({ timezone: getPhoneTimezone() });
