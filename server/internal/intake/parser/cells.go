@@ -158,10 +158,20 @@ func splitUnpunctuatedLabel(text string) (label, string) {
 	for wordCount := len(words) - 1; wordCount > 0 && isCapitalized(text); wordCount-- {
 		labelText, value := strings.Join(words[:wordCount], " "), strings.Join(words[wordCount:], " ")
 		parsed, isKnown := parseLabel(labelText)
-		startsCompanyName := wordCount == 1 && organizationWords.matchesAll(labelText) && parsed.attribute != companyAttribute
+		startsCompanyName := wordCount == 1 && organizationWords.matchesAll(labelText) && parsed.attribute != companyAttribute ||
+			wordCount > 1 && isFirstWordOfCompany(words[wordCount-1], value)
 		if isKnown && !startsInLowercase(value) && !isSentenceLike(value) && !startsCompanyName && !strings.Contains(labelText, ",") {
 			return parsed, value
 		}
 	}
 	return label{}, text
+}
+
+// isFirstWordOfCompany reports whether word, such as "Old" or "First", starts a company name that continues in rest.
+func isFirstWordOfCompany(word, rest string) bool {
+	if !isCapitalized(word) || !descriptiveWords.matchesAll(word) || officeWords.matchesAll(word) || partyPattern.MatchString(word) {
+		return false
+	}
+	organizations := findOrganizations(rest)
+	return len(organizations) > 0 && organizations[0].start == 0
 }

@@ -120,7 +120,7 @@ func (p *passage) classifyDateTime(index int) dateTimeRole {
 		return deadlineRole
 	case returnCues.occursAfter(appointmentCues, clause) && !negatedReturns.occursIn(clause),
 		isDeadline && (returnCues.occursIn(p.masked) || handoverPhrases.occursIn(clause)):
-		if incomingDocumentPhrases.occursIn(p.masked) || !isDeadline && current.timeOfDay != nil {
+		if incomingDocumentPhrases.occursIn(p.masked) || billingWords.occursIn(before) || !isDeadline && current.timeOfDay != nil {
 			return unrelatedRole
 		}
 		return deadlineRole
@@ -135,7 +135,8 @@ var (
 	negatedReturns = newPhraseSet(`no scans, no scanbacks, no scan backs, no faxbacks, no fax backs, no sb, with scans,
 		with scanbacks, with sb, incl scans, plus scans`)
 	incomingDocumentPhrases = newPhraseSet(`to you, will be uploaded, will upload, i'll upload, we'll upload, to the signer,
-		to the borrower, get back to, payment, invoice`)
+		to the borrower, get back to`)
+	billingWords    = newPhraseSet(`payment, invoice`)
 	handoverPhrases = newPhraseSet(`i need, we need, i'll need, we'll need, have to have, must have, in hand,
 		bring everything, bring the, bring them, bring it, get them, get it, have them, have it, send me, send us, email me, email us`)
 	withdrawals    = newPhraseSet(`never mind, nevermind, disregard`)

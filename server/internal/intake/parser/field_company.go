@@ -20,19 +20,20 @@ const (
 
 var (
 	hiringPrefixes = newPhraseSet(`assignment from, order from, request from, offer from, signing from, message from,
-		confirmation from, job from, hired by, assigned by, requested by, ordered by, booked by, paid by, you by, bill, invoice,
-		invoice to, invoices to, billed to, working with, thank you for choosing`)
+		confirmation from, job from, closing from, hired by, assigned by, requested by, ordered by, booked by, paid by, you by,
+		bill, invoice, invoice to, invoices to, billed to, working with, thank you for choosing`)
 	hiringSuffixes = newPhraseSet(`has assigned, assigned you, has hired, hired you, has booked, booked you, picked you, has selected,
 		selected you, has confirmed, confirmed you, has sent, sent you, has a signing, has a new, has an order, needs a notary,
 		needs a signing, is requesting, requests, is offering, is looking for, would like, invites you, has invited, has scheduled,
-		will pay, pays you, is paying, engages, here`)
+		will pay, pays you, is paying, engages, thanks you, here`)
 	introductionPrefixes = newPhraseSet(`with, at, from, of, this is, it's`)
 	platformPrefixes     = newPhraseSet(`via, through, powered by, delivered by, using, lender, lender is, loan with, loan from,
 		loan through, financed by, servicer, serviced by, underwritten by, agent for, insured by, branch of`)
 	thirdPartyPrefixes = newPhraseSet(`my lawyer, our lawyer, my attorney, our attorney, his attorney, her attorney, their attorney,
 		their agent, my agent, my realtor, copying, cc'ing`)
-	clientPrefixes = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
-	senderDivider  = regexp.MustCompile(`(?i) via | on behalf of |[(|]| - `)
+	clientPrefixes  = newPhraseSet(`behalf of, client, client is, title is, title company is, title co is, title by, for, to`)
+	attentionLabels = newPhraseSet(`attn, attention, c o`)
+	senderDivider   = regexp.MustCompile(`(?i) via | on behalf of |[(|]| - `)
 )
 
 type companyMention struct {
@@ -61,12 +62,28 @@ func findCompanyName(messages []*message, owner Owner) string {
 	}
 	var best bestCandidate[string]
 	mentions = mentions[:min(len(mentions), maxCompanyMentionCount)]
+	mentions = slices.DeleteFunc(mentions, func(mention companyMention) bool {
+		key := ToCompanyKey(mention.name)
+		return key == "" || key == ToCompanyKey(owner.BusinessName) || containsPerson(mention.name, owner.Name)
+	})
 	for _, mention := range mentions {
-		if key := ToCompanyKey(mention.name); key != "" && key != ToCompanyKey(owner.BusinessName) && !containsPerson(mention.name, owner.Name) {
-			best.consider(rateCompany(mention, mentions))
-		}
+		best.consider(rateCompany(mention, mentions))
+	}
+	if mayBeThirdParty(best, mentions) {
+		return ""
 	}
 	return matchOwnerCompany(restoreCase(best.value), owner)
+}
+
+// mayBeThirdParty reports whether best has no evidence of being the sender, while another of mentions can be the hirer.
+func mayBeThirdParty(best bestCandidate[string], mentions []companyMention) bool {
+	if best.score > namedPartyScore {
+		return best.score < senderCompanyScore && best.getUnambiguousValue(isEitherPrefix) == ""
+	}
+	return slices.ContainsFunc(mentions, func(other companyMention) bool {
+		return other.score != excludedCompanyScore && !lenderWords.occursIn(other.name) && !activityWords.matchesEnd(other.name) &&
+			!isEitherPrefix(best.value, other.name)
+	})
 }
 
 const maxCompanyMentionCount = 40
@@ -107,7 +124,11 @@ func matchOwnerCompany(name string, owner Owner) string {
 func readSenderCompany(m *message) companyMention {
 	name := m.getSenderName()
 	if organizations := findOrganizations(name); len(organizations) > 0 && !platformPrefixes.matchesEnd(name[:organizations[0].start]) {
-		return companyMention{name[organizations[0].start:organizations[0].end], senderCompanyScore}
+		organization := organizations[0]
+		if rest := senderDivider.Split(name[organization.end:], 2)[0]; isUnfinishedName(name[:organization.end], rest) {
+			organization.end += len(strings.TrimRight(getFirstClause(rest), " "))
+		}
+		return companyMention{name[organization.start:organization.end], senderCompanyScore}
 	}
 	if name = strings.TrimSpace(senderDivider.Split(name, 2)[0]); isBrandName(name) || m.hasDomainOf(name) && !isProperName(name) {
 		return companyMention{name, proseMentionScore}
@@ -172,10 +193,13 @@ func scoreCompanyLabel(p *passage) int {
 		return excludedCompanyScore
 	case subject == titleCompanySubject || subject == clientSubject:
 		return namedPartyScore
-	case subject == returnSubject || subject == thirdPartySubject || p.label.attribute == addressAttribute:
+	case subject == returnSubject || subject == thirdPartySubject || p.label.attribute == addressAttribute || attentionLabels.matchesAll(p.label.text):
 		return namedPartyScore - 1
 	case (subject == notarySubject || subject == signerSubject) && isNameValue && applyFirstRule(productRules, p.label.text) == "":
 		return excludedCompanyScore
+	case p.label.attribute == companyAttribute && !labelVocabulary.matchesAll(p.label.text):
+		// A qualified label, such as "Law firm", can name the sender's client.
+		return proseMentionScore
 	case p.label.attribute == companyAttribute && (p.label.text != "from" || !isProperName(p.masked)):
 		return hiringCueScore
 	case p.label.text != "" && !isCommonWord(p.label.text) && !isSentenceLike(p.text):
@@ -195,6 +219,8 @@ func scoreOrganization(p *passage, organization span) int {
 	switch {
 	case platformPrefixes.matchesEnd(before):
 		return excludedCompanyScore
+	case isUnfinishedName(name, after):
+		return 0
 	case hiringPrefixes.matchesEnd(p.label.text+" "+before) || hiringSuffixes.matchesStart(after):
 		return hiringCueScore
 	case startsInLowercase(name) && !isSelfIntroduction(before, after) && !isWordless(before):
@@ -215,6 +241,13 @@ func scoreOrganization(p *passage, organization span) int {
 	default:
 		return proseMentionScore * countTrue(tradeWords.occursIn(name) && !endsWithEmployee(before))
 	}
+}
+
+// isUnfinishedName reports whether name continues in after, as in "Oak Closing Connection" or "Initial Closing Disclosure".
+func isUnfinishedName(name, after string) bool {
+	nextWord := properWordPattern.FindString(after)
+	return activityWords.matchesEnd(name) && !legalSuffixes.matchesEnd(name) && strings.HasPrefix(after, " "+nextWord) &&
+		isTitleCaseNoun(nextWord) && !isCommonWord(nextWord)
 }
 
 // isSelfIntroduction reports whether the text around a company name reads like "this is Bree at" or "Bree at <name>.".

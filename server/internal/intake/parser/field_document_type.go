@@ -30,7 +30,8 @@ var (
 		trust certification, estate plan, estate planning, last will, a will, his will, her will, my will, wills, living will,
 		directive, health care proxy, healthcare proxy, apostille, i 9, jurat, acknowledgment, acknowledgement, quitclaim,
 		quit claim, vehicle title, car title, title transfer, bill of sale, consent, adoption, structured settlement,
-		debt settlement, prenup, prenuptial, guardianship, custody, divorce, sworn statement, passport form, pension, beneficiary`)
+		debt settlement, debt resolution, debt relief, prenup, prenuptial, guardianship, custody, divorce, sworn statement,
+		passport form, pension, beneficiary`)
 	notarizePhrases = newPhraseSet(`notarize, notarized, notarizing, notarization, notarised`)
 	loanPhrases     = newPhraseSet(`loan, lender, borrower, borrowers, mortgage, escrow, closing`)
 	negations       = newPhraseSet(`no, not, isn't, won't, don't, never, without, can't`)

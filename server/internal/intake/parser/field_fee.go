@@ -40,7 +40,7 @@ var (
 		personal check, certified, collect, wire, wired, deposit, earnest, proceeds, payoff, credit limit, line amount, credit line,
 		balance, coverage, insurance, e and o, bond, recording, escrow fee, title fee, settlement fee, origination, appraisal,
 		monthly, closing costs, platform fee, processing fee, technology fee, service charge, owe, owes, unpaid, outstanding,
-		last month, last week, year to date, ytd, subtotal, lifetime`)
+		last month, last week, year to date, ytd, subtotal, lifetime, monthly payment, down payment, first payment`)
 	// conditionCues mark a sentence about what is paid or withheld when the signing goes wrong.
 	conditionCues = newPhraseSet(`cancel, cancels, cancelled, canceled, cancellation, no show, no shows, no sign, non sign, not sign,
 		doesn't sign, refuse, refuses, refusal, adjourned, rescind, rescinds, incomplete, not close, not fund, falls through, error,

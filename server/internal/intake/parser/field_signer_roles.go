@@ -61,12 +61,15 @@ var (
 		no longer signing, signs nothing, non signing, not a signer, not need to sign, doesn't need to sign, separately,
 		separate appointment, already signed, signed already, signed yesterday, signed last, pre signed, elsewhere, another notary,
 		different notary, not with you, not attending, not present, not on the loan, not on title, deceased, passed away,
-		has been removed, info only, reference only`)
+		has been removed, info only, reference only, not attend, won't attend, cannot attend, can't attend, unable to attend,
+		not be present, not be there, won't be there`)
 	selfIntroductions = newPhraseSet(`this is, my name is, i'm, i am, it's, my name's`)
 	// representedPattern matches the words after which a name is an alias, or a person for whom the signer acts.
 	representedPattern = regexp.MustCompile(`(?i)(?:\b(?:fact|poa|aif|attorney|agent|guardian|conservator) (?:for|of)|` +
 		`behalf of|estate of|\b[afn]/?k/?a|known as|\bof the)[ .:]*$`)
-	appositionPattern = regexp.MustCompile(`^,[^,]*,|^ \([^)]*\)`)
+	// jointSigningPattern matches the words after the name of a person who signs together with the writer.
+	jointSigningPattern = regexp.MustCompile(`(?i)^,? and (?:I|me|myself)(?: \w+){0,4} sign(?:ing)?\b`)
+	appositionPattern   = regexp.MustCompile(`^,[^,]*,|^ \([^)]*\)`)
 )
 
 func classifyNameList(p *passage, list nameList, documentType api.DocumentType) nameRole {
@@ -85,7 +88,7 @@ func classifyNameList(p *passage, list nameList, documentType api.DocumentType) 
 		return unrelatedName
 	case attendanceSuffixes.matchesStart(remark) && relativePrefixes.matchesEnd(before) && !signingVocabulary.occursIn(remark):
 		return unrelatedName
-	case isLabelled && p.getSubject() == signerSubject:
+	case isLabelled && p.getSubject() == signerSubject, representativeLabels.matchesEnd(p.label.text) && list.start == 0:
 		return labelledSignerName
 	case isLabelled:
 		return cuedSignerName
@@ -94,7 +97,10 @@ func classifyNameList(p *passage, list nameList, documentType api.DocumentType) 
 	}
 }
 
-var capacities = newPhraseSet(`attorney in fact, as agent, as manager, manager of, managing member, power of attorney`)
+var (
+	capacities           = newPhraseSet(`attorney in fact, as agent, as manager, manager of, managing member, power of attorney`)
+	representativeLabels = newPhraseSet(`as attorney in fact, as poa, as aif, as guardian, as conservator, as executor`)
+)
 
 func classifyProseNameList(p *passage, list nameList, before, remark string) nameRole {
 	hasWeakCue := weakNamePrefixes.matchesEnd(before) || relativePrefixes.matchesEndBefore(nameFillers, before)
@@ -104,7 +110,8 @@ func classifyProseNameList(p *passage, list nameList, before, remark string) nam
 		return cuedSignerName
 	case isTypedInLowercase:
 		return unrelatedName
-	case additionSuffixes.occursIn(remark) || additionPrefixes.occursIn(before) && !thirdPartyRoles.occursIn(remark):
+	case additionSuffixes.occursIn(remark) || additionPrefixes.occursIn(before) && !thirdPartyRoles.occursIn(remark),
+		jointSigningPattern.MatchString(remark):
 		return addedSignerName
 	case thirdPartyRoles.occursIn(remark) && !signerSuffixes.matchesStart(remark) && !hasWeakCue:
 		return unrelatedName

@@ -12,6 +12,8 @@ import (
 var (
 	firstPersonNeeds = newPhraseSet(`i need, i have, i would like, i'd like, i want, i've got, we need, we have, i'm signing,
 		i am signing, i'll be signing, i'm selling, and i, for me, i'm the`)
+	signingVerbs = newPhraseSet(`signs, will sign, will be signing, is signing, are signing, must sign, has to sign, have to sign,
+		needs to sign, need to sign, will need to sign`)
 	spouseAndIPattern = regexp.MustCompile(`\b[Mm]y (?:wife|husband|spouse|partner),? (\p{Lu}\pL+(?: \p{Lu}[\pL'-]+)*),? and I\b`)
 )
 
@@ -38,7 +40,31 @@ func findSignerNames(passages []*passage, documentType api.DocumentType, company
 			break
 		}
 	}
+	if mayOmitSigner(signerNames, passages, documentType, owner) {
+		return []string{}
+	}
 	return signerNames
+}
+
+// mayOmitSigner reports whether passages say that a person who is not in signerNames signs.
+func mayOmitSigner(signerNames []string, passages []*passage, documentType api.DocumentType, owner Owner) bool {
+	isOmitted := func(name string) bool {
+		return !containsPerson(name, owner.Name) &&
+			!slices.ContainsFunc(signerNames, func(listed string) bool { return containsPerson(listed, name) || containsPerson(name, listed) })
+	}
+	for _, p := range passages {
+		if p.message.age > 0 || !signingVerbs.occursIn(p.masked) {
+			continue
+		}
+		for _, list := range findNameLists(prepareNameText(p, owner)) {
+			remark := appositionPattern.ReplaceAllString(getRemark(getFirstLine(p.getTextAfter(list.span))), "")
+			if signingVerbs.matchesStart(remark) && slices.ContainsFunc(list.listFullNames(), isOmitted) &&
+				classifyNameList(p, list, documentType) > senderName {
+				return true
+			}
+		}
+	}
+	return false
 }
 
 // groupNameLists returns the names of each list in passages by role. Only absentName has given names without a surname.

@@ -67,7 +67,7 @@ func Parse(text string, referenceTime time.Time, owner Owner) api.ExtractedField
 		year, month, day := appointment.day.Date()
 		fields.AppointmentDate = &pgtype.Date{Time: time.Date(year, month, day, 0, 0, 0, 0, time.UTC), Valid: true}
 	}
-	if !isOrder(text, fields) {
+	if !isOrder(text, fields, referenceTime) {
 		return api.ExtractedFields{SignerNames: []string{}}
 	}
 	return fields

@@ -69,6 +69,7 @@ func readSamples(t testing.TB, pattern string) []string {
 func TestStartTime(t *testing.T) {
 	assertField(t, "startsAt", map[string]string{
 		"Thanks for the closing on 1/15 at 6 PM. Next one is Friday 5 PM.": "2027-01-22T17:00:00-06:00",
+		"Refi Thu Round Rock at 2pm":                                       "2027-01-21T14:00:00-06:00",
 		"Can you do tomorrow at 2?":                                        "2027-01-21T14:00:00-06:00",
 		"Meet them next Tuesday at 9":                                      "2027-01-26T09:00:00-06:00",
 		"When: 3/16 3:00 PM Eastern":                                       "2027-03-16T14:00:00-05:00",
@@ -135,6 +136,11 @@ func TestCompanyName(t *testing.T) {
 	assertField(t, "companyName", map[string]string{
 		"Nina Castell at Brightline Title gave me your number.": "",
 		"Lender: Northgale Bank\nHired by: Brightline Closings": "Brightline Closings",
+		"Assigned by First Harbor Title":                        "First Harbor Title",
+		"Harbor Closing Connection assigned you a refinance.":   "Harbor Closing Connection",
+		"Initial Closing Disclosure":                            "",
+		"Harbor Notary Link\nLaw firm: Castell Legal Group":     "Harbor Notary Link",
+		"Quillmere, LLC took this order for Brightline Title.":  "",
 		"LONE OAK TITLE":                     "Lone Oak Title, LLC",
 		"Another one from Amberly for you.":  "Amberly",
 		"Lender: Northgale Bank":             "",
@@ -147,6 +153,9 @@ func TestSignerNames(t *testing.T) {
 	assertField(t, "signerNames", map[string]string{
 		"Primary borrower: Ada Ngozi\nOkafor Becker":                   "[]",
 		"The buyers are Mei Lin and Tom Becker. Tom signs separately.": "[]",
+		"Borrowers: Anh Thu Le, Wei Sun":                               "[Anh Thu Le Wei Sun]",
+		"Borrower: Ada Okafor\nNotes: Tom Becker must sign the deed.":  "[]",
+		"Buyer: Tom Becker (will not attend)":                          "[]",
 		"Borrowers: OKAFOR, ADA & EMEKA":                               "[Ada Okafor Emeka Okafor]",
 		"Signers: Tom, Ann and Bob Becker":                             "[Tom Becker Ann Becker Bob Becker]",
 		"Seller: Dr. Tom Becker, Jr., Trustee":                         "[Tom Becker Jr.]",
@@ -168,6 +177,12 @@ func TestSignerPhone(t *testing.T) {
 
 func TestBulkMailIsNotAnOrder(t *testing.T) {
 	fields := parseText(t, "Learn the HELOC signing on Friday at 7 PM.\nLocation: 1 Elm St, Waco, TX 76701\nFee: $79\nUnsubscribe")
+
+	assert.Equal(t, api.ExtractedFields{SignerNames: []string{}}, fields)
+}
+
+func TestPaymentForAPastSigningIsNotAnOrder(t *testing.T) {
+	fields := parseText(t, "Order: 555123\nSigner: Ada Okafor\nSigning date: 1/7/2027 2 PM\nAmount paid: $100")
 
 	assert.Equal(t, api.ExtractedFields{SignerNames: []string{}}, fields)
 }

@@ -1,6 +1,10 @@
 package parser
 
-import "inkroute.app/server/api"
+import (
+	"time"
+
+	"inkroute.app/server/api"
+)
 
 const openingByteCount = 300
 
@@ -19,14 +23,22 @@ var (
 		newsletter, weekly, live class, online course, webinar, seminar, workshop, annual conference, training, register now, renew,
 		renewal, expires soon, will expire, password, verification code, has shipped, was delivered, has been delivered,
 		out for delivery, subscription, coupon, promo, join our, will be closed, holiday hours`)
+	// receiptPhrases describe a payment for past work, or goods that the notary bought.
+	receiptPhrases = newPhraseSet(`remittance, check mailed, check number, was mailed, was issued, was deposited, amount paid,
+		paid on, paid in full, was paid, has been paid, sales tax, subtotal, card ending, estimated delivery,
+		thank you for your order, thank you for your purchase`)
 )
 
 // isOrder reports whether fields are enough evidence that text offers or confirms a signing.
-func isOrder(text string, fields api.ExtractedFields) bool {
+func isOrder(text string, fields api.ExtractedFields, referenceTime time.Time) bool {
 	hasSigner := len(fields.SignerNames) > 0
 	keyFactCount := countTrue(hasSigner, fields.Address != nil, fields.StartsAt != nil, fields.FileNumber != nil)
 	factCount := keyFactCount + countTrue(fields.AppointmentDate != nil, fields.FeeCents != nil, fields.DocType != nil)
+	hasUpcomingAppointment := fields.StartsAt != nil && fields.StartsAt.After(referenceTime) ||
+		fields.AppointmentDate != nil && fields.AppointmentDate.Time.AddDate(0, 0, 1).After(referenceTime)
 	switch {
+	case !hasUpcomingAppointment && fields.Address == nil && receiptPhrases.occursIn(text):
+		return false
 	case fields.FileNumber == nil && bulkMailPhrases.occursIn(text) && !signerRoles.occursIn(text):
 		return false
 	case otherMailOpenings.occursIn(text[:min(len(text), openingByteCount)]):

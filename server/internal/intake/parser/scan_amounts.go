@@ -51,7 +51,9 @@ func (p *passage) isAmount(match patternMatch) bool {
 		isCapitalized(strings.TrimPrefix(after, " ")) && !isCommonWord(tokenPattern.FindString(after)):
 		return false
 	default:
-		return bareAmountPrefixes.matchesEnd(p.getPrefix(match.span)) || bareAmountSuffixes.matchesStart(getFirstClause(after))
+		prefix, suffix := p.getPrefix(match.span), getFirstClause(after)
+		return bareAmountPrefixes.matchesEnd(prefix) || bareAmountSuffixes.matchesStart(suffix) ||
+			acceptancePrefixes.matchesEnd(prefix) && acceptanceSuffixes.matchesStart(suffix)
 	}
 }
 

@@ -144,12 +144,31 @@ func (p *passage) scanInformalDays() []dateTime {
 			continue
 		}
 		daySpan := span{bounds[index][0], bounds[index+wordCount-1][1]}
+		if p.isWeekdayInName(daySpan) {
+			continue
+		}
 		day.isNextWeek = nextWeekPrefixes.matchesEnd(p.getTextBefore(daySpan)) || nextWeekPhrases.matchesStart(p.getTextAfter(daySpan))
 		dateTimes = append(dateTimes, dateTime{span: daySpan, day: &day})
 		p.maskSpan(daySpan)
 		index += wordCount - 1
 	}
 	return dateTimes
+}
+
+// weekdayHomographs are abbreviated weekdays that are also given names or surnames.
+var weekdayHomographs = newPhraseSet(`thu, sun, mon`)
+
+// isWeekdayInName reports whether s is a part of a name, as in "Anh Thu Le" or "Borrower: Wei Sun".
+func (p *passage) isWeekdayInName(s span) bool {
+	if word := p.masked[s.start:s.end]; !weekdayHomographs.matchesAll(word) || !isCapitalized(word) {
+		return false
+	}
+	before, after := strings.TrimSpace(getLastLine(p.getTextBefore(s))), getFirstLine(p.getTextAfter(s))
+	previousWord, nextWord := before[strings.LastIndexByte(before, ' ')+1:], wordPattern.FindString(after)
+	precedesName := strings.HasPrefix(after, " "+nextWord) && isNameWord(nextWord)
+	followsName := isNameWord(previousWord) && !strings.ContainsAny(previousWord, ",.:")
+	return precedesName && (followsName || signerPrefixes.matchesEndBefore(nameFillers, p.getPrefix(s))) ||
+		(precedesName || followsName) && hasSignerLabel(p) && !strings.ContainsRune(getFirstClause(after), maskCharacter)
 }
 
 func parseInformalDay(words []string) (day dayReference, wordCount int) {

@@ -93,6 +93,10 @@ func trimToOrganization(text string, run []span) (organization span, exists bool
 	if end > 0 && end+1 < len(run) && (strings.EqualFold(getWord(end), "of") || getWord(end) == "&") {
 		end = len(run)
 	}
+	// The subject of "Oak Notary Dispatch assigned you" is the whole run.
+	if end > 0 && end == len(run)-1 && isOrganizationPart(getWord(end)) && hiringSuffixes.matchesStart(getFirstLine(text[run[end].end:])) {
+		end = len(run)
+	}
 	for end > start && organizationConnectors.matchesAll(getWord(end-1)) {
 		end--
 	}
