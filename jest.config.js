@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
   '@react-navigation',
-  '@shopify/flash-list',
   '@noble',
   'color',
   'immer',

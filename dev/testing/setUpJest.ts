@@ -1,5 +1,3 @@
-import '@shopify/flash-list/jestSetup';
-
 import { closeTestDevices } from './TestDevice';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { FlatList, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
@@ -31,11 +30,12 @@ interface Cell<Item> {
   item?: Item;
 }
 
-type ListContent<Item> = Pick<FlashListProps<Cell<Item>>, 'keyExtractor' | 'renderItem'> & {
+type ListContent<Item> = Pick<FlatListProps<Cell<Item>>, 'keyExtractor' | 'renderItem'> & {
   data: Cell<Item>[];
 };
 
-/** The list lays out this many cells at first, and as many more each time its end comes near. */
+const RENDERED_SCREEN_COUNT = 5;
+/** The list gets this many cells at first, and as many more each time its end comes near. */
 const CELL_BATCH_SIZE = 60;
 
 /** A virtualized list whose groups are drawn as cards. Items are objects. */
@@ -61,9 +61,10 @@ export function GroupedList<Item extends object>({
   // Rows render in the background, so that the header answers a tap or a keystroke first.
   const deferredContent = useDeferredValue(content, { ...content, data: [] });
   return (
-    <FlashList
+    <FlatList
       {...deferredContent}
-      getItemType={({ item }) => (item ? 'row' : 'title')}
+      windowSize={RENDERED_SCREEN_COUNT}
+      removeClippedSubviews={false}
       onEndReached={() => setCellLimit(deferredContent.data.length + CELL_BATCH_SIZE)}
       onEndReachedThreshold={2}
       ListHeaderComponent={
@@ -73,7 +74,7 @@ export function GroupedList<Item extends object>({
       }
       ListEmptyComponent={content.data.length === 0 ? emptyState : undefined}
       contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: spacing.xxl + insets.bottom }}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
@@ -81,7 +82,7 @@ export function GroupedList<Item extends object>({
   );
 }
 
-/** FlashList computes a layout for every cell it is given, so a keystroke must not hand it thousands. */
+/** Stops at cellLimit, so that a keystroke does not build thousands of cells. */
 function listCells<Item>(groups: readonly ListGroup<Item>[], cellLimit: number): Cell<Item>[] {
   const cells: Cell<Item>[] = [];
   for (const group of groups) {
