@@ -66,7 +66,7 @@ async function seedAndSync(account: TestLogin) {
   const services = createMemoryServices(new MemoryServer());
   const api = { ...services.api, withToken: () => account.api };
   const phone = await Account.open({ ...services, api }, account.session, () => {});
-  await phone.loadJournal();
+  await phone.loadRemainingRecords();
   expect(await phone.syncEngine.synchronize()).toBe(true);
   phone.close();
   return phone.store.getState();

@@ -90,7 +90,7 @@ export class SimulatedDevice {
     this.account = account;
     this.undoStack = [];
     this.recordSavedActions();
-    await account.loadJournal();
+    await account.loadRemainingRecords();
   }
 
   /** An action counts as saved once the store shows it. */

@@ -74,7 +74,7 @@ export class TestDevice {
     await this.services.sessionStorage.writeSession(MEMORY_SESSION);
     this.account = await Account.open(this.services, MEMORY_SESSION, reason => (this.endReason = reason));
     openAccounts.push(this.account);
-    await this.account.loadJournal();
+    await this.account.loadRemainingRecords();
   }
 
   /** Runs one sync pass and its file transfers, and resolves to whether the pass succeeded. */

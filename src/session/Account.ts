@@ -53,7 +53,7 @@ export class Account implements ThunkContext {
     });
   }
 
-  /** Loads the stored records, without the journal and without using the network. */
+  /** Loads the stored records that Today needs, without using the network. */
   static async open(
     services: Services,
     session: Session,
@@ -65,8 +65,8 @@ export class Account implements ThunkContext {
     return account;
   }
 
-  loadJournal(): Promise<void> {
-    return this.replica.loadJournal();
+  loadRemainingRecords(): Promise<void> {
+    return this.replica.loadRemainingRecords();
   }
 
   /** Syncs now, and from now on after each save, live update and connectivity change. */

@@ -53,7 +53,7 @@ export function useSessionLifecycle(services: Services): SessionControls {
       }
       setState({ status: 'signedIn', account });
       account.startAutomaticSync();
-      account.loadJournal().catch(reportStorageFailure);
+      account.loadRemainingRecords().catch(reportStorageFailure);
     } catch {
       reportStorageFailure();
     }

@@ -43,7 +43,7 @@ export class Replica {
     this.publisher = new TablePublisher(storage, this.outbox, dispatch);
   }
 
-  /** Loads everything except the journal. */
+  /** Loads the records that Today needs. */
   loadRecords(): void {
     this.rewriteAliasedEntries();
     this.publisher.publishRecords();
@@ -53,8 +53,8 @@ export class Replica {
     );
   }
 
-  loadJournal(): Promise<void> {
-    return this.publisher.publishJournal(this.signal);
+  loadRemainingRecords(): Promise<void> {
+    return this.publisher.publishRemainingRecords(this.signal);
   }
 
   getOutbox(): readonly OutboxEntry[] {

@@ -7,7 +7,10 @@ import type { RecordType } from '../types/api';
 import type { Row } from '../types/records';
 import { type AccountStorage, JOURNAL_TYPES } from './AccountStorage';
 import type { OutboxQueue } from './OutboxQueue';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
+/** Today shows none of these types, and they are half of the rows outside the journal. */
+const HISTORY_TYPES: readonly RecordType[] = ['orderEvents', 'trips', 'expenses', 'assistantMessages'];
 const JOURNAL_CHUNK_ROW_COUNT = 1000;
 
 export interface RowKey {
@@ -23,15 +26,16 @@ export class TablePublisher {
     private readonly dispatch: Dispatch,
   ) {}
 
-  /** Publishes every row outside the journal store, and every row with a pending change. */
+  /** Publishes the rows that Today needs, and every row with a pending change. */
   publishRecords(): void {
-    const idsByType = this.storage.listRowIds('records');
-    this.dispatch(rowsChanged(RECORD_TYPES.map(type => this.readRows(type, idsByType[type] ?? []))));
+    this.publishTypes(RECORD_TYPES.filter(type => !HISTORY_TYPES.includes(type)));
     this.publishRows(this.outbox.listEntries().flatMap(entry => entry.changeset.changes));
   }
 
-  /** Publishes the journal newest first, yielding to the event loop before each chunk. */
-  async publishJournal(signal: AbortSignal): Promise<void> {
+  /** Publishes HISTORY_TYPES, then the journal newest first, yielding to the event loop before each chunk. */
+  async publishRemainingRecords(signal: AbortSignal): Promise<void> {
+    await yieldToEventLoop();
+    this.publishTypes(HISTORY_TYPES);
     await yieldToEventLoop();
     const idsByType = this.storage.listRowIds('journal');
     for (const type of JOURNAL_TYPES) {
@@ -56,6 +60,11 @@ export class TablePublisher {
     }
   }
 
+  private publishTypes(types: readonly RecordType[]): void {
+    const idsByType = this.storage.listRowIds('records');
+    this.dispatch(rowsChanged(types.map(type => this.readRows(type, idsByType[type] ?? []))));
+  }
+
   private readRows(type: RecordType, ids: string[]): TableUpdate {
     const rowsById = new Map<string, Row | undefined>();
     for (const id of ids) {
@@ -65,8 +74,4 @@ export class TablePublisher {
     }
     return { type, rowsById };
   }
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }

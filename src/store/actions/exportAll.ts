@@ -9,6 +9,7 @@ import { sumBy } from '../../domain/numbers';
 import { ApiError, NetworkError } from '../../services/api';
 import type { LocalFile } from '../../services/files';
 import type { Attachment } from '../../types/api';
+import { yieldToEventLoop } from '../../sync/yieldToEventLoop';
 import { selectExportedAttachments } from '../selectors/exportAll';
 import { selectProfile } from '../selectors/profile';
 import type { AppThunk, RootState, ThunkContext } from '../store';
@@ -141,9 +142,8 @@ async function downloadFile(
   }
 }
 
-/** Lets the screen draw and handle taps. */
 function yieldUnlessAborted(signal: AbortSignal): Promise<unknown> {
-  return waitUnlessAborted(new Promise<void>(resolve => setTimeout(resolve, 0)), signal);
+  return waitUnlessAborted(yieldToEventLoop(), signal);
 }
 
 /** Settles like task, but rejects as soon as signal aborts, without waiting for task. */

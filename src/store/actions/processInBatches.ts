@@ -1,4 +1,5 @@
 import { rejectAfterAbort } from '../../sync/RetryingTask';
+import { yieldToEventLoop } from '../../sync/yieldToEventLoop';
 
 /** Runs processBatch on consecutive batches, and lets the screen respond between them. Rejects once signal aborts. */
 export async function processInBatches<Item>(
@@ -8,7 +9,7 @@ export async function processInBatches<Item>(
   processBatch: (batch: Item[], processedCount: number) => void | Promise<void>,
 ): Promise<void> {
   for (let index = 0; index < items.length; index += batchSize) {
-    await rejectAfterAbort(new Promise<void>(resolve => setTimeout(resolve, 0)), signal);
+    await rejectAfterAbort(yieldToEventLoop(), signal);
     const batch = items.slice(index, index + batchSize);
     await processBatch(batch, index + batch.length);
   }
