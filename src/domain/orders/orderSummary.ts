@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../types/records';
 import { getDayBounds } from '../dates';
 import { type InvoiceSummary, isInvoiceOverdue } from '../invoices/invoiceSummary';
 import { sumBy } from '../numbers';
-import { type DisplayStatus, isOpenOrder } from './orderStatus';
+import { type DisplayStatus, hasDocumentsToReturn, isOpenOrder } from './orderStatus';
 
 /** Something to bill on an order: its signing fee, whose id is the order id, or a trip or print fee. */
 export interface Charge {
@@ -26,6 +26,8 @@ export interface OrderSummary {
   charges: Charge[];
   status: DisplayStatus;
   toInvoiceCents: number;
+  /** True while the signing is ahead, has something to invoice, or has documents to return. */
+  isActive: boolean;
   /** The start time, else the end of the agreed day, else the creation time. */
   sortTime: number;
 }
@@ -45,7 +47,18 @@ export function summarizeOrder(
   const isSettled =
     toInvoiceCents === 0 && invoices.length > 0 && invoices.every(({ status }) => status === 'paid');
   const status = order.status === 'completed' && isSettled ? 'paid' : order.status;
-  return { order, company, fees, invoices, charges, status, toInvoiceCents, sortTime: getSortTime(order) };
+  const isActive = isOpenOrder(order) || toInvoiceCents > 0 || hasDocumentsToReturn(order);
+  return {
+    order,
+    company,
+    fees,
+    invoices,
+    charges,
+    status,
+    toInvoiceCents,
+    isActive,
+    sortTime: getSortTime(order),
+  };
 }
 
 export function isChargeToInvoice(charge: Charge): boolean {

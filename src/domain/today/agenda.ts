@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../types/records';
 import { DAY_MS, getDayBounds, toCalendarDate } from '../dates';
 import { getCheckInTime, hasDocumentsToReturn } from '../orders/orderStatus';
 import type { OrderSummary } from '../orders/orderSummary';
@@ -13,19 +14,19 @@ export interface Agenda {
   documentsToReturn: OrderSummary[];
 }
 
-/** Returns what matters at now. orders are sorted earliest first, and so is each list except the deadlines. */
-export function buildAgenda(orders: readonly OrderSummary[], now: number): Agenda {
-  const { startTime, endTime } = getDayBounds(toCalendarDate(now));
-  const scheduledOrders = orders.filter(({ order }) => order.status === 'scheduled');
+/** Returns what matters at now. The arguments are sorted earliest first, and so is each list except the deadlines. */
+export function buildAgenda(
+  activeOrders: readonly OrderSummary[],
+  todaysOrders: OrderSummary[],
+  now: number,
+): Agenda {
+  const scheduledOrders = activeOrders.filter(({ order }) => order.status === 'scheduled');
   const isCheckInDue = ({ order }: OrderSummary): boolean => now >= (getCheckInTime(order) ?? Infinity);
   return {
     nextSigning: scheduledOrders.find(summary => !isCheckInDue(summary)),
-    todaysOrders: orders.filter(
-      ({ order, sortTime }) =>
-        sortTime >= startTime && sortTime < endTime && (order.startsAt ?? order.appointmentDate) !== null,
-    ),
+    todaysOrders,
     pendingCheckIns: scheduledOrders.filter(isCheckInDue),
-    documentsToReturn: orders
+    documentsToReturn: activeOrders
       .filter(summary => hasDocumentsToReturn(summary.order))
       .filter(
         summary =>
@@ -33,6 +34,14 @@ export function buildAgenda(orders: readonly OrderSummary[], now: number): Agend
       )
       .sort((a, b) => getDueTime(a) - getDueTime(b)),
   };
+}
+
+export function listOrdersOnDate(orders: readonly OrderSummary[], date: CalendarDate): OrderSummary[] {
+  const { startTime, endTime } = getDayBounds(date);
+  return orders.filter(
+    ({ order, sortTime }) =>
+      sortTime >= startTime && sortTime < endTime && (order.startsAt ?? order.appointmentDate) !== null,
+  );
 }
 
 function getDueTime({ order }: OrderSummary): number {

@@ -1,11 +1,12 @@
 import { groupBy } from '../../domain/collections';
+import { toCalendarDate } from '../../domain/dates';
 import { sumBalances } from '../../domain/invoices/invoiceSummary';
 import { sumBy } from '../../domain/numbers';
 import { isOpenOrder } from '../../domain/orders/orderStatus';
 import type { OrderSummary } from '../../domain/orders/orderSummary';
 import { normalizeFileNumber } from '../../domain/orders/orderWarnings';
 import { getBookedCents, type PipelineStage } from '../../domain/orders/pipeline';
-import { buildAgenda } from '../../domain/today/agenda';
+import { buildAgenda, listOrdersOnDate } from '../../domain/today/agenda';
 import type { Order } from '../../types/api';
 import type { RootState } from '../store';
 import { cacheByObject } from './cacheByObject';
@@ -16,16 +17,34 @@ export function selectOrderSummary(state: RootState, orderId: string): OrderSumm
   return state.summaries.orders.get(orderId);
 }
 
-/** Every order, earliest first. */
-export const selectOrderSummaries = createAppSelector([state => state.summaries.orders], orders =>
-  Array.from(orders.values()).sort((a, b) => a.sortTime - b.sortTime),
+function compareSortTimes(a: OrderSummary, b: OrderSummary): number {
+  return a.sortTime - b.sortTime;
+}
+
+const selectUnsortedOrders = createAppSelector([state => state.summaries.orders], orders =>
+  Array.from(orders.values()),
 );
 
-export const selectOpenOrders = createAppSelector([selectOrderSummaries], orders =>
+/** Every order, earliest first. */
+export const selectOrderSummaries = createAppSelector([selectUnsortedOrders], orders =>
+  [...orders].sort(compareSortTimes),
+);
+
+/** The few orders with work left on them, earliest first. Today reads these, so a save does not sort every order. */
+const selectActiveOrders = createAppSelector([selectUnsortedOrders], orders =>
+  orders.filter(summary => summary.isActive).sort(compareSortTimes),
+);
+
+const selectOrdersOfDay = createAppSelector(
+  [selectUnsortedOrders, (_state, now: number) => toCalendarDate(now)],
+  (orders, date) => listOrdersOnDate(orders, date).sort(compareSortTimes),
+);
+
+export const selectOpenOrders = createAppSelector([selectActiveOrders], orders =>
   orders.filter(summary => isOpenOrder(summary.order)),
 );
 
-export const selectOrdersToInvoice = createAppSelector([selectOrderSummaries], orders =>
+export const selectOrdersToInvoice = createAppSelector([selectActiveOrders], orders =>
   orders.filter(summary => summary.toInvoiceCents > 0),
 );
 
@@ -40,7 +59,7 @@ export const selectPipeline = createAppSelector(
 );
 
 export const selectAgenda = createAppSelector(
-  [selectOrderSummaries, (_state, now: number) => now],
+  [selectActiveOrders, selectOrdersOfDay, (_state, now: number) => now],
   buildAgenda,
 );
 

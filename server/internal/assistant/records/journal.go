@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/assistant/period"
 	"inkroute.app/server/internal/assistant/query"
 	"inkroute.app/server/internal/postgres/db"
 )
@@ -71,7 +72,7 @@ func (a *Account) listJournalEntries(ctx context.Context, q query.Query) ([]Reco
 
 // listNotarialFees mirrors computeNotarialFees in the app: the journal fees of an order are capped at its fee and count on its date.
 func (a *Account) listNotarialFees(ctx context.Context, q query.Query) ([]Record, error) {
-	entries, err := a.listJournalEntries(ctx, query.Query{Topic: q.Topic})
+	entries, err := a.listJournalEntries(ctx, query.Query{Topic: q.Topic, Period: q.Period})
 	var found []Record
 	centsByOrder := map[*Order]int64{}
 	for _, entry := range entries {
@@ -92,11 +93,11 @@ func (a *Account) listLatestVersions(ctx context.Context, q query.Query) ([]db.L
 	for attribute := range q.Filters {
 		keys = append(keys, string(attribute))
 	}
-	if q.Topic == query.NotarialFees {
-		keys = append(keys, "feeCents")
-	}
 	params := db.ListAssistantJournalValuesParams{OwnerID: a.Profile.ID, Keys: keys, Seqs: q.Filters[query.EntryNumber], SignerNames: q.Filters[query.Signer]}
-	if !q.Period.From.IsZero() && !q.Period.To.IsZero() {
+	if q.Topic == query.NotarialFees {
+		// These fees count on the date of their order, whenever the act was performed.
+		params.Keys, params.OrderIds = append(keys, "feeCents"), a.listOrderIDs(q.Period)
+	} else if !q.Period.From.IsZero() && !q.Period.To.IsZero() {
 		// The date in a payload is not local, so it can differ by one day.
 		params.FirstDate, params.LastDate = q.Period.From.AddDate(0, 0, -1).Format(time.DateOnly), q.Period.To.AddDate(0, 0, 1).Format(time.DateOnly)
 	}
@@ -111,6 +112,17 @@ func (a *Account) listLatestVersions(ctx context.Context, q query.Query) ([]db.L
 		}
 	}
 	return slices.DeleteFunc(versions, func(row db.ListAssistantJournalValuesRow) bool { return row.Version < latestAmendments[row.EntryID] }), nil
+}
+
+// listOrderIDs returns the orders whose service time is in dates. The slice is never nil.
+func (a *Account) listOrderIDs(dates period.Period) []uuid.UUID {
+	ids := []uuid.UUID{}
+	for id, order := range a.orders {
+		if dates.Contains(order.ServiceTime) {
+			ids = append(ids, id)
+		}
+	}
+	return ids
 }
 
 // GetJournalContent returns the number of an entry and its latest content, which is nil when the payload is unreadable.

@@ -71,6 +71,10 @@ WHERE journal_versions.owner_id = @owner_id AND (version > 1 OR (
     (@seqs::text[] IS NULL OR entry_id IN (
         SELECT entries.id FROM journal_entries AS entries WHERE entries.owner_id = @owner_id AND entries.seq::text = ANY (@seqs::text[])
     ))
+    AND (@order_ids::uuid[] IS NULL OR entry_id IN (
+        SELECT entries.id FROM journal_entries AS entries
+        WHERE entries.owner_id = @owner_id AND (entries.order_id IS NULL OR entries.order_id IN (SELECT unnest(@order_ids::uuid[])))
+    ))
     AND (@signer_names::text[] IS NULL OR split_part(split_part(payload, '"signerName":', 2), '"', 2) = ANY (@signer_names::text[]))
     AND (@last_date::text = '' OR left(split_part(split_part(payload, '"performedAt":', 2), '"', 2), 10) COLLATE "C" BETWEEN @first_date::text AND @last_date::text)
 ));
