@@ -17,7 +17,7 @@ export default defineConfig({
   testIgnore: '**/screenshots/**',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

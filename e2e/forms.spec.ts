@@ -36,3 +36,15 @@ test('an error that is out of sight scrolls into view', async ({ account, openPh
 
   await expect(phone.getText('Choose who hired you')).toBeInViewport();
 });
+
+test('the error toast goes away at the next tap', async ({ account, openPhone }) => {
+  const phone = await openPhone(account);
+  await openOrderForm(phone);
+  await phone.tap('Save order');
+  await phone.expectText('Check the fields marked in red.');
+
+  await phone.tap(/^Company: /);
+
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  expect(await phone.page.getByRole('status').count()).toBe(0);
+});

@@ -1,3 +1,5 @@
+import { configure } from '@testing-library/react-native';
+
 import { closeTestDevices } from './TestDevice';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -7,3 +9,6 @@ jest.mock(
 );
 
 afterEach(closeTestDevices);
+
+// The first render of the app loads React Native's modules, which is slow without a cache.
+configure({ asyncUtilTimeout: 30_000 });

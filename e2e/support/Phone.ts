@@ -70,7 +70,7 @@ export class Phone {
 
   async pickNewCompany(name: string) {
     await this.tap(/^Company: /);
-    await this.fill('Find a company, or type a new one', name);
+    await this.fill('Find or add a company', name);
     await this.tap(/^Add “/);
   }
 

@@ -1,13 +1,10 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { MEMORY_SESSION } from '../../dev/memory/MemoryServer';
 import { TestDevice } from '../../dev/testing/TestDevice';
 import { createId } from '../domain/ids';
 import { invoiceOrder } from '../store/actions/invoices';
-
-// The first render loads most of React Native.
-configure({ asyncUtilTimeout: 30_000 });
 
 let phone: TestDevice;
 beforeEach(async () => {

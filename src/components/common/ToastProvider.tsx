@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { TOUCH_TARGET_SIZE } from '../../theme/theme';
-import { Icon, Row, Text, Touchable } from '../ui';
+import { Box, Icon, Row, Text, Touchable } from '../ui';
 import { describeError } from './describeError';
 
 const SHORT_DURATION_MS = 3000;
@@ -59,6 +59,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  /** An error must not cover what the next touch opens. Returning false leaves the touch to its target. */
+  function hideErrorOnTouch(): boolean {
+    controls.hideError();
+    return false;
+  }
+
   function undoAction(): void {
     setToast(null);
     void controls.runAction(() => toast?.onUndo?.());
@@ -66,7 +72,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={controls}>
-      {children}
+      <Box flex={1} onStartShouldSetResponderCapture={hideErrorOnTouch}>
+        {children}
+      </Box>
       {toast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}

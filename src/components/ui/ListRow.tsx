@@ -46,14 +46,14 @@ export function RowContent({
       {leading}
       <Box flex={1} py="xxs">
         <Row gap="s" alignItems="flex-start">
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2} flex={1}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={2} flex={1} minWidth={0}>
             {title}
           </Text>
           {Boolean(badge) && trailing}
         </Row>
         {Boolean(subtitle || badge) && (
           <Row gap="s">
-            <Text variant="caption" color={subtitleColor} numberOfLines={2} flex={1}>
+            <Text variant="caption" color={subtitleColor} numberOfLines={2} flex={1} minWidth={0}>
               {subtitle}
             </Text>
             {badge}

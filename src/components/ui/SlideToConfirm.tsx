@@ -50,4 +50,7 @@ export function SlideToConfirm({ label, onConfirm, onPress }: SlideToConfirmProp
   );
 }
 
-const styles = StyleSheet.create({ container: { margin: 0 }, title: { fontFamily: FONTS.extraBold } });
+const styles = StyleSheet.create({
+  container: { margin: 0 },
+  title: { fontFamily: FONTS.extraBold, paddingLeft: 40 },
+});

@@ -34,7 +34,7 @@ export function CompanyField({ value, onChange, ...field }: CompanyFieldProps): 
       {isOpen && (
         <SearchSheet
           title="Company"
-          placeholder="Find a company, or type a new one"
+          placeholder="Find or add a company"
           listItems={query => listCompanyChoices(companies, query)}
           getKey={choice => choice.id ?? choice.name}
           renderItem={choice => <CompanyChoiceRow choice={choice} onPress={() => chooseCompany(choice)} />}

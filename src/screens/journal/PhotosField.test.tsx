@@ -1,12 +1,9 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { buildPhotoFile } from '../../../dev/testing/journalActions';
 import { TestDevice } from '../../../dev/testing/TestDevice';
 import { CameraDeniedError } from '../../services/files';
-
-// The first render loads most of React Native.
-configure({ asyncUtilTimeout: 30_000 });
 
 it('offers the library when the camera is denied', async () => {
   const phone = await TestDevice.create();

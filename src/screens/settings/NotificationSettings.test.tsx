@@ -1,4 +1,4 @@
-import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { App } from '../../../App';
@@ -7,9 +7,6 @@ import type { NotificationPermission } from '../../services/services';
 
 const DENIED_TEXT = 'Notifications are off on this phone';
 const UNDETERMINED_TEXT = 'Get reminders on this phone';
-
-// The first render loads most of React Native.
-configure({ asyncUtilTimeout: 30_000 });
 
 async function openSettings(permission: NotificationPermission) {
   const { services } = await TestDevice.create();

@@ -1,13 +1,10 @@
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { App } from '../../../App';
 import { createMemoryServices } from '../../../dev/memory/createMemoryServices';
 import { MemoryServer } from '../../../dev/memory/MemoryServer';
 import { TEST_TIME } from '../../../dev/testing/TestDevice';
-
-// The first render loads most of React Native.
-configure({ asyncUtilTimeout: 30_000 });
 
 it('returns from the code step to the typed email on Android back', async () => {
   render(<App services={createMemoryServices(new MemoryServer(() => TEST_TIME))} />);
