@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../types/records';
-import { DAY_MS, getDayBounds, toCalendarDate } from '../dates';
+import { DAY_MS, getDayBounds } from '../dates';
 import { getCheckInTime, hasDocumentsToReturn } from '../orders/orderStatus';
 import type { OrderSummary } from '../orders/orderSummary';
 
