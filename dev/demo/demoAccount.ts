@@ -102,7 +102,7 @@ function buildDemoCompany(demoCompany: DemoCompany, index: number): { client: Cl
   return { client, change: createRow('companies', client.id, values) };
 }
 
-/** Each company pays on Fridays, with one check for everything that it has got around to. */
+/** Each company pays on Fridays, with one check for the invoices that are about client.daysToPay days old. */
 function buildBillingChanges(order: Order, client: Client, startTime: number, now: number): Change[] {
   const invoiceId = createId();
   const lines = summarizeOrder(order, client, [], []).charges.map(buildChargeLine);
@@ -110,11 +110,11 @@ function buildBillingChanges(order: Order, client: Client, startTime: number, no
     ...buildInvoiceValues(client, lines, startTime),
     sentAt: toInstant(startTime + 2 * HOUR_MS),
   });
-  const payday = nextFriday(addDays(startTime, client.daysToPay - 4));
-  if (payday.getTime() > now) {
+  const paymentDate = nextFriday(addDays(startTime, client.daysToPay - 4));
+  if (paymentDate.getTime() > now) {
     return [invoiceChange];
   }
-  const receivedOn = toCalendarDate(payday);
+  const receivedOn = toCalendarDate(paymentDate);
   const reference = receivedOn.slice(3).replaceAll('-', '');
   const depositId = deriveId(client.id, receivedOn);
   return [

@@ -85,7 +85,7 @@ export function OrderFacts({
         )}
         {(isCompleted || hasDocumentsToReturn(order)) && (
           <ListRow
-            {...describeDocuments(order, today)}
+            {...describeDocumentsRow(order, today)}
             leading={
               <IconTile name="local-shipping" tone={hasDocumentsToReturn(order) ? 'warning' : 'neutral'} />
             }
@@ -106,7 +106,7 @@ function describeAppointment({ startsAt, appointmentDate }: Order, today: Calend
     : formatRelativeDateTime(startsAt, today);
 }
 
-function describeDocuments(order: Order, today: CalendarDate): { title: string; subtitle: string } {
+function describeDocumentsRow(order: Order, today: CalendarDate): { title: string; subtitle: string } {
   const statusLabel = DOCUMENTS_STATUS_LABELS[order.documentsStatus];
   if (hasDocumentsToReturn(order)) {
     const deadline = order.dueBackAt && `Due ${formatDateTimePhrase(order.dueBackAt, today)}`;
