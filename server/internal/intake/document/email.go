@@ -35,7 +35,7 @@ func isEmail(head []byte) bool {
 	})
 }
 
-// readEmail returns the main headers, the body, and the text of the attached PDFs and emails.
+// readEmail returns the main headers, the body, and the text of the attached PDFs, invitations and emails.
 func (r *Reader) readEmail(ctx context.Context, content io.Reader, depth int) (string, error) {
 	envelope, err := enmime.NewParser(enmime.DisableTextConversion(true)).ReadEnvelope(content)
 	if err != nil {
@@ -72,10 +72,10 @@ func (r *Reader) readEmail(ctx context.Context, content io.Reader, depth int) (s
 	return text.String(), nil
 }
 
-// listReadableAttachments returns the smallest attached PDFs and emails, because a confirmation is smaller than a loan package.
+// listReadableAttachments returns the smallest ones, because a confirmation is smaller than a loan package.
 func listReadableAttachments(envelope *enmime.Envelope) []*enmime.Part {
 	attachments := slices.DeleteFunc(slices.Concat(envelope.Attachments, envelope.Inlines, envelope.OtherParts), func(part *enmime.Part) bool {
-		return !mimetype.Detect(part.Content).Is("application/pdf") && !isEmail(part.Content)
+		return !mimetype.EqualsAny(mimetype.Detect(part.Content).String(), "application/pdf", "text/calendar") && !isEmail(part.Content)
 	})
 	slices.SortStableFunc(attachments, func(a, b *enmime.Part) int { return len(a.Content) - len(b.Content) })
 	return attachments[:min(len(attachments), maxAttachmentCount)]

@@ -13,7 +13,10 @@ import (
 
 var (
 	invisibleElements = []string{"head", "style", "script", "template"}
-	lineElements      = []string{"div", "li", "dt", "dd", "tr", "td", "th", "section", "header", "footer", "center", "address"}
+	lineElements      = []string{
+		"div", "li", "dt", "dd", "tr", "td", "th", "section", "header", "footer", "center", "address",
+		"article", "aside", "main", "nav", "form", "fieldset", "legend", "caption", "figure", "figcaption", "details", "summary",
+	}
 	paragraphElements = []string{"p", "table", "ul", "ol", "dl", "blockquote", "pre", "hr", "h1", "h2", "h3", "h4", "h5", "h6"}
 
 	whitespacePattern  = regexp.MustCompile(`[\s\x{a0}]+`)

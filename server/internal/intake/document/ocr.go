@@ -129,7 +129,7 @@ func layOutLine(line recognizedLine, characterWidth int) string {
 		if word.text == "|" && index+1 < len(line) && line[index+1].text[0] >= 'a' && line[index+1].text[0] <= 'z' {
 			word.text = "I"
 		}
-		text += strings.Repeat(" ", spaceCount) + word.text
+		text += strings.Repeat(" ", spaceCount) + repairMisreadWord(word.text)
 	}
 	return text
 }

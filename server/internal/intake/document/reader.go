@@ -1,4 +1,4 @@
-// Package document turns a text file, an email, a PDF or an image into plain text that keeps its columns apart.
+// Package document turns a text file, an email, an invitation, a PDF or an image into plain text that keeps its columns apart.
 package document
 
 import (
@@ -66,6 +66,8 @@ func (r *Reader) readContent(ctx context.Context, content io.Reader, depth int) 
 		return r.readPDF(ctx, buffered)
 	case mimetype.EqualsAny(detectedType.String(), "image/jpeg", "image/png"):
 		return r.readImage(ctx, buffered)
+	case detectedType.Is("text/calendar"):
+		return readCalendar(buffered)
 	case isText(detectedType):
 		return readTextFile(buffered, detectedType)
 	default:

@@ -71,6 +71,44 @@ func TestLoanPackageIsReadOnlyToItsFirstPages(t *testing.T) {
 	assert.NotContains(t, text, "page5 ")
 }
 
+func buildInvitation(startProperty string) []byte {
+	return []byte(strings.Join([]string{
+		"BEGIN:VCALENDAR", "VERSION:2.0", "BEGIN:VEVENT", "UID:1", startProperty, "SUMMARY:Okafor signing",
+		`LOCATION:18 Elm St\, Waco`, "END:VEVENT", "END:VCALENDAR", "",
+	}, "\r\n"))
+}
+
+func TestAttachedInvitationIsRead(t *testing.T) {
+	text := mustReadText(t, buildEmail(t, "See the invitation.", buildInvitation("DTSTART:20270122T200000Z")))
+
+	assert.Contains(t, text, "Okafor signing\n\nStart: January 22, 2027 8:00 PM UTC\nLocation: 18 Elm St, Waco\n")
+}
+
+func TestInvitationStartKeepsItsZone(t *testing.T) {
+	for property, expected := range map[string]string{
+		"DTSTART;TZID=America/Chicago:20270122T140000":       "January 22, 2027 8:00 PM UTC",
+		"DTSTART;TZID=Central Standard Time:20270122T140000": "January 22, 2027 2:00 PM Central Standard Time",
+		"DTSTART:20270122T140000":                            "January 22, 2027 2:00 PM ",
+		"DTSTART;VALUE=DATE:20270122":                        "January 22, 2027",
+	} {
+		t.Run(property, func(t *testing.T) {
+			assert.Contains(t, mustReadText(t, buildInvitation(property)), "Start: "+expected+"\n")
+		})
+	}
+}
+
+func TestFieldsetsOfHTMLAreSeparateLines(t *testing.T) {
+	text := mustReadText(t, []byte("<html><fieldset><legend>Borrower</legend>Ada Okafor</fieldset><fieldset>$80</fieldset></html>"))
+
+	assert.Equal(t, "Borrower\nAda Okafor\n$80", text)
+}
+
+func TestRepairMisreadWordChangesOnlyUnknownWords(t *testing.T) {
+	for text, expected := range map[string]string{"Trevifio,": "Treviño,", "lron": "Iron", "Griffin": "Griffin", "loan": "loan", "Sofia": "Sofia"} {
+		assert.Equal(t, expected, repairMisreadWord(text))
+	}
+}
+
 func TestReadingLeavesNoTemporaryFile(t *testing.T) {
 	temporaryDirectory := t.TempDir()
 	t.Setenv("TMPDIR", temporaryDirectory)

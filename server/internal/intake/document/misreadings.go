@@ -1,0 +1,28 @@
+package document
+
+import (
+	"strings"
+	"unicode"
+
+	"inkroute.app/server/internal/intake/lexicon"
+)
+
+// repairMisreadWord undoes two habits of Tesseract's English model, when the result is a known word and text is not:
+// it reads a capital "I" as "l", and "ñ", which it lacks, as "fi".
+func repairMisreadWord(text string) string {
+	word := strings.ToLower(strings.TrimRightFunc(text, unicode.IsPunct))
+	switch {
+	case len(word) < len("iron") || isKnownWord(word):
+		return text
+	case text[0] == 'l' && isKnownWord("i"+word[1:]):
+		return "I" + text[1:]
+	case strings.Contains(text, "fi") && lexicon.Surnames.Contains(strings.Replace(word, "fi", "n", 1)):
+		return strings.Replace(text, "fi", "ñ", 1)
+	default:
+		return text
+	}
+}
+
+func isKnownWord(word string) bool {
+	return lexicon.OrdinaryWords.Contains(word) || lexicon.GivenNames.Contains(word) || lexicon.Surnames.Contains(word)
+}
