@@ -13,6 +13,7 @@ import (
 	"inkroute.app/server/api"
 	"inkroute.app/server/internal/intake/document"
 	"inkroute.app/server/internal/intake/parser"
+	"inkroute.app/server/internal/intake/ranking"
 	"inkroute.app/server/internal/llm"
 	"inkroute.app/server/internal/postgres/db"
 )
@@ -45,7 +46,7 @@ func (e *Extractor) ExtractFromText(ctx context.Context, ownerID uuid.UUID, text
 	if err != nil {
 		return api.ExtractedFields{}, err
 	}
-	fields := parser.Parse(text, referenceTime, owner)
+	fields := parser.Parse(text, referenceTime, owner, ranking.TrainedModel)
 	if e.languageModel != nil {
 		if err := e.fillBlankFields(ctx, &fields, text, referenceTime); err != nil {
 			e.logger.WarnContext(ctx, "fill blank fields with the language model", "error", err)

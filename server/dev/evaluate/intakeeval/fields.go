@@ -11,13 +11,13 @@ import (
 	"inkroute.app/server/internal/intake/parser"
 )
 
-// fieldValue is empty for a blank field, and has several elements only for the signers.
-type fieldValue []string
+// FieldValue is empty for a blank field, and has several elements only for the signers.
+type FieldValue []string
 
 // UnmarshalJSON accepts null, a string or an array of strings.
-func (v *fieldValue) UnmarshalJSON(encoded []byte) error {
+func (v *FieldValue) UnmarshalJSON(encoded []byte) error {
 	if encoded[0] == '"' {
-		*v = fieldValue{""}
+		*v = FieldValue{""}
 		return json.Unmarshal(encoded, &(*v)[0])
 	}
 	return json.Unmarshal(encoded, (*[]string)(v))
@@ -25,28 +25,28 @@ func (v *fieldValue) UnmarshalJSON(encoded []byte) error {
 
 type scoredField struct {
 	name     string
-	getValue func(api.ExtractedFields) fieldValue
+	getValue func(api.ExtractedFields) FieldValue
 	// toKey returns the form in which two spellings of one value are equal.
 	toKey func(string) string
 }
 
 var scoredFields = []scoredField{
-	{"companyName", func(f api.ExtractedFields) fieldValue { return formatText(f.CompanyName) }, parser.ToCompanyKey},
-	{"fileNumber", func(f api.ExtractedFields) fieldValue { return formatText(f.FileNumber) }, parser.ToComparisonKey},
-	{"signerNames", func(f api.ExtractedFields) fieldValue { return f.SignerNames }, parser.ToComparisonKey},
-	{"address", func(f api.ExtractedFields) fieldValue { return formatText(f.Address) }, parser.ToComparisonKey},
-	{"startsAt", func(f api.ExtractedFields) fieldValue { return formatInstant(f.StartsAt) }, toInstantKey},
-	{"fee", func(f api.ExtractedFields) fieldValue { return formatFee(f.FeeCents) }, toFeeKey},
-	{"docType", func(f api.ExtractedFields) fieldValue { return formatText(f.DocType) }, parser.ToComparisonKey},
-	{"dueBackAt", func(f api.ExtractedFields) fieldValue { return formatInstant(f.DueBackAt) }, toInstantKey},
+	{"companyName", func(f api.ExtractedFields) FieldValue { return formatText(f.CompanyName) }, parser.ToCompanyKey},
+	{"fileNumber", func(f api.ExtractedFields) FieldValue { return formatText(f.FileNumber) }, parser.ToComparisonKey},
+	{"signerNames", func(f api.ExtractedFields) FieldValue { return f.SignerNames }, parser.ToComparisonKey},
+	{"address", func(f api.ExtractedFields) FieldValue { return formatText(f.Address) }, parser.ToComparisonKey},
+	{"startsAt", func(f api.ExtractedFields) FieldValue { return formatInstant(f.StartsAt) }, toInstantKey},
+	{"fee", func(f api.ExtractedFields) FieldValue { return formatFee(f.FeeCents) }, toFeeKey},
+	{"docType", func(f api.ExtractedFields) FieldValue { return formatText(f.DocType) }, parser.ToComparisonKey},
+	{"dueBackAt", func(f api.ExtractedFields) FieldValue { return formatInstant(f.DueBackAt) }, toInstantKey},
 }
 
 // isEqual compares two values as sets.
-func (f scoredField) isEqual(a, b fieldValue) bool {
+func (f scoredField) isEqual(a, b FieldValue) bool {
 	return slices.Equal(f.listKeys(a), f.listKeys(b))
 }
 
-func (f scoredField) listKeys(value fieldValue) []string {
+func (f scoredField) listKeys(value FieldValue) []string {
 	keys := make([]string, len(value))
 	for index, text := range value {
 		keys[index] = f.toKey(text)
@@ -55,25 +55,31 @@ func (f scoredField) listKeys(value fieldValue) []string {
 	return keys
 }
 
-func formatText[Text ~string](text *Text) fieldValue {
+// ListKeys returns the keys that the parser gives the candidates for value, which is a value of the field fieldName.
+func ListKeys(fieldName string, value FieldValue) []string {
+	index := slices.IndexFunc(scoredFields, func(field scoredField) bool { return field.name == fieldName })
+	return scoredFields[index].listKeys(value)
+}
+
+func formatText[Text ~string](text *Text) FieldValue {
 	if text == nil {
 		return nil
 	}
-	return fieldValue{string(*text)}
+	return FieldValue{string(*text)}
 }
 
-func formatInstant(instant *time.Time) fieldValue {
+func formatInstant(instant *time.Time) FieldValue {
 	if instant == nil {
 		return nil
 	}
-	return fieldValue{instant.Format(time.RFC3339)}
+	return FieldValue{instant.Format(time.RFC3339)}
 }
 
-func formatFee(cents *int) fieldValue {
+func formatFee(cents *int) FieldValue {
 	if cents == nil {
 		return nil
 	}
-	return fieldValue{fmt.Sprintf("%d.%02d", *cents/100, *cents%100)}
+	return FieldValue{fmt.Sprintf("%d.%02d", *cents/100, *cents%100)}
 }
 
 func toInstantKey(text string) string {
@@ -81,7 +87,7 @@ func toInstantKey(text string) string {
 	if err != nil {
 		return text
 	}
-	return instant.UTC().String()
+	return parser.ToInstantKey(instant)
 }
 
 func toFeeKey(text string) string {
@@ -89,5 +95,5 @@ func toFeeKey(text string) string {
 	if err != nil {
 		return text
 	}
-	return fmt.Sprintf("%.2f", dollars)
+	return fmt.Sprintf("%.0f", 100*dollars)
 }

@@ -3,58 +3,43 @@ package intakeeval
 
 import (
 	"context"
-	"encoding/json"
-	"errors"
 	"fmt"
 	"io"
-	"os"
 	"path/filepath"
 	"slices"
 	"text/tabwriter"
-	"time"
 
 	"inkroute.app/server/api"
-	"inkroute.app/server/internal/apperror"
-	"inkroute.app/server/internal/intake/document"
-	"inkroute.app/server/internal/intake/parser"
+	"inkroute.app/server/internal/intake/ranking"
 )
-
-// labelledCase is one element of cases.json.
-type labelledCase struct {
-	File          string
-	ReferenceTime time.Time
-	Timezone      string
-	NotaryName    string
-	Expected      map[string]fieldValue
-	Alternatives  map[string][]fieldValue
-}
 
 // tally counts the outcomes of one field. An invented value fills a field that the document does not state.
 type tally struct {
 	right, wrong, blank, invented int
 }
 
-// Evaluate extracts each case in directory/cases.json, and prints every miss and the counts for each field to output.
-// accuracy is the fraction of stated fields that are right.
+// Evaluate scores the trained model on directory/cases.json, as Score does.
 func Evaluate(ctx context.Context, directory string, output io.Writer) (accuracy float64, err error) {
-	cases, err := loadCases(directory)
+	cases, err := LoadCases(ctx, filepath.Join(directory, "cases.json"), output)
 	if err != nil {
 		return 0, err
 	}
-	reader := document.NewReader()
+	results := make([]api.ExtractedFields, len(cases))
+	for index, labelled := range cases {
+		results[index] = labelled.Extract(ranking.TrainedModel)
+	}
+	return Score(cases, results, output)
+}
+
+// Score compares each case with its element of results, and prints every miss and the counts for each field to output.
+// accuracy is the fraction of stated fields that are right.
+func Score(cases []Case, results []api.ExtractedFields, output io.Writer) (accuracy float64, err error) {
 	tallies := make([]tally, len(scoredFields))
 	var total tally
-	for _, labelled := range cases {
-		extracted, err := extractCase(ctx, reader, directory, labelled)
-		var refusal *apperror.Error
-		if errors.As(err, &refusal) {
-			fmt.Fprintf(output, "%s: refused: %v\n", labelled.File, refusal)
-		} else if err != nil {
-			return 0, fmt.Errorf("extract %s: %w", labelled.File, err)
-		}
+	for caseIndex, labelled := range cases {
 		for index, field := range scoredFields {
-			actual, expected := field.getValue(extracted), labelled.Expected[field.name]
-			isAccepted := slices.ContainsFunc(append(labelled.Alternatives[field.name], expected), func(accepted fieldValue) bool {
+			actual, expected := field.getValue(results[caseIndex]), labelled.Expected[field.name]
+			isAccepted := slices.ContainsFunc(append(labelled.Alternatives[field.name], expected), func(accepted FieldValue) bool {
 				return field.isEqual(actual, accepted)
 			})
 			tallies[index].count(actual, expected, isAccepted)
@@ -67,37 +52,7 @@ func Evaluate(ctx context.Context, directory string, output io.Writer) (accuracy
 	return total.getFraction(total.right), printTallies(output, tallies, total)
 }
 
-func loadCases(directory string) ([]labelledCase, error) {
-	path := filepath.Join(directory, "cases.json")
-	encoded, err := os.ReadFile(path)
-	if err != nil {
-		return nil, fmt.Errorf("read cases: %w", err)
-	}
-	var cases []labelledCase
-	if err := json.Unmarshal(encoded, &cases); err != nil {
-		return nil, fmt.Errorf("parse %s: %w", path, err)
-	}
-	return cases, nil
-}
-
-func extractCase(ctx context.Context, reader *document.Reader, directory string, labelled labelledCase) (api.ExtractedFields, error) {
-	zone, err := time.LoadLocation(labelled.Timezone)
-	if err != nil {
-		return api.ExtractedFields{}, err
-	}
-	file, err := os.Open(filepath.Join(directory, labelled.File))
-	if err != nil {
-		return api.ExtractedFields{}, err
-	}
-	defer file.Close()
-	text, err := reader.ReadText(ctx, file)
-	if err != nil {
-		return api.ExtractedFields{}, err
-	}
-	return parser.Parse(text, labelled.ReferenceTime.In(zone), parser.Owner{Name: labelled.NotaryName}), nil
-}
-
-func (t *tally) count(actual, expected fieldValue, isAccepted bool) {
+func (t *tally) count(actual, expected FieldValue, isAccepted bool) {
 	switch {
 	case len(expected) == 0 && isAccepted:
 	case len(expected) == 0:

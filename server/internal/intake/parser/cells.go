@@ -28,12 +28,14 @@ const (
 )
 
 var (
-	columnGapPattern = regexp.MustCompile(`  +`)
+	listMarkerPattern = regexp.MustCompile(`^ *(?:[-+o«»¢]|\d{1,2}[.)]|\([a-z\d]\)) `)
+	boxNumberPattern  = regexp.MustCompile(`  (?:\d{1,2}[.)]|\([a-z\d]\)) `)
+	columnGapPattern  = regexp.MustCompile(`  +`)
 	// looseSpacingPattern matches extra spaces after punctuation, which do not separate columns.
 	looseSpacingPattern = regexp.MustCompile(`([.,!?])  (\S)`)
-	colonPattern        = regexp.MustCompile(`:(?:\D|$)|\D:|=`)
 	// partyPattern matches a word for a party, such as "Employer" or "Lessee", which a name of a chat sender is not.
 	partyPattern       = regexp.MustCompile(`(?i)^\pL{4,}(?:er|or|ee)$`)
+	apartmentWords     = newPhraseSet(`unit, suite, apt`)
 	sentenceConnectors = newPhraseSet(`and, of, at, de, la, van, von, the, am, pm, a m, p m`)
 )
 
@@ -51,14 +53,15 @@ func (c *cell) convertToLabel() {
 func splitRows(lines []string) []row {
 	var rows []row
 	followsBlankLine, previousLine, wrapWidth := false, "", measureWrapWidth(lines)
+	lineWidth := measureLineWidth(lines)
 	for _, line := range lines {
 		if isWordless(line) {
 			followsBlankLine = true
 			continue
 		}
-		line = listMarkerPattern.ReplaceAllStringFunc(line, func(marker string) string { return strings.Repeat(" ", len(marker)) })
+		line = removeListMarkers(line)
 		current := row{cells: splitCells(line), followsBlankLine: followsBlankLine}
-		if len(rows) > 0 && isWrapped(rows[len(rows)-1], previousLine, current, wrapWidth) {
+		if len(rows) > 0 && isWrapped(rows[len(rows)-1], previousLine, current, wrapWidth, lineWidth) {
 			cells := rows[len(rows)-1].cells
 			cells[len(cells)-1].appendWrappedText(current.cells[0].text)
 		} else if len(current.cells) > 0 {
@@ -87,7 +90,10 @@ func splitCells(line string) []*cell {
 		}
 		return cells
 	}
-	line = looseSpacingPattern.ReplaceAllString(line, "$1 $2") + "  "
+	if strings.Contains(line, "  ") {
+		line = looseSpacingPattern.ReplaceAllString(line, "$1 $2")
+	}
+	line += "  "
 	start, startColumn := 0, 0
 	for _, gap := range columnGapPattern.FindAllStringIndex(line, -1) {
 		endColumn := startColumn + utf8.RuneCountInString(line[start:gap[0]])
@@ -126,14 +132,20 @@ func splitAtInlineLabels(text string) []string {
 
 // splitLabel separates the label that text starts with, if any, from its value.
 func splitLabel(text string) (label, string) {
-	if match := colonPattern.FindStringIndex(text); match != nil {
-		colonIndex := match[0] + strings.IndexAny(text[match[0]:], ":=")
+	if colonIndex := findLabelColon(text); colonIndex >= 0 {
 		labelText := text[:colonIndex]
 		if parsed, isKnown := parseLabel(labelText); isKnown || isPlausibleLabel(labelText) {
+			if !isKnown {
+				parsed.source = text[:colonIndex+1]
+			}
 			return parsed, strings.TrimSpace(text[colonIndex+1:])
 		}
 	}
+	if hasDigit(text) && apartmentWords.matchesStart(text) {
+		return label{}, text
+	}
 	if parsed, isKnown := parseLabel(text); isKnown {
+		parsed.source = text
 		return parsed, ""
 	}
 	if labelText, value, hasDash := strings.Cut(text, " - "); hasDash {
@@ -144,23 +156,37 @@ func splitLabel(text string) (label, string) {
 	return splitUnpunctuatedLabel(text)
 }
 
+// findLabelColon returns the index of the first "=" or ":" that is not inside a time, or -1.
+func findLabelColon(text string) int {
+	for index := range len(text) {
+		if text[index] == '=' || text[index] == ':' && countDigits(text[max(0, index-1):min(len(text), index+2)]) < 2 {
+			return index
+		}
+	}
+	return -1
+}
+
 // isPlausibleLabel reports whether text before a colon is a label although some of its words are unknown.
 func isPlausibleLabel(text string) bool {
 	text = parenthesisPattern.ReplaceAllString(text, "")
 	wordCount := len(splitWords(text))
-	return wordCount > 0 && wordCount <= maxUnknownLabelWords && !hasDigit(text) && !strings.ContainsAny(text, ",!?") &&
+	return wordCount > 0 && wordCount <= maxUnknownLabelWords && !hasDigit(text) && !strings.ContainsAny(text, ",!?") && !tomorrowWords.occursIn(text) &&
 		len(findOrganizations(text)) == 0 && !isBrandName(text) && (!isProperName(text) || partyPattern.MatchString(text))
 }
 
 // splitUnpunctuatedLabel reads text such as "Property Address 12 Elm St", which copying from a table produces.
 func splitUnpunctuatedLabel(text string) (label, string) {
 	words := strings.SplitN(text, " ", maxUnknownLabelWords+1)
-	for wordCount := len(words) - 1; wordCount > 0 && isCapitalized(text); wordCount-- {
+	if !isCapitalized(text) || labelVocabulary[repairLabelWord(splitWords(words[0])[0])] == nil {
+		return label{}, text
+	}
+	for wordCount := len(words) - 1; wordCount > 0; wordCount-- {
 		labelText, value := strings.Join(words[:wordCount], " "), strings.Join(words[wordCount:], " ")
 		parsed, isKnown := parseLabel(labelText)
 		startsCompanyName := wordCount == 1 && organizationWords.matchesAll(labelText) && parsed.attribute != companyAttribute ||
 			wordCount > 1 && isFirstWordOfCompany(words[wordCount-1], value)
-		if isKnown && !startsInLowercase(value) && !isSentenceLike(value) && !startsCompanyName && !strings.Contains(labelText, ",") {
+		if isKnown && !startsInLowercase(value) && !isSentenceLike(value) && !startsCompanyName && (!strings.Contains(labelText, ",") || parsed.attribute == addressPartAttribute) {
+			parsed.source = labelText
 			return parsed, value
 		}
 	}
@@ -174,4 +200,14 @@ func isFirstWordOfCompany(word, rest string) bool {
 	}
 	organizations := findOrganizations(rest)
 	return len(organizations) > 0 && organizations[0].start == 0
+}
+
+// removeListMarkers blanks out the bullet of line, and the number of each box of a form.
+func removeListMarkers(line string) string {
+	line = listMarkerPattern.ReplaceAllStringFunc(line, toSpaces)
+	return boxNumberPattern.ReplaceAllStringFunc(line, toSpaces)
+}
+
+func toSpaces(text string) string {
+	return strings.Repeat(" ", utf8.RuneCountInString(text))
 }

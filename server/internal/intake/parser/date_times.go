@@ -11,16 +11,17 @@ type dateTime struct {
 	span
 	day       *dayReference
 	timeOfDay *timeReference
+	// role is set once the passage has its place in a message.
+	role role
 }
 
-type dateTimeRole int
-
+// The roles of a dateTime.
 const (
-	unrelatedRole dateTimeRole = iota
-	appointmentRole
+	unrelatedRole   role = "unrelated"
+	appointmentRole role = "appointment"
 	// supersededRole is a time that the appointment had before a change.
-	supersededRole
-	deadlineRole
+	supersededRole role = "superseded"
+	deadlineRole   role = "deadline"
 )
 
 var (
@@ -80,8 +81,12 @@ func (p *passage) mergeDateTimes(parts []dateTime) []dateTime {
 
 // extendDateTime adds next to current, and reports whether it belongs there.
 func (p *passage) extendDateTime(current *dateTime, next dateTime) bool {
-	gap := splitWords(p.masked[min(current.end, next.start):next.start])
+	gapText := p.masked[min(current.end, next.start):next.start]
+	gap := splitWords(gapText)
 	switch {
+	case strings.Contains(gapText, "\n") && current.timeOfDay != nil && len(gap) == 0 && !strings.Contains(gapText, "-") &&
+		(current.day != nil || next.timeOfDay != nil):
+		return false
 	case next.timeOfDay != nil && current.timeOfDay != nil && len(gap) > 0 && choiceConnectors.coversWords(gap):
 		current.timeOfDay = nil
 	case next.timeOfDay != nil && current.timeOfDay != nil:
@@ -103,7 +108,7 @@ func (p *passage) extendDateTime(current *dateTime, next dateTime) bool {
 }
 
 // classifyDateTime returns what the dateTime at index is the time of.
-func (p *passage) classifyDateTime(index int) dateTimeRole {
+func (p *passage) classifyDateTime(index int) role {
 	current := p.dateTimes[index]
 	before := p.getTextBefore(current.span)
 	clause := getLastStatement(before)
@@ -170,7 +175,7 @@ func (d dateTime) isPast(referenceTime time.Time) bool {
 // resolvePast returns the instant of a dateTime that has a day and is not after referenceTime, such as a timestamp.
 func (d dateTime) resolvePast(referenceTime time.Time) time.Time {
 	day := d.day.resolve(referenceTime, referenceTime)
-	if d.day.kind == weekdayReference {
+	if d.day.kind == weekdayReference && day.After(referenceTime) {
 		day = day.AddDate(0, 0, -daysPerWeek)
 	}
 	if d.timeOfDay == nil {

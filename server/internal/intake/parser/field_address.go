@@ -1,88 +1,72 @@
 package parser
 
 import (
-	"cmp"
+	"math"
 	"slices"
 	"strings"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/intake/ranking"
 )
 
-type addressRole int
-
-// The roles of an address. From uncuedAddress on, a higher role is better evidence of the signing location.
-const (
-	unrelatedAddress addressRole = iota
-	propertyAddress
-	officeAddress
-	uncuedAddress
-	signerAddress
-	probableAddress
-	meetingAddress
-	signingAddress
-	changedAddress
-)
-
-var (
-	addressRolesBySubject = map[subject]addressRole{
-		signingSubject: signingAddress, signerSubject: signerAddress, clientSubject: uncuedAddress, propertySubject: propertyAddress,
-		hirerSubject: officeAddress, titleCompanySubject: officeAddress,
-		lenderSubject: unrelatedAddress, notarySubject: unrelatedAddress, thirdPartySubject: unrelatedAddress, returnSubject: unrelatedAddress,
-	}
-	meetingCues = newPhraseSet(`meet, meeting, sign at, signing at, signs at, signing is at, signing will be, sign in, signing in,
-		go to, come to, come by, head to, be at, held at, take place, takes place, location, signing address, new address,
-		correct address, staying, lives, live at, living at, resides, residence, their home, his home, her home, my home, our home,
-		their house, his house, her house, my house, their apartment, his apartment, her apartment, their place, his place,
-		her place, his office, her office, their office, at work, he's at, she's at, they're at, we're at, i'm at, is at, are at,
-		appointment, appt, attend`)
-	propertyCues = newPhraseSet(`property, property is at, prop, subject, buying, purchasing, selling, sold, refinancing, sale of,
-		purchase of, refinance of, refi of, refi on, heloc on, loan on, closing on, house on, condo on, moved out, rental,
-		collateral, secured by, vacant`)
-	shippingCues = newPhraseSet(`return, returned, ship, shipped, send, sent, mail, mailed, drop, dropped, deliver, delivered,
-		overnight, fedex, ups, back to, due back, originals, remit, invoice, invoices, bill, pick up, pickup, docs go to, package goes to`)
-	companyAddressLabels = newPhraseSet(`company, firm, business, office, our`)
-	footerPhrases        = newPhraseSet(`unsubscribe, privacy, copyright, all rights reserved, powered by, sent through, sent via,
-		sent by, headquarters`)
-	locationPrefixes = newPhraseSet(`at, in, to, address, address is, addr, near`)
-
-	atPropertyPhrases = newPhraseSet(`same as property, same as the property, same as subject, at the property, at property,
-		at subject, at the subject, sign there, signing there, meet there, meet them there, meet her there, meet him there`)
-	sameAddressPhrases = newPhraseSet(`same, property, above, subject, on site`)
-	signerHomePhrases  = newPhraseSet(`home, residence, house, mailing, borrower address, borrowers address, signers address`)
-	atOfficePhrases    = newPhraseSet(`our office, our offices, my office, in office, our conference room, title office,
-		escrow office`)
-)
-
-// findSigningAddress returns where the signing takes place. A newer message overrides an older one only with a clear cue.
-func findSigningAddress(passages []*passage, documentType api.DocumentType, owner Owner) string {
-	var best bestCandidate[string]
-	firstByRole := map[addressRole]string{}
-	bestRole := unrelatedAddress
-	for _, p := range passages {
-		if bestRole >= meetingAddress && p.previous == nil && !p.isSubjectLine {
-			break
-		}
-		for _, candidate := range p.addresses {
-			role := classifyAddress(p, candidate, owner)
-			if candidate.hasStreet {
-				firstByRole[role] = cmp.Or(firstByRole[role], candidate.text)
-				bestRole = max(bestRole, role)
-			}
-			if role >= uncuedAddress {
-				best.consider(candidate.text, 2*int(role)+countTrue(candidate.hasState)+20*countTrue(candidate.hasStreet))
-			}
-		}
-	}
-	if bestRole < meetingAddress {
-		if referenced, isReferenced := resolveAddressReference(passages, firstByRole, documentType); isReferenced {
-			return referenced
-		}
-	}
+// findSigningAddress returns where the signing takes place.
+func (c *confirmation) findSigningAddress(documentType api.DocumentType) string {
+	listed := c.listAddressMentions()
+	mentions, addresses := listed.mentions, listed.values
+	reference := findLocationReference(c.passages)
+	hasAnyStreet := slices.ContainsFunc(addresses, func(a address) bool { return a.hasStreet })
 	// The city alone would be a wrong value for an address whose street could not be read.
-	if bestRole < uncuedAddress && slices.ContainsFunc(passages, hasUnreadStreet) {
+	if !hasAnyStreet && slices.ContainsFunc(c.passages, hasUnreadStreet) {
 		return ""
 	}
-	return best.getUnambiguousValue(isEitherPrefix)
+	candidates := newCandidateList[string]()
+	for index, m := range mentions {
+		found, features := addresses[index], describeMention(m, mentions)
+		features.add("role and reference", string(m.role)+", "+reference)
+		features.add("role and type", string(m.role)+", "+string(documentType))
+		features.addIf(!found.hasStreet, "no street")
+		features.addIf(!found.hasStreet && hasAnyStreet, "another has a street")
+		features.addIf(!found.hasState, "no state")
+		features.addIf(!found.hasState && (streetSuffixes.matchesEnd(found.text) || hasDigit(getLastWord(found.text))), "no city")
+		features.addIf(slices.ContainsFunc(addresses, func(other address) bool {
+			return !other.hasStreet && found.hasStreet && strings.Contains(found.text, other.text)
+		}), "in the city that is named")
+		features.addIf(isPartOfOtherMention(m, mentions), "part of another")
+		features.addCount("distance to appointment", measureAppointmentDistance(m.passage), 4)
+		candidates.add(found.text, m.key, features)
+		candidates.withholdLastIf(m.role == signingAddress &&
+			slices.ContainsFunc(mentions, func(other mention) bool { return other.passage != m.passage && m.isTiedWith(other) }))
+	}
+	return candidates.chooseValue(c.ranker, ranking.Address)
+}
+
+func (c *confirmation) listAddressMentions() mentionList[address] {
+	var listed mentionList[address]
+	for _, p := range c.passages {
+		if len(p.addresses) == 0 || listed.isFull() {
+			continue
+		}
+		for _, reading := range p.listReadings() {
+			for _, found := range reading.addresses {
+				if reading == p || found.hasStreet && !slices.ContainsFunc(p.addresses, func(a address) bool { return a.span == found.span }) {
+					found.text = p.insertDetachedUnit(found)
+					listed.add(mention{found.span, p, ToComparisonKey(found.text), classifyAddress(p, found, c.owner)}, found)
+				}
+			}
+		}
+	}
+	return listed
+}
+
+// measureAppointmentDistance counts the passages from p to the nearest one that can state the time of the appointment.
+func measureAppointmentDistance(p *passage) int {
+	distance := math.MaxInt
+	for _, other := range p.message.passages {
+		if slices.ContainsFunc(other.dateTimes, func(d dateTime) bool { return d.timeOfDay != nil && d.role == appointmentRole }) {
+			distance = min(distance, getDistance(other.index, p.index))
+		}
+	}
+	return distance
 }
 
 // hasUnreadStreet reports whether p has a capitalized street suffix after a name, outside any address.
@@ -96,94 +80,24 @@ func hasUnreadStreet(p *passage) bool {
 	return false
 }
 
-// resolveAddressReference reads a signing location that is given as "same as property", "borrower's home" or "our office".
-// Its second result is false when passages have no such reference.
-func resolveAddressReference(passages []*passage, firstByRole map[addressRole]string, documentType api.DocumentType) (string, bool) {
-	statedAddress := cmp.Or(firstByRole[probableAddress], firstByRole[signerAddress], firstByRole[uncuedAddress])
+// findLocationReference reads a signing location that is given as "same as property", "borrower's home" or "our office".
+func findLocationReference(passages []*passage) string {
 	for _, p := range passages {
 		isLocationLabel := p.getSubject() == signingSubject && p.label.attribute == addressAttribute && len(p.addresses) == 0
 		switch {
 		case isLocationLabel && signerHomePhrases.occursIn(p.masked) && !propertyCues.occursIn(p.masked):
-			// A buyer does not live at the property yet, and a seller may have left it.
-			if documentType == api.DocumentTypePurchase || documentType == api.DocumentTypeSeller {
-				return statedAddress, true
-			}
-			return cmp.Or(statedAddress, firstByRole[propertyAddress]), true
-		case isLocationLabel && sameAddressPhrases.occursIn(p.masked), atPropertyPhrases.occursIn(p.masked) && !negations.occursIn(p.masked):
-			return cmp.Or(firstByRole[propertyAddress], statedAddress), true
-		case atOfficePhrases.occursIn(p.masked) && (isLocationLabel || isOnlyAboutAppointment(strings.ReplaceAll(p.masked, "our office", ""))):
-			return cmp.Or(firstByRole[probableAddress], firstByRole[officeAddress], firstByRole[uncuedAddress]), true
+			return "home"
+		case isLocationLabel && sameAddressPhrases.occursIn(p.masked), atPropertyPhrases.occursInWords(p.words) && !negations.occursIn(p.masked):
+			return "property"
+		case atOfficePhrases.occursInWords(p.words) && (isLocationLabel || isOnlyAboutAppointment(strings.ReplaceAll(p.masked, "our office", ""))):
+			return "office"
 		case isLocationLabel && unsetTimePhrases.occursIn(p.masked):
-			return "", true
+			return "unset"
 		}
 	}
-	return "", false
+	return "none"
 }
 
 func isOnlyAboutAppointment(text string) bool {
 	return appointmentCues.occursIn(text) && !returnCues.occursIn(text) && !unrelatedCues.occursIn(text)
-}
-
-func classifyAddress(p *passage, candidate address, owner Owner) addressRole {
-	before := p.getTextBefore(candidate.span)
-	prefix := p.getPrefix(candidate.span)
-	labelRole, hasLabelRole := addressRolesBySubject[p.getSubject()]
-	hasLabelRole = p.label.subject == returnSubject ||
-		hasLabelRole && !slices.Contains([]attribute{typeAttribute, identifierAttribute, amountAttribute}, p.label.attribute)
-	switch {
-	case p.isSuperseded(candidate.span) || isShippingDestination(before):
-		return unrelatedAddress
-	case propertyCues.occursAfter(meetingCues, getLastStatement(before)) && !atPropertyPhrases.occursIn(before) && labelRole != signingAddress:
-		return propertyAddress
-	case hasLabelRole && !meetingCues.occursIn(before) || labelRole == signingAddress:
-		return labelRole
-	case !p.isSubjectLine && changePhrases.occursIn(getLastLine(prefix)+getFirstClause(p.getTextAfter(candidate.span))):
-		return changedAddress
-	case meetingCues.occursIn(before) && !p.isSubjectLine:
-		return meetingAddress
-	case isOwnerAddress(candidate, owner) || containsPerson(getFirstClause(getLineAbove(p, candidate.span)), owner.Name):
-		return unrelatedAddress
-	case p.isSubjectLine && candidate.hasStreet:
-		return propertyAddress
-	case p.isInSignature || companyAddressLabels.occursIn(p.label.text) ||
-		footerPhrases.occursIn(before) || footerPhrases.matchesStart(p.getTextAfter(candidate.span)):
-		return officeAddress
-	case p.label.attribute == addressAttribute || p.label.attribute == addressPartAttribute:
-		if precedingRole, exists := addressRolesBySubject[p.precedingSubject]; exists && precedingRole < uncuedAddress {
-			return uncuedAddress
-		}
-		return probableAddress
-	case locationPrefixes.matchesEnd(before) || len(p.dateTimes) > 0 && isSentenceLike(getLastLine(before)):
-		return probableAddress
-	case isInLetterhead(p, candidate):
-		return officeAddress
-	default:
-		return uncuedAddress
-	}
-}
-
-func isShippingDestination(before string) bool {
-	hasPreposition := locationPrefixes.occursAfter(shippingCues, before) || strings.Contains(before, ":") || shippingCues.matchesEnd(before)
-	return hasPreposition && shippingCues.occursAfter(meetingCues, before) && shippingCues.occursAfter(appointmentCues, before)
-}
-
-func isOwnerAddress(candidate address, owner Owner) bool {
-	street := ToComparisonKey(getFirstClause(candidate.text))
-	return slices.ContainsFunc(owner.Addresses, func(text string) bool { return strings.HasPrefix(ToComparisonKey(text), street) })
-}
-
-// isInLetterhead reports whether candidate directly follows the name of a company or a job title.
-func isInLetterhead(p *passage, candidate address) bool {
-	line := getLineAbove(p, candidate.span)
-	organizations := findOrganizations(line)
-	return !isSentenceLike(line) && len(organizations) > 0 && isWordless(line[organizations[len(organizations)-1].end:]) || jobTitles.matchesEnd(line)
-}
-
-// getLineAbove returns the words before s on its line, or else the nearest line above that has words.
-func getLineAbove(p *passage, s span) string {
-	text := p.getTextBefore(s)
-	if p.previous != nil && p.label.text == "" {
-		text = p.previous.masked + "\n" + text
-	}
-	return getLastLine(strings.TrimRight(text, " \n,-"))
 }

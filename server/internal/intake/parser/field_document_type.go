@@ -3,9 +3,11 @@ package parser
 import (
 	"cmp"
 	"regexp"
+	"slices"
 	"strings"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/intake/ranking"
 )
 
 var (
@@ -41,41 +43,83 @@ var (
 	misleadingTypeWords = newPhraseSet(`not, isn't, instead, rather, purchase, reverse, modification`)
 )
 
-// findDocumentType prefers a labelled type, then a named product, then the role of the signers, then a general document.
-func findDocumentType(passages []*passage) api.DocumentType {
-	var product bestCandidate[api.DocumentType]
-	var signerLabels, texts []string
-	for _, p := range passages {
-		isCompanyValue := p.label.attribute != typeAttribute &&
-			(p.label.subject == lenderSubject && len(findOrganizations(p.masked)) > 0 || p.label.subject == thirdPartySubject)
-		text := removeMisleadingTypes(p.label.text + " " + p.masked)
-		if isCompanyValue || absencePhrases.occursIn(p.label.text+" "+p.masked) && (p.label.text != "" || applyFirstRule(productRules, text) == "") {
-			continue
-		}
-		if documentType := classifyDocumentType(p.masked); p.label.attribute == typeAttribute && documentType != "" {
-			product.consider(documentType, 3)
-		} else if documentType := applyFirstRule(productRules, text); documentType != "" {
-			product.consider(documentType, 2-countTrue(conditionalOpeners.matchesStart(text)))
-		}
-		if p.getSubject() == signerSubject {
-			signerLabels = append(signerLabels, p.label.text)
-		}
-		texts = append(texts, text)
+// findDocumentType weighs a labelled type, a named product, the role of the signers and a general document against each other.
+func (c *confirmation) findDocumentType() api.DocumentType {
+	evidence := map[api.DocumentType]featureList{}
+	for _, p := range c.passages {
+		collectTypeEvidence(p, evidence)
 	}
-	labelledSide := classifySide(strings.Join(signerLabels, " "))
-	switch {
-	case product.value == api.DocumentTypePurchase && labelledSide == api.DocumentTypeSeller && !buyerPhrases.occursIn(strings.Join(signerLabels, " ")):
-		return labelledSide
-	case product.value != "":
-		return product.getUnambiguousValue(func(a, b api.DocumentType) bool { return a == b })
-	case labelledSide != "":
-		return labelledSide
-	default:
-		return inferDocumentType(strings.Join(texts, " _ "))
+	candidates := newCandidateList[api.DocumentType]()
+	for _, documentType := range documentTypes {
+		features := append(featureList{"type=" + string(documentType)}, evidence[documentType]...)
+		features.addIf(len(evidence[documentType]) == 0, "no evidence")
+		features.addIf(len(evidence[documentType]) > 0 && len(evidence) == 1, "only type")
+		for otherType, otherEvidence := range evidence {
+			if otherType != documentType {
+				features.addPrefixed("competitor", otherEvidence)
+				features.add("type and competitor", string(documentType+", "+otherType))
+			}
+		}
+		// Any kind of paper can be a general document, so its evidence is the whole wording.
+		if documentType == api.DocumentTypeGeneral {
+			for _, word := range takeFirst(c.words, 2*openingWordCount) {
+				features.addIf(!hasDigit(word), "word="+word)
+			}
+		}
+		candidates.add(documentType, ToComparisonKey(string(documentType)), features)
+	}
+	return candidates.chooseValue(c.ranker, ranking.DocumentType)
+}
+
+// collectTypeEvidence adds the features of each type that p mentions to evidence.
+func collectTypeEvidence(p *passage, evidence map[api.DocumentType]featureList) {
+	for _, group := range typeRuleGroups {
+		for _, rule := range group.rules {
+			start, end := rule.phrases.findFirstRange(p.words)
+			if end == 0 {
+				continue
+			}
+			text := removeMisleadingTypes(p.label.text + " " + p.masked)
+			features := featureList{"stated", "phrase=" + strings.Join(p.words[start:end], " ")}
+			features.add("label kind", string(p.label.subject)+"/"+string(p.label.attribute))
+			features.addIf(len(evidence) == 0, "first")
+			features.addIf(len(evidence[rule.value]) > 0, "repeated")
+			features.addIf(p.isSubjectLine, "in subject line")
+			features.addIf(p.message.isReply, "in reply")
+			features.addIf(classifyDocumentType(text) != rule.value, "outranked in passage")
+			features.addIf(conditionalOpeners.matchesStart(text), "conditional")
+			collected := evidence[rule.value]
+			tokens := p.getTokens()
+			if index := slices.Index(listTokenWords(tokens), p.words[start]); index >= 0 {
+				collected.addWords("before", takeLast(tokens[:index], nearTokenCount))
+				collected.addWords("after", takeFirst(tokens[index+1:], 2*nearTokenCount))
+			}
+			if !rule.phrases.occursIn(text) || absencePhrases.occursInWords(p.words) {
+				collected.addPrefixed("denied "+group.name, features)
+			} else {
+				collected.addPrefixed(group.name, features)
+			}
+			evidence[rule.value] = collected.removeDuplicates()
+		}
 	}
 }
 
-var conditionalOpeners = newPhraseSet(`if, for a, for all, on a, on all, when`)
+var (
+	conditionalOpeners = newPhraseSet(`if, for a, for all, on a, on all, when`)
+	documentTypes      = []api.DocumentType{
+		api.DocumentTypeRefinance, api.DocumentTypePurchase, api.DocumentTypeSeller, api.DocumentTypeHeloc,
+		api.DocumentTypeReverseMortgage, api.DocumentTypeLoanModification, api.DocumentTypeGeneral,
+	}
+	typeRuleGroups = []struct {
+		name  string
+		rules []phraseRule[api.DocumentType]
+	}{
+		{"product", productRules},
+		{"side", []phraseRule[api.DocumentType]{{api.DocumentTypeSeller, sellerPhrases}, {api.DocumentTypePurchase, buyerPhrases}}},
+		{"document", []phraseRule[api.DocumentType]{{api.DocumentTypeGeneral, generalPhrases}}},
+		{"notarization", []phraseRule[api.DocumentType]{{api.DocumentTypeGeneral, notarizePhrases}}},
+	}
+)
 
 // classifyDocumentType returns the type that a value such as "Cash-out refi" or "Seller" names, or "".
 func classifyDocumentType(value string) api.DocumentType {

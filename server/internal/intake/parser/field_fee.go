@@ -2,183 +2,142 @@ package parser
 
 import (
 	"slices"
-	"strings"
-)
+	"strconv"
 
-type amountRole int
-
-const (
-	unrelatedAmount amountRole = iota
-	// extraAmount is added to the base fee.
-	extraAmount
-	uncuedAmount
-	baseAmount
-	totalAmount
+	"inkroute.app/server/internal/intake/ranking"
 )
 
 const (
 	// maxFeeCents is above any fee for one signing, and below most loan and closing amounts.
 	maxFeeCents = 1000_00
-	// maxFeeListGap is the number of passages from one part of a fee to the next.
-	maxFeeListGap = 3
+	// maxFeeListLength is the number of passages from the first part of a fee to the last.
+	maxFeeListLength = 6
+	// maxAmountCount and maxExtraCount bound the sums that are tried.
+	maxAmountCount = 16
+	maxExtraCount  = 4
 )
 
-var (
-	feeCues = newPhraseSet(`fee, fees, pay, pays, paying, paid, payment, payout, compensation, earn, earnings, rate, offer, offering,
-		invoice, bill, charge, quote, quoted, approved, okayed, agreed, budget, base, signing, closing, notary, notarization,
-		you a check, can do, could do, do it for, give you, get you, go up to, go to, meet you at, best, venmo, zelle`)
-	totalCues = newPhraseSet(`total, in total, totaling, all in, altogether, in all, all inclusive, comes to, brings it to,
-		bringing it to, making it, makes it`)
-	extraCues = newPhraseSet(`print, printing, prints, edoc, edocs, e doc, e docs, scan, scans, scanning, scanback, scanbacks, fax,
-		faxback, faxbacks, travel, mileage, distance, drive, trip, gas, rush, after hours, evening, late night, weekend, saturday,
-		sunday, holiday, witness, bonus, surcharge, premium, parking, tolls, courier, drop off, dropoff, copies, copy, bilingual,
-		second, piggyback`)
-	additionCues  = newPhraseSet(`plus, add, adding, added, extra, additional, addl, another, more, on top`)
-	inclusionCues = newPhraseSet(`includes, including, included, incl, inclusive, of which, covers, with`)
-	// otherMoneyCues name money that is not the notary's.
-	otherMoneyCues = newPhraseSet(`loan amount, loan amt, loan of, loan is, principal, price, cash to close, funds, cashier's,
-		personal check, certified, collect, wire, wired, deposit, earnest, proceeds, payoff, credit limit, line amount, credit line,
-		balance, coverage, insurance, e and o, bond, recording, escrow fee, title fee, settlement fee, origination, appraisal,
-		monthly, closing costs, platform fee, processing fee, technology fee, service charge, owe, owes, unpaid, outstanding,
-		last month, last week, year to date, ytd, subtotal, lifetime, monthly payment, down payment, first payment`)
-	// conditionCues mark a sentence about what is paid or withheld when the signing goes wrong.
-	conditionCues = newPhraseSet(`cancel, cancels, cancelled, canceled, cancellation, no show, no shows, no sign, non sign, not sign,
-		doesn't sign, refuse, refuses, refusal, adjourned, rescind, rescinds, incomplete, not close, not fund, falls through, error,
-		errors, mistake, mistakes, missed, missing, penalty, chargeback, deduct, deducted, deduction, docked, reduce, reduces,
-		reduction, reduced by, be reduced, forfeit, are charged, be charged, late fee, late scans, late arrival, print only,
-		trip only, travel only, first trip, last time, refer, referral, failure, if needed, if required, if requested, if applicable`)
-	unitPriceSuffixes = newPhraseSet(`per, each, ea, a page, a mile, a signature, a stamp, page, mile, mi, signature, hr, hour, month,
-		mo, year, yr`)
-	raisePhrases = newPhraseSet(`raise, raised, raising, increase, increased, increasing, bump, bumped, bumping, up, lowered,
-		reduced, adjusted, approved, okayed, agreed`)
-	differencePrefixes = newPhraseSet(`by`)
-	targetPrefixes     = newPhraseSet(`to, now, at`)
-	purposeOpeners     = newPhraseSet(`for`)
-	amountFillers      = newPhraseSet(`a, an, the, you, fee, fees, charge, of, is, for, allowance, reimbursement, pay, sets, set, 1, 2,
-		required, yes`)
-	baseFeeNames    = newPhraseSet(`base, signing, notary, closing, notarization`)
-	notaryFeeLabels = newPhraseSet(`notary, your, you, total fee, total pay, print, printing, edocs, travel, mileage, scanback,
-		scanbacks, ok, okay`)
-)
+// amountMention is an amount that is small enough to be a fee.
+type amountMention struct {
+	mention
+	cents int
+	// parts are the other amounts that add up to this one.
+	parts    []*amountMention
+	features featureList
+}
 
-// findFeeCents applies the messages from the oldest to the newest, so that a reply can replace the fee or add to it.
-func findFeeCents(messages []*message) *int {
-	var feeCents *int
-	pendingExtraCents := 0
-	for _, message := range slices.Backward(messages) {
-		isUnansweredCounteroffer := message.age == 0 && message.isFromOwner && feeCents != nil
-		base, extraCents := sumMessageFee(message, feeCents != nil)
+// findFeeCents chooses among each amount alone, and each amount with a combination of extras.
+func (c *confirmation) findFeeCents() *int {
+	amounts := listAmountMentions(c.passages)
+	mentions := make([]mention, len(amounts))
+	for index, current := range amounts {
+		mentions[index], current.parts = current.mention, findParts(current, amounts)
+	}
+	for _, current := range amounts {
+		features := describeMention(current.mention, mentions)
+		features.addCount("size", current.cents/25_00, 12)
+		features.addIf(current.cents%5_00 != 0, "not a multiple of 5")
+		features.addIf(current.cents < 10_00, "under 10")
+		features.addIf(len(current.parts) > 0, "sum of others")
+		features.addIf(slices.ContainsFunc(amounts, func(other *amountMention) bool { return slices.Contains(other.parts, current) }), "part of a sum")
+		features.addIf(!slices.ContainsFunc(amounts, func(other *amountMention) bool {
+			return other.cents > current.cents && !slices.Contains(unlikelyRoles, other.role)
+		}), "largest")
+		current.features = features.removeDuplicates()
+	}
+	candidates := newCandidateList[*int]()
+	for _, base := range amounts {
+		for _, extras := range listSubsets(listPossibleExtras(base, amounts)) {
+			totalCents := base.cents + sumCents(extras)
+			candidates.addSum(&totalCents, strconv.Itoa(totalCents), describeFee(base, extras, amounts))
+			isTied := len(extras) == 0 && len(base.parts) == 0 && base.role == baseAmount && slices.ContainsFunc(mentions, base.isTiedWith)
+			candidates.withholdLastIf(isTied || base.role == unrelatedAmount && closingFundsCues.occursIn(base.passage.getPrefix(base.span)))
+		}
+	}
+	return candidates.chooseValue(c.ranker, ranking.Fee)
+}
+
+func describeFee(base *amountMention, extras, amounts []*amountMention) featureList {
+	features := slices.Clone(base.features)
+	features.addCount("extras", len(extras), maxExtraCount)
+	for _, extra := range extras {
+		features.addPrefixed("extra", extra.features)
+		features.add("extra position", getRelativePosition(extra.mention, base.mention))
+		features.add("base and extra", string(base.role+", "+extra.role))
+	}
+	for _, other := range amounts {
+		isCounted := other.cents == base.cents || slices.Contains(base.parts, other) ||
+			slices.ContainsFunc(extras, func(extra *amountMention) bool { return extra.cents == other.cents })
+		if !isCounted {
+			features.add("omitted", string(other.role)+", "+getRelativePosition(other.mention, base.mention))
+			features.add("base and omitted", string(base.role+", "+other.role))
+		}
+	}
+	return features
+}
+
+func listAmountMentions(passages []*passage) []*amountMention {
+	var amounts []*amountMention
+	for _, p := range passages {
+		if len(amounts) == maxAmountCount {
+			break
+		}
+		addAmount := func(found amount, amountRole role) {
+			if found.cents <= maxFeeCents && hasCapacityFor(amountRole, len(amounts), maxAmountCount) {
+				amounts = append(amounts, &amountMention{mention: mention{found.span, p, strconv.Itoa(found.cents), amountRole}, cents: found.cents})
+			}
+		}
+		for index, found := range p.amounts {
+			addAmount(found, classifyAmount(p, index))
+		}
+		for _, found := range p.listBareAmounts() {
+			addAmount(found, classifyBareAmount(p, found))
+		}
+	}
+	return amounts
+}
+
+// findParts returns the consecutive smaller amounts that add up to total, or nil.
+func findParts(total *amountMention, amounts []*amountMention) []*amountMention {
+	smaller := slices.DeleteFunc(slices.Clone(amounts), func(other *amountMention) bool {
+		return other.cents >= total.cents || other.role == unitAmount || other.role == conditionalAmount
+	})
+	for start := range smaller {
+		for end := start + 2; end <= len(smaller); end++ {
+			if sumCents(smaller[start:end]) == total.cents {
+				return smaller[start:end]
+			}
+		}
+	}
+	return nil
+}
+
+func sumCents(amounts []*amountMention) int {
+	cents := 0
+	for _, current := range amounts {
+		cents += current.cents
+	}
+	return cents
+}
+
+// listPossibleExtras returns the amounts that can be added to base: those with a cue first, then smaller ones that follow it.
+func listPossibleExtras(base *amountMention, amounts []*amountMention) []*amountMention {
+	if base.role == extraAmount || base.role == conditionalAmount || base.role == includedAmount {
+		return nil
+	}
+	var cued, following []*amountMention
+	for _, other := range amounts {
+		position := getRelativePosition(other.mention, base.mention)
+		isNear := other.passage.index-base.passage.index <= maxFeeListLength
 		switch {
-		case isUnansweredCounteroffer:
-		case len(base.tiedValues) > 0:
-			feeCents = nil
-		case base.score > 0:
-			feeCents = new(base.value + extraCents)
-		// A reply that repeats the extra of the message before it approves that extra.
-		case feeCents != nil && extraCents != pendingExtraCents:
-			feeCents = new(*feeCents + extraCents)
-		}
-		pendingExtraCents = extraCents
-	}
-	return feeCents
-}
-
-// sumMessageFee returns the base fee of m and the extras to add to it. A stated total is a base fee without extras.
-func sumMessageFee(m *message, isReply bool) (base bestCandidate[int], extraCents int) {
-	hasTotal, lastFeeIndex := false, 0
-	for passageIndex, p := range m.passages {
-		if p.isSubjectLine && (base.score > 0 || isReply) {
-			continue
-		}
-		for index, candidate := range p.amounts {
-			role := classifyAmount(p, index)
-			isChange := p.changesFee()
-			score := int(role) + 2*countTrue(p.label.attribute == amountAttribute)
-			// A loan package has other price lists, far from the fee of the notary.
-			isInAnotherList := base.score > 0 && passageIndex-lastFeeIndex > maxFeeListGap &&
-				!isSentenceLike(p.text) && !notaryFeeLabels.occursIn(p.label.text+" "+p.masked)
-			if role == unrelatedAmount || isInAnotherList && !isChange {
-				continue
-			}
-			if base.score == 0 && passageIndex-lastFeeIndex > maxFeeListGap {
-				extraCents = 0
-			}
-			lastFeeIndex = passageIndex
-			switch {
-			case role == extraAmount:
-				extraCents += candidate.cents
-			case score > base.score || isChange || role == totalAmount && !hasTotal || p.isAccepted(candidate.span):
-				base, hasTotal = bestCandidate[int]{value: candidate.cents, score: score}, role == totalAmount
-			// A labelled fee outranks an amount in a sentence. Between two sentences, a cue word is not enough to decide.
-			case candidate.cents != base.value && (score == base.score || base.score <= int(baseAmount)):
-				base.tiedValues = append(base.tiedValues, candidate.cents)
-			}
+		case other.cents == 0 || slices.Contains(other.parts, base) || slices.Contains(base.parts, other):
+		case base.role == totalAmount && position != "newer message":
+		case other.role == extraAmount:
+			cued = append(cued, other)
+		case other.cents == base.cents || other.role == totalAmount || other.role == conditionalAmount || other.role == supersededAmount:
+		case position == "after" || other.cents < base.cents && (position == "newer message" || position == "below" && isNear):
+			following = append(following, other)
 		}
 	}
-	if hasTotal {
-		return base, 0
-	}
-	return base, extraCents
-}
-
-func classifyAmount(p *passage, index int) amountRole {
-	candidate := p.amounts[index]
-	before, after := getAmountContext(p, index)
-	isLabelledValue := index == 0 && p.label.text != "" && isWordless(p.getTextBefore(candidate.span))
-	switch {
-	case candidate.cents > maxFeeCents, otherMoneyCues.occursAfter(feeCues, before), otherMoneyCues.matchesStart(after),
-		p.isSuperseded(candidate.span), p.changesFee() && originPrefixes.matchesEnd(before),
-		unitPriceSuffixes.matchesStart(after) && !feeCues.occursIn(after),
-		isPartOfFirstAmount(p, index), isConditionalAmount(p, index):
-		return unrelatedAmount
-	case totalCues.occursIn(before) || totalCues.matchesStart(after) || strings.HasSuffix(strings.TrimSpace(before), "="):
-		return totalAmount
-	case isExtraAmount(before, after, isLabelledValue, index) || p.changesFee() && differencePrefixes.matchesEnd(before):
-		return extraAmount
-	case feeCues.occursIn(before) || feeCues.occursIn(after) || p.label.attribute == amountAttribute:
-		return baseAmount
-	default:
-		return uncuedAmount
-	}
-}
-
-func (p *passage) changesFee() bool {
-	return changePhrases.occursIn(p.label.text+" "+p.masked) || raisePhrases.occursIn(p.masked)
-}
-
-// isPartOfFirstAmount reports whether the amount at index breaks down the first, as in "$150 (includes $25 travel)".
-func isPartOfFirstAmount(p *passage, index int) bool {
-	if index == 0 {
-		return false
-	}
-	gap := p.masked[p.amounts[0].end:p.amounts[index].start]
-	return inclusionCues.occursIn(gap) && !additionCues.matchesEnd(gap) || isInParentheses(gap) && !additionCues.matchesStart(gap)
-}
-
-func isConditionalAmount(p *passage, index int) bool {
-	before, after := getAmountContext(p, index)
-	if len(p.amounts) == 1 && isSentenceLike(before) && p.label.attribute != amountAttribute {
-		after = p.getTextAfter(p.amounts[index].span)
-	}
-	return conditionCues.occursIn(p.getPrefix(p.amounts[index].span) + " " + after)
-}
-
-func isExtraAmount(before, after string, isLabelledValue bool, index int) bool {
-	before = parenthesisPattern.ReplaceAllString(before, "")
-	switch {
-	case additionCues.matchesEndBefore(amountFillers, before) || additionCues.matchesStart(after):
-		return true
-	case inclusionCues.occursIn(before) || negatedReturns.occursIn(before) || targetPrefixes.matchesEnd(before):
-		return false
-	case isLabelledValue:
-		return (extraCues.occursIn(before) || additionCues.occursIn(before)) && !baseFeeNames.occursIn(before)
-	case extraCues.matchesEndBefore(amountFillers, before[strings.LastIndexAny(before, ",;")+1:]):
-		return true
-	case !extraCues.occursIn(after) || inclusionCues.occursIn(after) || negations.occursIn(after) || baseFeeNames.occursIn(after):
-		return false
-	case index > 0:
-		return extraCues.matchesStart(after) || purposeOpeners.matchesStart(after)
-	default:
-		return purposeOpeners.matchesStart(after) && !feeCues.occursIn(before)
-	}
+	return takeFirst(append(cued, following...), maxExtraCount)
 }

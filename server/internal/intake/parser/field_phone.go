@@ -20,16 +20,18 @@ var (
 
 // findSignerPhone returns the phone number of a signer as "(469) 555-0134", or "".
 func findSignerPhone(passages []*passage, signerNames []string) string {
-	var best bestCandidate[string]
+	bestText, bestScore := "", 0
 	for _, p := range passages {
 		for _, candidate := range p.phones {
-			best.consider(p.text[candidate.start:candidate.end], scorePhone(p, candidate, signerNames))
+			if score := scorePhone(p, candidate, signerNames); score > bestScore {
+				bestText, bestScore = p.text[candidate.start:candidate.end], score
+			}
 		}
 	}
-	if best.score == 0 {
+	if bestScore == 0 {
 		return ""
 	}
-	digits := ToComparisonKey(best.value)
+	digits := ToComparisonKey(bestText)
 	digits = digits[len(digits)-10:]
 	return fmt.Sprintf("(%s) %s-%s", digits[:3], digits[3:6], digits[6:])
 }
@@ -40,7 +42,7 @@ func (p *passage) scanPhones() []span {
 		return nil
 	}
 	var phones []span
-	for _, match := range findMatches(phonePattern, p.masked) {
+	for _, match := range findNumberMatches(phonePattern, p.masked) {
 		isCued := p.label.attribute == phoneAttribute || phoneCues.matchesEndBefore(phoneFillers, p.getTextBefore(match.span))
 		if isCued || match.groups["bare"] == "" && (p.label.attribute != identifierAttribute || match.start > 0) {
 			phones = append(phones, match.span)
@@ -77,4 +79,9 @@ func scorePhone(p *passage, candidate span, signerNames []string) int {
 func mentionsSigner(text string, signerNames []string) bool {
 	words := splitWords(strings.ReplaceAll(text, "'s", ""))
 	return slices.ContainsFunc(signerNames, func(name string) bool { return slices.Contains(words, splitWords(name)[0]) })
+}
+
+// isContactLine reports whether text has nothing but phone numbers and email addresses.
+func isContactLine(text string) bool {
+	return isWordless(emailPattern.ReplaceAllString(phonePattern.ReplaceAllString(text, ""), ""))
 }

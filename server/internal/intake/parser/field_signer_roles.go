@@ -7,19 +7,21 @@ import (
 	"inkroute.app/server/api"
 )
 
-type nameRole int
-
-// The roles of a name. From senderName on, a higher role is better evidence of a signer.
+// The roles of a name.
 const (
-	unrelatedName nameRole = iota
-	absentName
-	addedSignerName
-	senderName
-	mentionedName
-	uncuedName
-	probableSignerName
-	cuedSignerName
-	labelledSignerName
+	unrelatedName      role = "unrelated"
+	representedName    role = "represented"
+	otherSideName      role = "other side"
+	thirdPartyName     role = "third party"
+	lowercaseName      role = "lowercase"
+	absentName         role = "absent"
+	addedSignerName    role = "added"
+	senderName         role = "sender"
+	mentionedName      role = "mentioned"
+	uncuedName         role = "uncued"
+	probableSignerName role = "probable"
+	cuedSignerName     role = "cued"
+	labelledSignerName role = "labelled"
 )
 
 const jobTitleList = `officer, processor, scheduler, coordinator, realtor, broker, agent, attorney, lawyer, paralegal, assistant,
@@ -60,7 +62,7 @@ var (
 	absencePhrases   = newPhraseSet(`not signing, not sign, not be signing, won't sign, won't be signing, doesn't sign, isn't signing,
 		no longer signing, signs nothing, non signing, not a signer, not need to sign, doesn't need to sign, separately,
 		separate appointment, already signed, signed already, signed yesterday, signed last, pre signed, elsewhere, another notary,
-		different notary, not with you, not attending, not present, not on the loan, not on title, deceased, passed away,
+		different notary, not with you, not attending, not present, not on the loan, not on title, deceased, passed away, is deployed,
 		has been removed, info only, reference only, not attend, won't attend, cannot attend, can't attend, unable to attend,
 		not be present, not be there, won't be there`)
 	selfIntroductions = newPhraseSet(`this is, my name is, i'm, i am, it's, my name's`)
@@ -72,7 +74,7 @@ var (
 	appositionPattern   = regexp.MustCompile(`^,[^,]*,|^ \([^)]*\)`)
 )
 
-func classifyNameList(p *passage, list nameList, documentType api.DocumentType) nameRole {
+func classifyNameList(p *passage, list nameList, documentType api.DocumentType) role {
 	before, after := getLastLine(p.getTextBefore(list.span)), getFirstLine(p.getTextAfter(list.span))
 	remark := getRemark(after)
 	prefix := p.label.text + " " + before
@@ -80,14 +82,18 @@ func classifyNameList(p *passage, list nameList, documentType api.DocumentType) 
 	isThirdParty := thirdPartyRoles.matchesEndBefore(nameFillers, before) || thirdPartyRoles.matchesStart(remark) ||
 		isLabelled && thirdPartyRoles.occursIn(remark)
 	switch {
+	case p == p.message.senderLine:
+		return senderName
 	case absencePhrases.occursIn(p.label.text+" "+remark) || pastSigningSuffixes.matchesStart(remark):
 		return absentName
-	case representedPattern.MatchString(before) && (isLabelled || len(findNameLists(before)) > 0), isOtherSide(prefix, remark, documentType):
-		return unrelatedName
+	case representedPattern.MatchString(before) && (isLabelled || len(findNameLists(before)) > 0):
+		return representedName
+	case isOtherSide(prefix, remark, documentType):
+		return otherSideName
 	case isThirdParty && !capacities.occursIn(remark):
-		return unrelatedName
+		return thirdPartyName
 	case attendanceSuffixes.matchesStart(remark) && relativePrefixes.matchesEnd(before) && !signingVocabulary.occursIn(remark):
-		return unrelatedName
+		return thirdPartyName
 	case isLabelled && p.getSubject() == signerSubject, representativeLabels.matchesEnd(p.label.text) && list.start == 0:
 		return labelledSignerName
 	case isLabelled:
@@ -102,19 +108,19 @@ var (
 	representativeLabels = newPhraseSet(`as attorney in fact, as poa, as aif, as guardian, as conservator, as executor`)
 )
 
-func classifyProseNameList(p *passage, list nameList, before, remark string) nameRole {
+func classifyProseNameList(p *passage, list nameList, before, remark string) role {
 	hasWeakCue := weakNamePrefixes.matchesEnd(before) || relativePrefixes.matchesEndBefore(nameFillers, before)
 	isTypedInLowercase := startsInLowercase(p.text[list.start:])
 	switch {
 	case signerPrefixes.matchesEndBefore(nameFillers, before) && !additionPrefixes.occursIn(before):
 		return cuedSignerName
 	case isTypedInLowercase:
-		return unrelatedName
+		return lowercaseName
 	case additionSuffixes.occursIn(remark) || additionPrefixes.occursIn(before) && !thirdPartyRoles.occursIn(remark),
 		jointSigningPattern.MatchString(remark):
 		return addedSignerName
 	case thirdPartyRoles.occursIn(remark) && !signerSuffixes.matchesStart(remark) && !hasWeakCue:
-		return unrelatedName
+		return thirdPartyName
 	case selfIntroductions.matchesEnd(before) || strings.HasPrefix(remark, " here") || p.isInSignature ||
 		containsPerson(p.message.sender, p.text[list.start:list.end]):
 		return senderName

@@ -1,6 +1,7 @@
 package parser
 
 import (
+	"cmp"
 	"regexp"
 	"strings"
 )
@@ -10,54 +11,57 @@ type label struct {
 	text      string
 	subject   subject
 	attribute attribute
+	// source is the label as written, when it is unknown or no punctuation sets it apart. It can then be a name instead.
+	source string
 }
 
-type subject int
+type subject string
 
 const (
-	noSubject subject = iota
-	signingSubject
-	signerSubject
+	noSubject      subject = ""
+	signingSubject subject = "signing"
+	signerSubject  subject = "signer"
 	// clientSubject is the signer on some forms and a company on others.
-	clientSubject
-	hirerSubject
-	titleCompanySubject
-	lenderSubject
-	notarySubject
-	thirdPartySubject
-	propertySubject
-	returnSubject
-	orderSubject
+	clientSubject       subject = "client"
+	hirerSubject        subject = "hirer"
+	titleCompanySubject subject = "title company"
+	lenderSubject       subject = "lender"
+	notarySubject       subject = "notary"
+	thirdPartySubject   subject = "third party"
+	propertySubject     subject = "property"
+	returnSubject       subject = "return"
+	orderSubject        subject = "order"
 )
 
-type attribute int
+type attribute string
 
 const (
-	noAttribute attribute = iota
-	nameAttribute
-	companyAttribute
-	phoneAttribute
-	addressAttribute
-	addressPartAttribute
-	timeAttribute
-	amountAttribute
-	typeAttribute
-	identifierAttribute
-	noteAttribute
-	otherAttribute
+	noAttribute          attribute = ""
+	nameAttribute        attribute = "name"
+	companyAttribute     attribute = "company"
+	phoneAttribute       attribute = "phone"
+	addressAttribute     attribute = "address"
+	addressPartAttribute attribute = "address part"
+	timeAttribute        attribute = "time"
+	amountAttribute      attribute = "amount"
+	typeAttribute        attribute = "type"
+	identifierAttribute  attribute = "identifier"
+	noteAttribute        attribute = "note"
+	otherAttribute       attribute = "other"
 )
 
 const (
 	maxLabelWordCount = 6
 	signerRoleList    = `signer, signers, signor, signors, signatory, signatories, cosigner, borrower, borrowers, coborrower, borr,
 		bwr, bwrs, buyer, buyers, purchaser, purchasers, seller, sellers, consumer, consumers, homeowner, homeowners, applicant,
-		applicants, grantor, grantors, principal, affiant, testator, trustee, trustees, mortgagor, mortgagors, nbs`
+		applicants, grantor, grantors, principal, affiant, testator, trustee, trustees, mortgagor, mortgagors, mtgr, nbs, veteran,
+		transferee, transferees, heir, heirs, landowner, landowners, guarantor, guarantors, obligor, obligors, inmate`
 )
 
 // subjectRules are in order of priority: "Signing agent" is the notary, and "Signing company" the hirer.
 var subjectRules = []phraseRule[subject]{
 	{hirerSubject, newPhraseSet(`hiring, hired by, ordered by, assigned by, requested by, booked by, issued by, sent by, posted by,
-		offered by, engaged by, placed by, dispatched by, scheduled by, paid by, payable by, payer, payor, requester, requestor,
+		offered by, engaged by, placed by, dispatched by, scheduled by, paid by, payable by, paying, payer, payor, requester, requestor,
 		requesting, ordering, contracting, bill to, invoice to, invoices to, billing, signing service, signing company, signing co,
 		signing agency, scheduling company, agency`)},
 	{returnSubject, newPhraseSet(`return, returns, returned, due, deadline, cutoff, scan, scans, scanback, scanbacks, faxback,
@@ -76,7 +80,7 @@ var subjectRules = []phraseRule[subject]{
 	{clientSubject, newPhraseSet(`client, clients, customer, customers`)},
 	{signingSubject, newPhraseSet(`signing, sign, closing, appointment, appt, meet, meeting, scheduled, schedule, rescheduled,
 		settlement, notarization, execution, slot, arrival, session, visit, event, when, where, location, loc, venue, place, site,
-		start, starts`)},
+		start, starts, close, go to, meet them`)},
 	{lenderSubject, newPhraseSet(`lender, loan, servicer, bank, investor, mortgage, creditor`)},
 }
 
@@ -88,8 +92,8 @@ var attributeRules = []phraseRule[attribute]{
 	{phoneAttribute, newPhraseSet(`phone, phones, ph, cell, mobile, tel, telephone, contact number`)},
 	{amountAttribute, newPhraseSet(`fee, fees, pay, pays, payment, payout, compensation, amount, total, subtotal, rate, price, earn,
 		earnings, offer, charge, charges, cost, balance, limit, how much, comp`)},
-	{timeAttribute, newPhraseSet(`date, time, datetime, day, when, dt, no later than`)},
-	{addressPartAttribute, newPhraseSet(`city, state, zip, postal, unit, suite, apt, line 2, address 2`)},
+	{timeAttribute, newPhraseSet(`date, time, datetime, day, hour, when, dt, no later than`)},
+	{addressPartAttribute, newPhraseSet(`city, city st, town, state, zip, postal, unit, suite, apt, line 2, address 2`)},
 	{addressAttribute, newPhraseSet(`address, addr, street, location, loc, where, venue, place, site, residence`)},
 	{identifierAttribute, newPhraseSet(`number, no, num, nbr, id, ref, reference, file, gf, matter, case, ticket, tracking`)},
 	{typeAttribute, newPhraseSet(`type, product, package, pkg, transaction, purpose, service, services, program, documents, document,
@@ -146,9 +150,7 @@ func parseLabel(text string) (parsed label, isKnown bool) {
 		return label{}, false
 	}
 	for index, word := range words {
-		if labelWord, exists := labelWordsByGlyphKey[similarGlyphs.Replace(word)]; exists {
-			words[index] = labelWord
-		}
+		words[index] = repairLabelWord(word)
 	}
 	repairedText := strings.Join(words, " ")
 	parsed = label{
@@ -157,4 +159,9 @@ func parseLabel(text string) (parsed label, isKnown bool) {
 		attribute: applyFirstRule(attributeRules, repairedText),
 	}
 	return parsed, labelVocabulary.coversWords(words) && (parsed.subject != noSubject || parsed.attribute != noAttribute)
+}
+
+// repairLabelWord returns the label word that OCR can have misread as word, or else word.
+func repairLabelWord(word string) string {
+	return cmp.Or(labelWordsByGlyphKey[similarGlyphs.Replace(word)], word)
 }

@@ -21,6 +21,14 @@ type entry struct {
 
 // pairLabels gives each label the value beside it or below it, and returns the entries in reading order.
 func pairLabels(rows []row) []entry {
+	dropPreviousValues(rows)
+	for index, current := range rows {
+		if hasUnknownHeaders(rows, index) {
+			for _, header := range current.cells {
+				header.convertToLabel()
+			}
+		}
+	}
 	rows = mergeWrappedHeaders(rows)
 	for index, current := range rows {
 		if hasUnknownLabel(rows, index) {
@@ -44,12 +52,14 @@ func pairLabels(rows []row) []entry {
 			if len(entries) > 0 && isJobTitleOf(entries[len(entries)-1], cell) {
 				cell.label, cell.value = label{}, cell.text
 			}
-			value := cell.value
+			var value string
 			if isHeader {
 				cell.convertToLabel()
 				value = consumeValueBelow(cell, "", rowsBelow)
 			} else if cell.hasLabel() {
 				value = consumeValueBelow(cell, consumeValueBeside(cell, current.cells[cellIndex+1:]), rowsBelow)
+			} else {
+				value = consumeContinuation(cell, len(current.cells) > 1, rowsBelow)
 			}
 			entries = append(entries, entry{cell.label, value, cell.startColumn, current.followsBlankLine && cellIndex == 0})
 		}
@@ -65,7 +75,7 @@ func isJobTitleOf(previous entry, candidate *cell) bool {
 
 // isValueOf reports whether candidate can be the value of labelCell. Some values, such as "Seller", also read as labels.
 func isValueOf(labelCell, candidate *cell) bool {
-	if candidate.isConsumed || candidate.hasLabel() && colonPattern.MatchString(candidate.text) {
+	if candidate.isConsumed || candidate.hasLabel() && findLabelColon(candidate.text) >= 0 {
 		return false
 	}
 	switch {
@@ -114,9 +124,26 @@ func consumeValueBelow(labelCell *cell, value string, rowsBelow []row) string {
 		below.isConsumed = true
 		separator := "\n"
 		if labelCell.label.subject == signerSubject && !strings.Contains(below.text, " ") && isProperName(below.text) {
-			separator = " " // The surname has wrapped.
+			separator = wrapMarker // The surname has wrapped.
 		}
 		value = strings.TrimPrefix(value+separator+below.text, separator)
+	}
+	return value
+}
+
+// consumeContinuation returns the text of an unlabelled cell, with the rest of its address, time or company name from below.
+func consumeContinuation(first *cell, hasNeighbors bool, rowsBelow []row) string {
+	value := first.value
+	for _, current := range takeFirst(rowsBelow, maxValueLineCount) {
+		below := findCellBelow(first, current)
+		if below == nil || !hasNeighbors && len(current.cells) == 1 {
+			break
+		}
+		if !organizationWords.matchesAll(below.text) && (below.hasLabel() || !hasValueAcrossLines(value, below.text)) {
+			break
+		}
+		below.isConsumed = true
+		value += "\n" + below.text
 	}
 	return value
 }
@@ -145,7 +172,7 @@ func continuesValue(labelCell *cell, value string, below *cell, current row, isS
 		return (isInColumn || hasValueAcrossLines(value, below.text)) && !current.followsBlankLine
 	case (isInColumn || isStacked) && !current.followsBlankLine:
 		return true
-	case labelCell.label.subject == signerSubject && isProperName(below.text):
+	case labelCell.label.subject == signerSubject && (isProperName(below.text) || isContactLine(below.text)):
 		return isInColumn || !current.followsBlankLine
 	default:
 		return hasValueAcrossLines(value, below.text) ||
@@ -155,6 +182,11 @@ func continuesValue(labelCell *cell, value string, below *cell, current row, isS
 
 // hasValueAcrossLines reports whether an address or a dateTime starts in text and ends in nextLine.
 func hasValueAcrossLines(text, nextLine string) bool {
+	const maxValueBytes = 80
+	text, nextLine = text[max(0, len(text)-maxValueBytes):], nextLine[:min(len(nextLine), maxValueBytes/2)]
+	if !hasDigit(text+nextLine) || strings.HasSuffix(text, ".") && startsInLowercase(getLastWord(text)) && !strings.HasSuffix(text, ".m.") {
+		return false
+	}
 	joined := newPassage(label{}, text+"\n"+nextLine)
 	boundary := strings.LastIndexByte(joined.text, '\n')
 	return slices.ContainsFunc(joined.addresses, func(a address) bool { return a.start < boundary && boundary < a.end }) ||

@@ -1,18 +1,19 @@
 // Package parser finds the fields of an order in the text of a confirmation.
 //
 // The text is split into messages, and each message into passages: labelled values and sentences.
-// Each field scores its candidates by their label and the words around them, and stays blank when none qualifies.
+// Each field lists its candidates with their evidence, a ranking.Ranker weighs them, and the field stays blank in doubt.
 package parser
 
 import (
-	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/sourcegraph/conc"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/intake/ranking"
 )
 
 // MaxTextBytes is the length of text that Parse reads. A confirmation states its order well before that.
@@ -34,43 +35,68 @@ type Owner struct {
 	CompanyNames []string
 }
 
+// confirmation is a text that has been split up, with what is needed to choose its fields.
+type confirmation struct {
+	text          string
+	words         []string
+	messages      []*message
+	passages      []*passage
+	nameWraps     []lineBreak
+	referenceTime time.Time
+	owner         Owner
+	ranker        ranking.Ranker
+}
+
 // Parse returns the fields that text states. referenceTime is the instant of import, in the time zone of owner.
 // A form feed in text starts an attachment, which the text before it overrides.
-func Parse(text string, referenceTime time.Time, owner Owner) api.ExtractedFields {
+func Parse(text string, referenceTime time.Time, owner Owner, ranker ranking.Ranker) api.ExtractedFields {
 	text = normalizeText(text[:min(len(text), MaxTextBytes)])
 	messages := splitThread(text, referenceTime, owner)
-	passages := listPassages(messages)
+	c := &confirmation{text, splitWords(text), messages, listPassages(messages), findNameWraps(text), referenceTime, owner, ranker}
 
-	documentType := findDocumentType(passages)
-	companyName := findCompanyName(messages, owner)
-	signerNames := findSignerNames(passages, documentType, companyName, owner)
-	wraps := findPossibleWraps(strings.Split(text, "\n"))
-	if !slices.Contains(owner.CompanyNames, companyName) && mayBeTruncated(companyName, wraps) {
-		companyName = ""
-	}
-	if slices.ContainsFunc(signerNames, func(name string) bool { return mayBeTruncated(name, wraps) }) {
-		signerNames = []string{}
-	}
-	appointment := findAppointment(messages)
-	fields := api.ExtractedFields{
-		CompanyName: toOptionalText(companyName, maxNameLength),
-		FileNumber:  toOptionalText(findFileNumber(passages), maxFileNumberLength),
-		SignerNames: signerNames,
-		SignerPhone: toOptional(findSignerPhone(passages, signerNames)),
-		Address:     toOptionalText(findSigningAddress(passages, documentType, owner), maxAddressLength),
-		StartsAt:    toOptional(appointment.getStartTime()),
-		FeeCents:    findFeeCents(messages),
-		DocType:     toOptional(documentType),
-		DueBackAt:   toOptional(findDueBackTime(passages, appointment)),
-	}
-	if fields.StartsAt == nil && !appointment.day.IsZero() {
-		year, month, day := appointment.day.Date()
-		fields.AppointmentDate = &pgtype.Date{Time: time.Date(year, month, day, 0, 0, 0, 0, time.UTC), Valid: true}
-	}
-	if !isOrder(text, fields, referenceTime) {
+	var fields api.ExtractedFields
+	var tasks conc.WaitGroup
+	documentType := c.findDocumentType()
+	tasks.Go(func() { c.setParties(&fields, documentType) })
+	tasks.Go(func() { c.setTimes(&fields) })
+	tasks.Go(func() {
+		fields.DocType = toOptional(documentType)
+		fields.Address = toOptionalText(c.findSigningAddress(documentType), maxAddressLength)
+	})
+	tasks.Go(func() {
+		fields.FileNumber = toOptionalText(c.findFileNumber(), maxFileNumberLength)
+		fields.FeeCents = c.findFeeCents()
+	})
+	tasks.Wait()
+	if !c.isOrder(fields) {
 		return api.ExtractedFields{SignerNames: []string{}}
 	}
 	return fields
+}
+
+func (c *confirmation) setParties(fields *api.ExtractedFields, documentType api.DocumentType) {
+	companyName := c.findCompanyName()
+	fields.CompanyName = toOptionalText(companyName, maxNameLength)
+	fields.SignerNames = c.findSignerNames(documentType, companyName)
+	fields.SignerPhone = toOptional(findSignerPhone(c.passages, fields.SignerNames))
+}
+
+func (c *confirmation) setTimes(fields *api.ExtractedFields) {
+	day := c.findAppointmentDay()
+	startTime := c.findStartTime(day)
+	fields.StartsAt, fields.DueBackAt = toOptional(startTime), toOptional(c.findDueBackTime(day, startTime))
+	if startTime.IsZero() && !day.IsZero() {
+		fields.AppointmentDate = &pgtype.Date{Time: time.Date(day.Year(), day.Month(), day.Day(), 0, 0, 0, 0, time.UTC), Valid: true}
+	}
+}
+
+// listNamePassages returns the passages that can name a person or a company.
+func (c *confirmation) listNamePassages() []*passage {
+	var passages []*passage
+	for _, m := range c.messages {
+		passages = append(append(passages, m.senderLine), m.passages...)
+	}
+	return passages
 }
 
 func listPassages(messages []*message) []*passage {
@@ -79,37 +105,6 @@ func listPassages(messages []*message) []*passage {
 		passages = append(passages, message.passages...)
 	}
 	return passages
-}
-
-// bestCandidate keeps the first value with the highest positive score.
-type bestCandidate[Value any] struct {
-	value Value
-	score int
-	// tiedValues are the later values with the same score.
-	tiedValues []Value
-}
-
-func (b *bestCandidate[Value]) consider(value Value, score int) {
-	if score > b.score {
-		*b = bestCandidate[Value]{value: value, score: score}
-	} else if score == b.score {
-		b.tiedValues = append(b.tiedValues, value)
-	}
-}
-
-// getUnambiguousValue returns the zero value when a value that is not equivalent to the best has the same score.
-func (b *bestCandidate[Value]) getUnambiguousValue(isEquivalent func(a, b Value) bool) Value {
-	if slices.ContainsFunc(b.tiedValues, func(tied Value) bool { return !isEquivalent(b.value, tied) }) {
-		var zero Value
-		return zero
-	}
-	return b.value
-}
-
-// isEitherPrefix reports whether a starts with b or b with a, ignoring case and punctuation.
-func isEitherPrefix(a, b string) bool {
-	a, b = ToComparisonKey(a), ToComparisonKey(b)
-	return strings.HasPrefix(a, b) || strings.HasPrefix(b, a)
 }
 
 func toOptional[Value comparable](value Value) *Value {

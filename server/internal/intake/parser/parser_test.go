@@ -14,6 +14,7 @@ import (
 
 	"inkroute.app/server/api"
 	"inkroute.app/server/internal/intake/parser"
+	"inkroute.app/server/internal/intake/ranking"
 )
 
 var owner = parser.Owner{
@@ -28,7 +29,7 @@ func parseText(t testing.TB, text string) api.ExtractedFields {
 	t.Helper()
 	zone, err := time.LoadLocation("America/Chicago")
 	require.NoError(t, err)
-	return parser.Parse(text, time.Date(2027, 1, 20, 12, 40, 0, 0, zone), owner)
+	return parser.Parse(text, time.Date(2027, 1, 20, 12, 40, 0, 0, zone), owner, ranking.TrainedModel)
 }
 
 // assertField checks the JSON value of one field for each text. An expected "" means a blank field.
@@ -68,18 +69,23 @@ func readSamples(t testing.TB, pattern string) []string {
 
 func TestStartTime(t *testing.T) {
 	assertField(t, "startsAt", map[string]string{
-		"Thanks for the closing on 1/15 at 6 PM. Next one is Friday 5 PM.": "2027-01-22T17:00:00-06:00",
-		"Refi Thu Round Rock at 2pm":                                       "2027-01-21T14:00:00-06:00",
-		"Can you do tomorrow at 2?":                                        "2027-01-21T14:00:00-06:00",
-		"Meet them next Tuesday at 9":                                      "2027-01-26T09:00:00-06:00",
-		"When: 3/16 3:00 PM Eastern":                                       "2027-03-16T14:00:00-05:00",
-		"We moved it from Thursday 2pm to Friday 4pm.":                     "2027-01-22T16:00:00-06:00",
-		"Order date: 1/19/2027 9:00 AM\nAppt: 1/22 10:30 AM":               "2027-01-22T10:30:00-06:00",
-		"9:41\nThe signing is on Friday.":                                  "",
-		"Friday 2pm. Friday 4pm.":                                          "",
-		"They can sign Friday at 2pm or 4pm.":                              "",
-		"Date: 1/22/2027\nTime: TBD":                                       "",
-		"Date: 2/30/2027\nTime: 2 PM":                                      "",
+		"Item   Was       Now\nDate   1/21      1/22\nTime   3:00 PM   8:30 AM":      "2027-01-22T08:30:00-06:00",
+		"Please push this to 1/25 at 1 PM.\n> Signer: Ada Okafor\n> When: 1/22 9 AM": "2027-01-25T13:00:00-06:00",
+		"When: ~~Jan 22, 5:00 PM~~ Jan 22, 7:00 PM":                                  "2027-01-22T19:00:00-06:00",
+		"Appt: 01/22/27 1600 LOCAL":                                                  "2027-01-22T16:00:00-06:00",
+		"When: today at 10:30":                                                       "2027-01-20T10:30:00-06:00",
+		"Thanks for the closing on 1/15 at 6 PM. Next one is Friday 5 PM.":           "2027-01-22T17:00:00-06:00",
+		"Refi Thu Round Rock at 2pm":                                                 "2027-01-21T14:00:00-06:00",
+		"Can you do tomorrow at 2?":                                                  "2027-01-21T14:00:00-06:00",
+		"Meet them next Tuesday at 9":                                                "2027-01-26T09:00:00-06:00",
+		"When: 3/16 3:00 PM Eastern":                                                 "2027-03-16T14:00:00-05:00",
+		"We moved it from Thursday 2pm to Friday 4pm.":                               "2027-01-22T16:00:00-06:00",
+		"Order date: 1/19/2027 9:00 AM\nAppt: 1/22 10:30 AM":                         "2027-01-22T10:30:00-06:00",
+		"9:41\nThe signing is on Friday.":                                            "",
+		"Friday 2pm. Friday 4pm.":                                                    "",
+		"They can sign Friday at 2pm or 4pm.":                                        "",
+		"Date: 1/22/2027\nTime: TBD":                                                 "",
+		"Date: 2/30/2027\nTime: 2 PM":                                                "",
 	})
 }
 
@@ -102,6 +108,9 @@ func TestDueBackTime(t *testing.T) {
 
 func TestFee(t *testing.T) {
 	assertField(t, "feeCents", map[string]string{
+		"Can you do a seller tomorrow at 2? 125 ok?":            "12500",
+		"Signer: Ada Okafor\n\nGet text alerts for $2.50":       "",
+		"Notarial fee $25 + travel $50 = $75":                   "7500",
 		"We pay $100. The title company pays $175.":             "",
 		"We pay $100 plus $25 for printing.":                    "12500",
 		"Fee: $150 (includes $25 travel)":                       "15000",
@@ -113,6 +122,10 @@ func TestFee(t *testing.T) {
 
 func TestSigningAddress(t *testing.T) {
 	assertField(t, "address", map[string]string{
+		"Location: 95-1042 Kuahiwi St, Mililani, HI 96789":                            "95-1042 Kuahiwi St, Mililani, HI 96789",
+		"Location\n18 Elm St\nUnit 6\nWaco, TX 76701":                                 "18 Elm St, Unit 6, Waco, TX 76701",
+		"Meet in Room 412, 18 Elm St, Waco, TX 76701.":                                "18 Elm St, Room 412, Waco, TX 76701",
+		"meet at 18 elm st waco after lunch":                                          "18 Elm St Waco",
 		"Location: 1 Elm St, Waco, TX 76701\nLocation: 2 Oak Ave, Waco, TX 76702":     "",
 		"Meet at 18 Elm St, Kansas City":                                              "18 Elm St, Kansas City",
 		"Location: Old Mill Rd, Waco, TX 76701":                                       "",
@@ -126,6 +139,8 @@ func TestSigningAddress(t *testing.T) {
 
 func TestFileNumber(t *testing.T) {
 	assertField(t, "fileNumber", map[string]string{
+		"File: SUN-8812":                        "SUN-8812",
+		"TITLE FILE/WV2709155":                  "WV2709155",
 		"File #: 555123\nFile #: 555987":        "",
 		"Order #: 555123\nEscrow #: TX-27-0042": "TX-27-0042",
 		"Loan file 8812345, order 555123":       "555123",
@@ -134,13 +149,16 @@ func TestFileNumber(t *testing.T) {
 
 func TestCompanyName(t *testing.T) {
 	assertField(t, "companyName", map[string]string{
-		"Nina Castell at Brightline Title gave me your number.": "",
-		"Lender: Northgale Bank\nHired by: Brightline Closings": "Brightline Closings",
-		"Assigned by First Harbor Title":                        "First Harbor Title",
-		"Harbor Closing Connection assigned you a refinance.":   "Harbor Closing Connection",
-		"Initial Closing Disclosure":                            "",
-		"Harbor Notary Link\nLaw firm: Castell Legal Group":     "Harbor Notary Link",
-		"Quillmere, LLC took this order for Brightline Title.":  "",
+		"Old Colony Title\nSigner: Ada Okafor":                                    "Old Colony Title",
+		"Hired by: Midnight Sun Title":                                            "Midnight Sun Title",
+		"Harbor Notary Link\n\nInstructions from Brightline Title: use blue ink.": "Harbor Notary Link",
+		"Nina Castell at Brightline Title gave me your number.":                   "",
+		"Lender: Northgale Bank\nHired by: Brightline Closings":                   "Brightline Closings",
+		"Assigned by First Harbor Title":                                          "First Harbor Title",
+		"Harbor Closing Connection assigned you a refinance.":                     "Harbor Closing Connection",
+		"Initial Closing Disclosure":                                              "",
+		"Harbor Notary Link\nLaw firm: Castell Legal Group":                       "Harbor Notary Link",
+		"Quillmere, LLC took this order for Brightline Title.":                    "",
 		"LONE OAK TITLE":                     "Lone Oak Title, LLC",
 		"Another one from Amberly for you.":  "Amberly",
 		"Lender: Northgale Bank":             "",
@@ -151,6 +169,11 @@ func TestCompanyName(t *testing.T) {
 
 func TestSignerNames(t *testing.T) {
 	assertField(t, "signerNames", map[string]string{
+		"Signers: Ada Okafor\n512-555-0134\nTom Becker\n512-555-0135":  "[Ada Okafor Tom Becker]",
+		"Borrowers: Sun-Hee Pak and Douglas Pak":                       "[Sun-Hee Pak Douglas Pak]",
+		"Signers: Mr. and Mrs. Okafor (Ada and Emeka)":                 "[Ada Okafor Emeka Okafor]",
+		"Borrower: ADA OKAFOR, A WIDOW":                                "[Ada Okafor]",
+		"This is Tom Becker. I need my will notarized tomorrow at 2.":  "[Tom Becker]",
 		"Primary borrower: Ada Ngozi\nOkafor Becker":                   "[]",
 		"The buyers are Mei Lin and Tom Becker. Tom signs separately.": "[]",
 		"Borrowers: Anh Thu Le, Wei Sun":                               "[Anh Thu Le Wei Sun]",
@@ -173,6 +196,30 @@ func TestSignerPhone(t *testing.T) {
 		"The borrower is Ada Okafor. If she is late, call me at (512) 555-0100.": "",
 		"Signer: Ada Okafor\nIf Ada has questions, call us at (512) 555-0100.":   "",
 	})
+}
+
+func TestSidebarDoesNotInterleaveWithTheMainColumn(t *testing.T) {
+	fields := parseText(t, `Our order           Borrowers
+GH-11862
+                    Ada Okafor
+Title file
+                    Emeka Okafor
+STL-270941
+Loan                Location
+5108837264          18 Elm St
+                    Waco, TX 76701`)
+
+	assert.Equal(t, []string{"Ada Okafor", "Emeka Okafor"}, fields.SignerNames)
+	assert.Equal(t, new("18 Elm St, Waco, TX 76701"), fields.Address)
+	assert.Equal(t, new("STL-270941"), fields.FileNumber)
+}
+
+func TestLongTermsDoNotDisplaceTheFeeBelowThem(t *testing.T) {
+	terms := strings.Repeat("We deduct $25 for each missed signature.\n", 30)
+
+	fields := parseText(t, terms+"\nRefinance signing\nBorrower: Ada Okafor\nWhen: 1/22 2 PM\nNotary fee: $150")
+
+	assert.Equal(t, new(150_00), fields.FeeCents)
 }
 
 func TestBulkMailIsNotAnOrder(t *testing.T) {

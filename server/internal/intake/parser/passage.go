@@ -3,8 +3,8 @@ package parser
 import (
 	"cmp"
 	"regexp"
-	"slices"
 	"strings"
+	"sync"
 )
 
 const (
@@ -21,6 +21,8 @@ const (
 type passage struct {
 	label label
 	text  string
+	// wrappedText is text with a wrapMarker in place of each space that was a line break.
+	wrappedText string
 	// masked is text with each phone, amount, address and dateTime overwritten by maskCharacter.
 	masked    string
 	phones    []span
@@ -28,8 +30,17 @@ type passage struct {
 	addresses []address
 	dateTimes []dateTime
 
-	message  *message
-	previous *passage
+	// These compute their result on first use.
+	getOrganizations func() []span
+	getTokens        func() []token
+	listReadings     func() []*passage
+
+	message *message
+	// words are those of the label and the masked text.
+	words []string
+	// index is the position in the passages of message.
+	index          int
+	previous, next *passage
 	// section is the subject of the heading above, and precedingSubject that of the nearest label or heading above.
 	section, precedingSubject subject
 	isSubjectLine             bool
@@ -39,9 +50,14 @@ type passage struct {
 // span is a range of bytes in the text of a passage.
 type span struct{ start, end int }
 
+func (s span) contains(offset int) bool { return s.start <= offset && offset < s.end }
+func (s span) overlaps(other span) bool { return s.start < other.end && other.start < s.end }
+
 var (
 	emailPattern       = regexp.MustCompile(`[\w.+-]+@[A-Za-z][\w-]*(?:\.[\w-]+)+`)
 	sentenceEndPattern = regexp.MustCompile(`[.!?]+\s+`)
+	stateAndZIPPattern = regexp.MustCompile(`^[A-Z]{2} \d{5}\b`)
+	titleCasePattern   = regexp.MustCompile(`\p{Lu}\p{Ll}`)
 	abbreviations      = newPhraseSet(`mr, mrs, ms, dr, jr, sr, st, ave, blvd, rd, ln, ct, pl, cir, ter, trl, pkwy, hwy, apt, ste,
 		bldg, rm, fl, mt, ft, ne, nw, se, sw, no, ref, co, inc, corp, ltd, esq, approx, appt, rev, prof, jan, feb, mar, apr, jun,
 		jul, aug, sep, sept, oct, nov, dec, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun`)
@@ -56,7 +72,10 @@ func newPassage(label label, text string) *passage {
 	if strings.Contains(text, "@") {
 		text = emailPattern.ReplaceAllString(text, "")
 	}
-	p := &passage{label: label, text: text, masked: text}
+	joinedText := strings.ReplaceAll(text, wrapMarker, " ")
+	p := &passage{label: label, text: joinedText, masked: joinedText, wrappedText: text}
+	p.getOrganizations = sync.OnceValue(func() []span { return findOrganizations(p.getCapitalizedText()) })
+	p.getTokens, p.listReadings = sync.OnceValue(p.splitTokens), sync.OnceValue(p.buildReadings)
 	// Each step masks what it finds, so the unambiguous forms go first: "May 5" is a date, but "12 Sunday Ln" is not.
 	var dateTimes []dateTime
 	if hasDigit(text) {
@@ -76,6 +95,14 @@ func limitValues[Value any](values []Value) []Value {
 	return values[:min(len(values), maxValueCount)]
 }
 
+// buildReadings returns p and, if it has joined lines, p with those lines apart. Spans are the same in both.
+func (p *passage) buildReadings() []*passage {
+	if !strings.Contains(p.wrappedText, wrapMarker) {
+		return []*passage{p}
+	}
+	return []*passage{p, newPassage(p.label, strings.ReplaceAll(p.wrappedText, wrapMarker, "\n"))}
+}
+
 func (p *passage) maskSpan(s span) {
 	p.masked = p.masked[:s.start] + strings.Repeat(string(maskCharacter), s.end-s.start) + p.masked[s.end:]
 }
@@ -93,15 +120,18 @@ func (p *passage) getTextAfter(s span) string {
 	return p.masked[s.end:min(len(p.masked), s.end+maxContextBytes)]
 }
 
-// getCapitalizedText returns the masked text, with every word capitalized if the writer used no capitals for names.
+// getCapitalizedText returns the masked text, with every word capitalized on each line that has no capitals for names.
 func (p *passage) getCapitalizedText() string {
-	if p.masked != strings.ToLower(p.masked) {
-		return p.masked
+	lines := strings.Split(p.masked, "\n")
+	for index, line := range lines {
+		if titleCasePattern.MatchString(line) || line == strings.ToUpper(line) {
+			continue
+		}
+		if capitalized := restoreCase(strings.ToLower(line)); len(capitalized) == len(line) {
+			lines[index] = capitalized
+		}
 	}
-	if capitalized := restoreCase(p.masked); len(capitalized) == len(p.masked) {
-		return capitalized
-	}
-	return p.masked
+	return strings.Join(lines, "\n")
 }
 
 func (p *passage) getSubject() subject {
@@ -111,109 +141,4 @@ func (p *passage) getSubject() subject {
 // fillsLine reports whether s is the only text on its line.
 func (p *passage) fillsLine(s span) bool {
 	return isWordless(getLastLine(p.getTextBefore(s))) && isWordless(getFirstLine(p.getTextAfter(s)))
-}
-
-// splitPassages returns the passages of the body of m, followed by those of its subject line.
-func splitPassages(m *message) []*passage {
-	passages := buildPassages(mergeEntries(pairLabels(splitRows(m.lines))))
-	if m.subject != "" {
-		subjectLine := newPassage(label{}, m.subject)
-		subjectLine.isSubjectLine = true
-		passages = append(passages, subjectLine)
-	}
-	for _, p := range passages {
-		p.message = m
-	}
-	return passages
-}
-
-// mergeEntries joins adjacent unlabelled lines into a paragraph, and the parts of an address or a name into one value.
-func mergeEntries(entries []entry) []entry {
-	var merged []entry
-	for _, current := range entries {
-		if len(merged) == 0 {
-			merged = append(merged, current)
-			continue
-		}
-		previous := &merged[len(merged)-1]
-		switch {
-		case current.label.text == "" && previous.label.text == "" && !current.followsBlankLine:
-			previous.value += "\n" + current.value
-		case current.label.attribute == addressPartAttribute && (hasDigit(previous.value) || previous.label.attribute == addressPartAttribute):
-			if unitWords.matchesAll(current.label.text) && current.value != "" && !unitWords.matchesStart(current.value) {
-				current.value = restoreCase(splitWords(current.label.text)[0]) + " " + current.value
-			}
-			previous.value += "\n" + current.value
-		case strings.Contains(previous.label.text, "first name") && laterNameParts.occursIn(current.label.text):
-			previous.value += " " + current.value
-		default:
-			merged = append(merged, current)
-		}
-	}
-	return merged
-}
-
-var laterNameParts = newPhraseSet(`middle name, last name`)
-
-func buildPassages(entries []entry) []*passage {
-	var passages []*passage
-	var previous *passage
-	isInSignature := false
-	for index, current := range entries {
-		for sentenceIndex, sentence := range splitSentences(current.value) {
-			sentenceLabel := current.label
-			// A label covers its first sentence, and notes are read as prose. Return instructions keep their label throughout.
-			if (sentenceIndex > 0 || current.label.attribute == noteAttribute) && current.label.subject != returnSubject {
-				sentenceLabel = label{}
-			}
-			p := newPassage(sentenceLabel, sentence)
-			if sentenceLabel.text != "" {
-				p.section, p.precedingSubject = findSubjectsAbove(entries[:index], current.column)
-			}
-			isInSignature = signOffs.matchesAll(getFirstLine(sentence)) || isInSignature && !isSentenceLike(sentence) && p.label.subject == noSubject
-			p.previous, p.isInSignature = previous, isInSignature
-			passages, previous = append(passages, p), p
-		}
-	}
-	return passages
-}
-
-// findSubjectsAbove returns the subject of the nearest entry in column that has one. It is a section if that is a heading.
-func findSubjectsAbove(entries []entry, column int) (section, precedingSubject subject) {
-	const maxEntryCount = 16
-	for _, above := range slices.Backward(entries[max(0, len(entries)-maxEntryCount):]) {
-		isInColumn := getDistance(above.column, column) <= sectionColumnTolerance
-		switch {
-		case !isInColumn:
-			precedingSubject = cmp.Or(precedingSubject, above.label.subject)
-		case above.value == "" && above.label.attribute != phoneAttribute && above.label.attribute != otherAttribute:
-			return above.label.subject, above.label.subject
-		case above.label.subject != noSubject || above.label.text == "":
-			if column > sectionColumnTolerance && entries[len(entries)-1].label.subject == signerSubject {
-				return noSubject, signerSubject
-			}
-			return noSubject, above.label.subject
-		}
-	}
-	return noSubject, precedingSubject
-}
-
-func splitSentences(text string) []string {
-	var sentences []string
-	start := 0
-	for _, match := range sentenceEndPattern.FindAllStringIndex(text, -1) {
-		before := text[start:match[0]]
-		lastWord := before[strings.LastIndexAny(before, " \n.(")+1:]
-		nextWord := tokenPattern.FindString(text[match[1]:])
-		isInitial := len(lastWord) == 1 && !hasDigit(lastWord)
-		isAbbreviation := text[match[0]] == '.' && (isInitial || abbreviations.matchesAll(lastWord))
-		if !isAbbreviation || isCapitalized(nextWord) && sentenceOpeners.matchesAll(nextWord) {
-			sentences = append(sentences, strings.TrimSpace(text[start:match[1]]))
-			start = match[1]
-		}
-	}
-	if start < len(text) {
-		sentences = append(sentences, text[start:])
-	}
-	return sentences
 }

@@ -26,16 +26,25 @@ func newPhraseSet(lists ...string) phraseSet {
 // splitWords returns the lowercase words of text. A masked value becomes the word "_".
 func splitWords(text string) []string {
 	text = strings.ToLower(text)
-	if strings.ContainsAny(text, "'#@&+/") {
+	if strings.ContainsFunc(text, isWordSymbol) {
 		text = symbolWords.Replace(text)
 	}
-	words := strings.FieldsFunc(text, func(r rune) bool { return !unicode.IsLetter(r) && !unicode.IsDigit(r) && r != maskCharacter })
-	for index, word := range words {
+	words := make([]string, 0, 1+len(text)/6)
+	for word := range strings.FieldsFuncSeq(text, isWordSeparator) {
 		if word[0] == maskCharacter {
-			words[index] = word[:1]
+			word = word[:1]
 		}
+		words = append(words, word)
 	}
 	return words
+}
+
+func isWordSymbol(r rune) bool {
+	return r == '\'' || r == '#' || r == '@' || r == '&' || r == '+' || r == '/'
+}
+
+func isWordSeparator(r rune) bool {
+	return (r < 'a' || r > 'z') && r != maskCharacter && (r == ' ' || !unicode.IsLetter(r) && !unicode.IsDigit(r))
 }
 
 // measurePrefix returns the word count of the longest phrase that words start with.
@@ -63,19 +72,23 @@ func (s phraseSet) findLastEnd(words []string) int {
 	return end
 }
 
-// findFirst returns the first phrase in text, or "".
-func (s phraseSet) findFirst(text string) string {
-	words := splitWords(text)
+// findFirstRange returns the indexes of the first phrase in words. end is 0 when words hold none.
+func (s phraseSet) findFirstRange(words []string) (start, end int) {
 	for index := range words {
 		if wordCount := s.measurePrefix(words[index:]); wordCount > 0 {
-			return strings.Join(words[index:index+wordCount], " ")
+			return index, index + wordCount
 		}
 	}
-	return ""
+	return 0, 0
 }
 
 func (s phraseSet) occursIn(text string) bool {
-	return s.findLastEnd(splitWords(text)) > 0
+	return s.occursInWords(splitWords(text))
+}
+
+func (s phraseSet) occursInWords(words []string) bool {
+	_, end := s.findFirstRange(words)
+	return end > 0
 }
 
 // occursAfter reports whether text has a phrase of s that no phrase of other follows.
@@ -86,7 +99,8 @@ func (s phraseSet) occursAfter(other phraseSet, text string) bool {
 }
 
 func (s phraseSet) matchesStart(text string) bool {
-	return s.measurePrefix(splitWords(text)) > 0
+	const maxPhraseBytes = 64
+	return s.measurePrefix(splitWords(text[:min(len(text), maxPhraseBytes)])) > 0
 }
 
 func (s phraseSet) matchesEnd(text string) bool {
@@ -127,7 +141,7 @@ type phraseRule[Value any] struct {
 func applyFirstRule[Value any](rules []phraseRule[Value], text string) Value {
 	words := splitWords(text)
 	for _, rule := range rules {
-		if rule.phrases.findLastEnd(words) > 0 {
+		if rule.phrases.occursInWords(words) {
 			return rule.value
 		}
 	}
@@ -136,7 +150,7 @@ func applyFirstRule[Value any](rules []phraseRule[Value], text string) Value {
 }
 
 func hasDigit(text string) bool {
-	return strings.ContainsAny(text, "0123456789")
+	return strings.ContainsFunc(text, func(r rune) bool { return r >= '0' && r <= '9' })
 }
 
 func countDigits(text string) int {
@@ -158,7 +172,7 @@ func startsInLowercase(text string) bool {
 }
 
 func isWordless(text string) bool {
-	return len(splitWords(text)) == 0
+	return !strings.ContainsFunc(text, matchAlphanumericOr("_#@&+"))
 }
 
 func getFirstLine(text string) string {
@@ -187,4 +201,8 @@ func getFirstClause(text string) string {
 		return text[:index]
 	}
 	return text
+}
+
+func getLastWord(text string) string {
+	return text[strings.LastIndexByte(text, ' ')+1:]
 }

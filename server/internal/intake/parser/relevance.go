@@ -1,18 +1,20 @@
 package parser
 
 import (
+	"math/bits"
+	"strconv"
 	"time"
 
 	"inkroute.app/server/api"
+	"inkroute.app/server/internal/intake/ranking"
 )
 
-const openingByteCount = 300
+const openingWordCount, openingPassageCount = 60, 30
 
 var (
 	signingVocabulary = newPhraseSet(`sign, signs, signed, signing, signings, signer, signers, notary, notaries, settlement,
 		settlements, abstract, notarize, notarized, notarizing, notarization, closing, closings, closer, borrower, borrowers, escrow,
 		title, scanbacks, docs`)
-	fileWords       = newPhraseSet(`file, gf`)
 	signerRoles     = newPhraseSet(signerRoleList)
 	bulkMailPhrases = newPhraseSet(`unsubscribe, view in browser, email preferences`)
 	// otherMailOpenings announce mail that a notary receives and that is not an order.
@@ -29,36 +31,51 @@ var (
 		thank you for your order, thank you for your purchase`)
 )
 
-// isOrder reports whether fields are enough evidence that text offers or confirms a signing.
-func isOrder(text string, fields api.ExtractedFields, referenceTime time.Time) bool {
-	hasSigner := len(fields.SignerNames) > 0
-	keyFactCount := countTrue(hasSigner, fields.Address != nil, fields.StartsAt != nil, fields.FileNumber != nil)
-	factCount := keyFactCount + countTrue(fields.AppointmentDate != nil, fields.FeeCents != nil, fields.DocType != nil)
-	hasUpcomingAppointment := fields.StartsAt != nil && fields.StartsAt.After(referenceTime) ||
-		fields.AppointmentDate != nil && fields.AppointmentDate.Time.AddDate(0, 0, 1).After(referenceTime)
-	switch {
-	case !hasUpcomingAppointment && fields.Address == nil && receiptPhrases.occursIn(text):
+// isOrder reports whether the text, from which fields were read, offers or confirms a signing.
+func (c *confirmation) isOrder(fields api.ExtractedFields) bool {
+	isUpcoming := fields.StartsAt != nil && fields.StartsAt.After(c.referenceTime) ||
+		fields.AppointmentDate != nil && fields.AppointmentDate.Time.AddDate(0, 0, 1).After(c.referenceTime)
+	isReceipt := !isUpcoming && fields.Address == nil && receiptPhrases.occursInWords(c.words)
+	isBulkMail := fields.FileNumber == nil && bulkMailPhrases.occursInWords(c.words) && !signerRoles.occursInWords(c.words)
+	if isReceipt || isBulkMail {
 		return false
-	case fields.FileNumber == nil && bulkMailPhrases.occursIn(text) && !signerRoles.occursIn(text):
-		return false
-	case otherMailOpenings.occursIn(text[:min(len(text), openingByteCount)]):
-		return fields.Address != nil && (hasSigner || fields.FileNumber != nil) && factCount >= 4
-	case fields.DocType != nil || signingVocabulary.occursIn(text):
-		return keyFactCount >= 2 || fields.FileNumber != nil || fields.DocType != nil && factCount >= 2 ||
-			fields.StartsAt != nil && factCount >= 2
-	default:
-		return fields.FileNumber != nil && factCount >= 2 && fileWords.occursIn(text) ||
-			(fields.FileNumber != nil || fields.FeeCents != nil) && keyFactCount >= 2 && factCount >= 3 ||
-			keyFactCount >= 3 && !isSentenceLike(text)
 	}
-}
-
-func countTrue(conditions ...bool) int {
-	count := 0
-	for _, condition := range conditions {
-		if condition {
-			count++
+	var features featureList
+	features.addIf(len(fields.SignerNames) > 0, "has signer")
+	features.addIf(fields.CompanyName != nil, "has company")
+	features.addIf(fields.FileNumber != nil, "has file number")
+	features.addIf(fields.Address != nil, "has address")
+	features.addIf(fields.StartsAt != nil, "has start time")
+	features.addIf(fields.FeeCents != nil, "has fee")
+	features.addIf(fields.DocType != nil, "has type")
+	features.addCount("fields", len(features), 6)
+	features.addCount("length", bits.Len(uint(len(c.words))), 9)
+	features.addIf(len(c.words) < 20, "fragment")
+	features.addIf(isUpcoming, "upcoming")
+	features.addIf(fields.StartsAt != nil && fields.StartsAt.AddDate(0, 0, 1).Before(c.referenceTime), "time is past")
+	features.addIf(receiptPhrases.occursInWords(c.words), "receipt")
+	features.addIf(bulkMailPhrases.occursInWords(c.words), "bulk mail")
+	features.addIf(signerRoles.occursInWords(c.words), "signer role")
+	features.addIf(signingVocabulary.occursInWords(c.words), "signing vocabulary")
+	features.addIf(otherMailOpenings.occursInWords(takeFirst(c.words, openingWordCount)), "other opening")
+	for _, p := range takeFirst(c.passages, openingPassageCount) {
+		tokens := p.getTokens()
+		features.addWords("word", tokens)
+		for index := 1; index < len(tokens); index++ {
+			features.add("pair", tokens[index-1].shape+" "+tokens[index].shape)
+		}
+		for _, found := range p.dateTimes {
+			features.add("time", string(refineAppointmentRole(p, found)))
+			if found.day != nil && found.timeOfDay != nil && found.day.kind != appointmentOffsetReference {
+				features.add("time ahead", describeDayCount(c.referenceTime, found.day.resolve(p.message.sentAt, time.Time{})))
+			}
 		}
 	}
-	return count
+	for _, word := range takeFirst(c.words, openingWordCount/2) {
+		features.addIf(!hasDigit(word), "opening="+word)
+	}
+	candidates := newCandidateList[bool]()
+	candidates.add(true, strconv.FormatBool(true), features)
+	// The user chose to import this text, so the more probable answer is enough.
+	return candidates.values[c.ranker.Rank(ranking.Relevance, candidates.candidates).Index]
 }

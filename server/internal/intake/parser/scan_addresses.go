@@ -4,6 +4,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"inkroute.app/server/internal/intake/lexicon"
 )
 
 // address is a street address, or only a city and state when hasStreet is false.
@@ -24,15 +26,17 @@ const (
 	maxAddressTokenCount = 16
 	maxCityWordCount     = 3
 	maxStreetWordCount   = 5
-	directionList        = `n, s, e, w, ne, nw, se, sw, north, south, east, west`
+	directionList        = `n, s, e, w, ne, nw, se, sw, north, south, east, west, northeast, northwest, southeast, southwest`
 )
 
 var (
 	addressTokenPattern = regexp.MustCompile(`\([^()\d]*\)|#? ?[\pL\d_][\pL\d_'-]*`)
 	zipPattern          = regexp.MustCompile(`^\d{5}(?:-\d{4})?$`)
-	houseNumberPattern  = regexp.MustCompile(`^(?:[NSEW]\d+)?[NSEW]?\d{1,6}(?:-\d{1,3}|-?[A-Za-z])?$`)
-	ordinalPattern      = regexp.MustCompile(`(?i)^\d+(?:st|nd|rd|th)$`)
-	stateCodes          = newPhraseSet(`al, ak, az, ar, ca, co, ct, de, dc, fl, ga, gu, hi, id, il, in, ia, ks, ky, la, me, md, ma,
+	houseNumberPattern  = regexp.MustCompile(`^(?:[NSEW]\d+)?[NSEW]?\d{1,6}(?:-\d{1,4}|-?[A-Za-z])?$`)
+	// gridNumberPattern matches the first half of a Wisconsin house number, as in "N72 W15840".
+	gridNumberPattern = regexp.MustCompile(`^[NSEW]\d+$`)
+	ordinalPattern    = regexp.MustCompile(`(?i)^\d+(?:st|nd|rd|th)$`)
+	stateCodes        = newPhraseSet(`al, ak, az, ar, ca, co, ct, de, dc, fl, ga, gu, hi, id, il, in, ia, ks, ky, la, me, md, ma,
 		mi, mn, ms, mo, mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, vi, wa, wv, wi, wy`)
 	stateNames = newPhraseSet(`alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia,
 		hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland, massachusetts, michigan, minnesota,
@@ -41,10 +45,12 @@ var (
 	streetSuffixes = newPhraseSet(`st, street, ave, av, avenue, rd, road, dr, drive, ln, lane, blvd, boulevard, ct, court, cir,
 		circle, way, wy, pl, place, pkwy, parkway, hwy, highway, ter, terr, terrace, trl, trail, loop, plaza, plz, sq, square, pike,
 		run, path, pass, row, cv, cove, xing, crossing, bend, alley, fwy, freeway, expy, expressway, tpke, turnpike, broadway, walk,
-		trace, ridge, knoll, mews`)
-	directions = newPhraseSet(directionList)
-	unitWords  = newPhraseSet(`apt, apartment, unit, suite, ste, room, rm, bldg, building, floor, fl, flr, lot, space, spc, trlr,
-		number, no, box, pmb, tower`)
+		trace, ridge, knoll, mews, hollow, spur, commons, byway, bypass, causeway, esplanade`)
+	// streetPrefixes start the name of a street that has no suffix.
+	streetPrefixes = newPhraseSet(`camino, calle, avenida, paseo, via, rue`)
+	directions     = newPhraseSet(directionList)
+	unitWords      = newPhraseSet(`apt, apartment, unit, suite, ste, room, rm, bldg, building, floor, fl, flr, lot, space, spc, trlr,
+		number, no, box, pmb, tower, ph, gate`)
 	// numberedRoadWords precede a number that is a part of the street name, as in "County Road 12" and "W 7460 S".
 	numberedRoadWords = newPhraseSet(directionList, `hwy, highway, route, rte, rt, road, rd, fm, rm, cr, sr, us, loop, interstate, ih`)
 	addressParticles  = newPhraseSet(`in, of, the, de, del, la, las, los, el`)
@@ -55,8 +61,11 @@ var (
 // scanAddresses finds each address that ends in a state, and then each street that has none.
 func (p *passage) scanAddresses() []address {
 	var addresses []address
+	tokens := splitAddressTokens(p.masked)
 	for _, readAddress := range []func([]addressToken, int) (address, bool){readAddressAroundState, readAddressFromNumber} {
-		tokens := splitAddressTokens(p.masked)
+		if len(addresses) > 0 {
+			tokens = splitAddressTokens(p.masked)
+		}
 		end := 0
 		for index, token := range tokens {
 			if token.start < end {
@@ -110,6 +119,9 @@ func (t addressToken) startsPart() bool {
 // readAddressAroundState reads the address whose state is tokens[stateIndex].
 func readAddressAroundState(tokens []addressToken, stateIndex int) (address, bool) {
 	state := tokens[stateIndex]
+	if len(state.text) > 2 && !state.startsPart() && (stateIndex+1 == len(tokens) || !hasDigit(tokens[stateIndex+1].text)) {
+		return address{}, false
+	}
 	isCode := len(state.text) == 2 && stateCodes.matchesAll(state.text)
 	if stateIndex == 0 || !isCode && !stateNames.matchesAll(state.text) || !state.continuesAddress() || hasDigit(tokens[stateIndex-1].text) {
 		return address{}, false
@@ -118,7 +130,8 @@ func readAddressAroundState(tokens []addressToken, stateIndex int) (address, boo
 	hasZIP := end < len(tokens) && zipPattern.MatchString(tokens[end].text) && tokens[end].continuesAddress()
 	if hasZIP {
 		end++
-	} else if isCode && state.text != strings.ToUpper(state.text) || !state.startsPart() || continuesCityName(tokens[end:], isCode) {
+	} else if isCode && state.text != strings.ToUpper(state.text) || continuesCityName(tokens[end:], isCode) ||
+		!state.startsPart() && (!isCode || !followsListedCity(tokens[:stateIndex+1])) {
 		return address{}, false
 	}
 	if start := findHouseNumber(tokens, stateIndex); start >= 0 {
@@ -174,7 +187,8 @@ func findHouseNumber(tokens []addressToken, stateIndex int) int {
 			if stateIndex-index > 2 && (isWrapped || !tokens[index+1].startsPart()) {
 				numberIndex = index
 			}
-			if !numberedRoadWords.matchesAll(previousWord) {
+			// A number that is too near the state belongs to a unit of an unknown kind, as in "Villa 18".
+			if numberIndex >= 0 && !numberedRoadWords.matchesAll(previousWord) && !gridNumberPattern.MatchString(previousWord) {
 				return numberIndex
 			}
 		case addressStopWords.matchesAll(token.text) && (len(token.text) > 1 || !isCapitalized(token.text)):
@@ -195,7 +209,7 @@ func buildAddress(tokens []addressToken, hasStreet bool, stateIndex int) address
 	var text strings.Builder
 	needsComma := false
 	for index, token := range tokens {
-		if index != stateIndex && strings.EqualFold(token.text, "in") {
+		if index != stateIndex && strings.EqualFold(token.text, "in") || token.text == "here" {
 			needsComma = true
 			continue
 		}
@@ -211,4 +225,17 @@ func buildAddress(tokens []addressToken, hasStreet bool, stateIndex int) address
 		needsComma = false
 	}
 	return address{span{tokens[0].start, tokens[len(tokens)-1].end}, strings.TrimSpace(text.String()), hasStreet, stateIndex >= 0}
+}
+
+var cityLinePattern = regexp.MustCompile(`^[\pL .'-]{3,24},? [A-Z]{2} \d{5}`)
+
+func isCityLine(text string) bool {
+	return cityLinePattern.MatchString(text)
+}
+
+// followsListedCity reports whether tokens end like "Gardner MA", and not like "Mesa Ct" or "Tabor NE", which are streets.
+func followsListedCity(tokens []addressToken) bool {
+	city, state := tokens[len(tokens)-2].text, tokens[len(tokens)-1].text
+	return city != strings.ToUpper(city) && isCityWord(city) && !isAddressVocabulary(city) && !isAddressVocabulary(state) &&
+		!isCommonWord(state) && lexicon.Cities.Contains(ToComparisonKey(city))
 }

@@ -26,7 +26,7 @@ var (
 
 func (p *passage) scanAmounts() []amount {
 	var amounts []amount
-	for _, match := range findMatches(amountPattern, p.masked) {
+	for _, match := range findNumberMatches(amountPattern, p.masked) {
 		if !p.isAmount(match) {
 			continue
 		}
@@ -52,7 +52,7 @@ func (p *passage) isAmount(match patternMatch) bool {
 		return false
 	default:
 		prefix, suffix := p.getPrefix(match.span), getFirstClause(after)
-		return bareAmountPrefixes.matchesEnd(prefix) || bareAmountSuffixes.matchesStart(suffix) ||
+		return bareAmountPrefixes.matchesEnd(prefix) || bareAmountSuffixes.matchesStart(suffix) && !streetSuffixes.occursIn(suffix) ||
 			acceptancePrefixes.matchesEnd(prefix) && acceptanceSuffixes.matchesStart(suffix)
 	}
 }

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode"
 )
 
 type dayKind int
@@ -45,28 +46,31 @@ var (
 	}
 	monthNameDayPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of | |-)` + monthExpression + `(?:,? 20|-20|-)(?P<year>\d\d)\b`),
-		regexp.MustCompile(`(?i)\b` + monthExpression + `\.?\s?(?:the )?` + dayExpression + `\b(?:,?\s?(?P<year>20[23]\d)\b)?`),
+		regexp.MustCompile(`(?i)\b` + monthExpression + `\.?[\s-]?(?:the )?` + dayExpression + `\b(?:,?[\s-]?(?P<year>20[23]\d)\b)?`),
 	}
 	// informalDayPatterns could match a part of an address.
 	informalDayPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of | )` + monthExpression + `\b`),
+		regexp.MustCompile(`(?i)\b` + dayExpression + `(?: of |[ -]?)` + monthExpression + `\b`),
 		regexp.MustCompile(`(?i)\b(?P<day>\d\d?)(?:st|nd|rd|th)\b`),
 	}
 	dayOfMonthPrefixes = newPhraseSet(`the, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri,
 		sat`)
 	ordinalNouns = newPhraseSet(`floor, fl, page, signer, borrower, lien, mortgage, house, door, building, attempt, trip, time,
 		one, set, st, street`)
-	wordPattern    = regexp.MustCompile(`\pL+`)
-	weekdaysByName = map[string]time.Weekday{
+	// codeRemainderPattern matches what follows the letters of a file number such as "SUN-8812".
+	codeRemainderPattern = regexp.MustCompile(`^-?\d{3}`)
+	wordPattern          = regexp.MustCompile(`\pL+`)
+	weekdaysByName       = map[string]time.Weekday{
 		"sunday": time.Sunday, "sun": time.Sunday, "monday": time.Monday, "mon": time.Monday,
 		"tuesday": time.Tuesday, "tue": time.Tuesday, "tues": time.Tuesday,
 		"wednesday": time.Wednesday, "wed": time.Wednesday, "weds": time.Wednesday,
 		"thursday": time.Thursday, "thu": time.Thursday, "thur": time.Thursday, "thurs": time.Thursday,
 		"friday": time.Friday, "fri": time.Friday, "saturday": time.Saturday, "sat": time.Saturday,
 	}
+	tomorrowWords    = newPhraseSet(`tomorrow, tomorrow's, tmrw, tmr, tmw, tomorow, tomm`)
 	relativeDayRules = []phraseRule[dayReference]{
 		{dayReference{kind: messageOffsetReference, offset: 2}, newPhraseSet(`day after tomorrow`)},
-		{dayReference{kind: messageOffsetReference, offset: 1}, newPhraseSet(`tomorrow, tomorrow's, tmrw, tmr, tmw, tomorow, tomm`)},
+		{dayReference{kind: messageOffsetReference, offset: 1}, tomorrowWords},
 		{dayReference{kind: messageOffsetReference, offset: -1}, newPhraseSet(`yesterday`)},
 		{dayReference{kind: messageOffsetReference}, newPhraseSet(`today, today's, tonight, tonight's, tonite, this morning,
 			this afternoon, this evening`)},
@@ -100,7 +104,7 @@ func (p *passage) scanDayPatterns(patterns []*regexp.Regexp) []dateTime {
 		if !hasDigit(p.masked) {
 			break
 		}
-		for _, match := range findMatches(pattern, p.masked) {
+		for _, match := range findNumberMatches(pattern, p.masked) {
 			if day, isValid := p.parseCalendarDay(match); isValid {
 				dateTimes = append(dateTimes, dateTime{span: match.span, day: &day})
 				p.maskSpan(match.span)
@@ -133,18 +137,18 @@ func (p *passage) parseCalendarDay(match patternMatch) (day dayReference, isVali
 // scanInformalDays finds the days written in words: "the 14th", "Friday", "tomorrow" and "the next morning".
 func (p *passage) scanInformalDays() []dateTime {
 	dateTimes := p.scanDayPatterns(informalDayPatterns)
-	bounds := wordPattern.FindAllStringIndex(p.masked, -1)
+	bounds := findRuns(p.masked, unicode.IsLetter, unicode.IsLetter)
 	words := make([]string, len(bounds))
 	for index, bound := range bounds {
-		words[index] = strings.ToLower(p.masked[bound[0]:bound[1]])
+		words[index] = strings.ToLower(p.masked[bound.start:bound.end])
 	}
 	for index := 0; index < len(words); index++ {
 		day, wordCount := parseInformalDay(words[index:])
 		if wordCount == 0 {
 			continue
 		}
-		daySpan := span{bounds[index][0], bounds[index+wordCount-1][1]}
-		if p.isWeekdayInName(daySpan) {
+		daySpan := span{bounds[index].start, bounds[index+wordCount-1].end}
+		if p.isWeekdayInName(daySpan) || codeRemainderPattern.MatchString(p.getTextAfter(daySpan)) {
 			continue
 		}
 		day.isNextWeek = nextWeekPrefixes.matchesEnd(p.getTextBefore(daySpan)) || nextWeekPhrases.matchesStart(p.getTextAfter(daySpan))
@@ -163,11 +167,16 @@ func (p *passage) isWeekdayInName(s span) bool {
 	if word := p.masked[s.start:s.end]; !weekdayHomographs.matchesAll(word) || !isCapitalized(word) {
 		return false
 	}
+	if after := p.getTextAfter(s); strings.HasPrefix(after, "-") && isNameWord(wordPattern.FindString(after)) && isCapitalized(after[1:]) {
+		_, isRange := weekdaysByName[strings.ToLower(wordPattern.FindString(after))]
+		return !isRange
+	}
 	before, after := strings.TrimSpace(getLastLine(p.getTextBefore(s))), getFirstLine(p.getTextAfter(s))
 	previousWord, nextWord := before[strings.LastIndexByte(before, ' ')+1:], wordPattern.FindString(after)
 	precedesName := strings.HasPrefix(after, " "+nextWord) && isNameWord(nextWord)
 	followsName := isNameWord(previousWord) && !strings.ContainsAny(previousWord, ",.:")
-	return precedesName && (followsName || signerPrefixes.matchesEndBefore(nameFillers, p.getPrefix(s))) ||
+	isInCompanyName := slices.ContainsFunc(findOrganizations(p.masked), s.overlaps)
+	return isInCompanyName || precedesName && (followsName || signerPrefixes.matchesEndBefore(nameFillers, p.getPrefix(s))) ||
 		(precedesName || followsName) && hasSignerLabel(p) && !strings.ContainsRune(getFirstClause(after), maskCharacter)
 }
 

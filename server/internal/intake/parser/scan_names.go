@@ -14,7 +14,8 @@ type nameRun struct {
 	suffix       string
 	hasHonorific bool
 	// followsComma is true when only a comma separates the run from the one before it.
-	followsComma bool
+	followsComma       bool
+	followsConjunction bool
 }
 
 // nameList is one or more people named together, such as "Walter and Ines Prendergast".
@@ -23,6 +24,14 @@ type nameList struct {
 	runs []nameRun
 	// isFamily is true when the first run is a plural surname, as in "the Okafors, Ada and Emeka".
 	isFamily bool
+	// opensSentence is true when the first run can be a greeting, as in "Dana, Ada Okafor will see you".
+	opensSentence bool
+}
+
+// fullName is one person of a nameList. text can have a surname from outside its span.
+type fullName struct {
+	span
+	text string
 }
 
 const (
@@ -34,13 +43,15 @@ const (
 
 var (
 	nameWordPattern     = regexp.MustCompile(`[\pL\d_][\pL\d_'-]*\.?`)
+	greetingPattern     = regexp.MustCompile(`^\p{Lu}\p{Ll}+, (?:\p{Lu}[\pL.'-]* ){2,}\p{Ll}`)
 	pluralSuffixPattern = regexp.MustCompile(`(?:([sxz]|[cs]h)e)?s$`)
-	honorifics          = newPhraseSet(`mr, mrs, ms, miss, mx, dr, rev, prof, hon, sgt, capt, col, lt`)
-	nameSuffixes        = newPhraseSet(`jr, sr, ii, iii, iv`)
-	nameParticles       = newPhraseSet(`de, del, della, la, los, da, dos, di, du, van, von, der, den, bin, ibn, al, el, st`)
-	listConnectors      = newPhraseSet(spouseList, relativeList, `and, his, her, their, plus, along with, together with, co borrower,
+	honorifics          = newPhraseSet(`mr, mrs, ms, miss, mx, dr, rev, prof, hon, sgt, ssgt, msgt, tsgt, ssg, sfc, cpl, capt, maj, col, lt, cdr,
+		mme, herr, frau, sra, mister, doctor, professor, reverend, pastor, rabbi, deacon, judge, honorable, sergeant, captain, colonel, lieutenant`)
+	nameSuffixes   = newPhraseSet(`jr, sr, ii, iii, iv`)
+	nameParticles  = newPhraseSet(`de, del, della, la, los, da, dos, di, du, van, von, der, den, bin, ibn, al, el, st`)
+	listConnectors = newPhraseSet(spouseList, relativeList, `and, n, y, his, her, their, plus, along with, together with, co borrower,
 		co signer, non borrowing`)
-	listConjunction = newPhraseSet(`and, plus, with`)
+	listConjunction = newPhraseSet(`and, n, y, plus, with`)
 	// venueWords end the name of a venue or a legal entity.
 	venueWords = newPhraseSet(`hospital, medical, center, centre, rehab, rehabilitation, hospice, clinic, care, living, nursing,
 		manor, village, library, cafe, coffee, starbucks, panera, bakery, diner, restaurant, hotel, inn, suites, apartments, towers,
@@ -55,15 +66,15 @@ func findNameLists(text string) []nameList {
 		if len(lists) > 0 {
 			list := &lists[len(lists)-1]
 			gap := strings.Trim(parenthesisPattern.ReplaceAllString(text[list.end:run.start], ""), " ")
-			isJoined := gap == "," || gap == "/" || gap == ";" || gap == "(" && list.isFamily ||
+			isJoined := gap == "," || gap == "/" || gap == ";" || gap == "(" && (list.isFamily || list.startsWithTitledSurname()) ||
 				listConjunction.occursIn(gap) && listConnectors.matchesAll(gap)
 			if isJoined && !absencePhrases.occursIn(text[list.end:run.start]) {
-				run.followsComma = gap == ","
+				run.followsComma, run.followsConjunction = gap == ",", listConjunction.occursIn(gap)
 				list.runs, list.end = append(list.runs, run), run.end
 				continue
 			}
 		}
-		lists = append(lists, nameList{run.span, []nameRun{run}, isFamilyName(text, run)})
+		lists = append(lists, nameList{run.span, []nameRun{run}, isFamilyName(text, run), run.start == 0 && greetingPattern.MatchString(text)})
 	}
 	return lists
 }
@@ -78,6 +89,10 @@ func findNameRuns(text string) []nameRun {
 	endRun := func() {
 		for len(run.words) > 0 && startsInLowercase(run.words[len(run.words)-1]) {
 			run.words = run.words[:len(run.words)-1]
+		}
+		// A role or a verb that opens a sentence, as in "Guest Ada Okafor".
+		if countFullWords(run.words) > 2 && isOnlyOrdinaryWord(run.words[0]) && !run.hasHonorific {
+			run.start, run.words = run.start+len(run.words[0])+len(" "), run.words[1:]
 		}
 		if countFullWords(run.words) > 0 && len(run.words) <= maxNameWordCount {
 			runs = append(runs, run)
@@ -102,7 +117,8 @@ func findNameRuns(text string) []nameRun {
 			run = nameRun{span: span{bounds[0], bounds[1]}, hasHonorific: true}
 		case isCapitalized(word) && (venueWords.matchesAll(word) || organizationWords.matchesAll(word) && !activityWords.matchesAll(word)):
 			run = nameRun{}
-		case isNameWord(word) || len(run.words) > 0 && nameParticles.matchesAll(word) || countFullWords(run.words) == 1 && canBeSurname(word):
+		case isNameWord(word) || len(run.words) > 0 && nameParticles.matchesAll(word) ||
+			countFullWords(run.words) == 1 && (canBeSurname(word) || canBeMiddleName(word, text[bounds[1]:])):
 			isPossessive := strings.HasSuffix(word, "'s")
 			if !isInitial(word) && !nameParticles.matchesAll(word) {
 				word = strings.TrimSuffix(strings.TrimRight(word, ".-'"), "'s")
@@ -128,6 +144,14 @@ func canBeSurname(word string) bool {
 	return isTitleCaseNoun(word) && !hasDigit(word) && !labelVocabulary.matchesAll(word) && classifyDocumentType(word) == ""
 }
 
+// canBeMiddleName accepts an everyday word between two name words, as in "Ansel Old Coyote". after is the text that follows it.
+func canBeMiddleName(word, after string) bool {
+	nextWord := nameWordPattern.FindString(after)
+	parsed, _ := parseLabel(word)
+	return isCapitalized(word) && !hasDigit(word) && !addressStopWords.matchesAll(word) && !listConnectors.matchesAll(word) &&
+		parsed.subject != signerSubject && classifyDocumentType(word) == "" && strings.HasPrefix(after, " "+nextWord) && isNameWord(nextWord)
+}
+
 func isInitial(word string) bool {
 	return utf8.RuneCountInString(strings.TrimSuffix(word, ".")) == 1
 }
@@ -151,15 +175,20 @@ func isProperName(text string) bool {
 }
 
 // listFullNames returns each person of l with the given name first, and repeats a surname that is shared.
-func (l nameList) listFullNames() []string {
-	var names []string
+func (l nameList) listFullNames() []fullName {
+	var names []fullName
 	var sharedSurname []string
 	for index := 0; index < len(l.runs); index++ {
 		run := l.runs[index]
 		words, suffix := run.words, run.suffix
 		switch {
+		case index == 0 && l.opensSentence && len(l.runs) == 2:
+			continue
 		case index == 0 && l.isFamily && !slices.ContainsFunc(l.runs, nameRun.isFullName):
 			sharedSurname = []string{pluralSuffixPattern.ReplaceAllString(run.words[0], "$1")}
+			continue
+		case index == 0 && l.startsWithTitledSurname() && !slices.ContainsFunc(l.runs, nameRun.isFullName):
+			sharedSurname = run.words
 			continue
 		case l.isSurnameFirst(index):
 			index++
@@ -168,14 +197,20 @@ func (l nameList) listFullNames() []string {
 		case run.isFullName():
 		case sharedSurname != nil:
 			words = slices.Concat(words, sharedSurname)
-		case run.hasHonorific || l.findSharedSurname(index) == nil || run.followsComma && index == len(l.runs)-1:
+		case run.hasHonorific || l.findSharedSurname(index) == nil || isOnlyOrdinaryWord(run.words[0]),
+			!run.followsConjunction && !slices.ContainsFunc(l.runs[index:], nameRun.isFullName):
 			continue
 		default:
 			words = slices.Concat(words, l.findSharedSurname(index))
 		}
-		names = append(names, restoreCase(strings.TrimSpace(strings.Join(words, " ")+" "+suffix)))
+		names = append(names, fullName{span{run.start, l.runs[index].end}, restoreCase(strings.TrimSpace(strings.Join(words, " ") + " " + suffix))})
 	}
 	return names
+}
+
+// startsWithTitledSurname reports whether l starts like "Mr. and Mrs. Okafor (Ada and Emeka)".
+func (l nameList) startsWithTitledSurname() bool {
+	return l.runs[0].hasHonorific && len(l.runs[0].words) == 1
 }
 
 func (r nameRun) isFullName() bool {
@@ -184,7 +219,8 @@ func (r nameRun) isFullName() bool {
 
 // isSurnameFirst reports whether the runs at index and after it are one name written as "Last, First".
 func (l nameList) isSurnameFirst(index int) bool {
-	if index+1 >= len(l.runs) || !l.runs[index+1].followsComma {
+	if index+1 >= len(l.runs) || !l.runs[index+1].followsComma || l.runs[index+1].hasHonorific ||
+		slices.ContainsFunc(l.runs[index+1].words, isOnlyOrdinaryWord) {
 		return false
 	}
 	surnameWordCount, givenWordCount := countFullWords(l.runs[index].words), countFullWords(l.runs[index+1].words)
@@ -193,7 +229,7 @@ func (l nameList) isSurnameFirst(index int) bool {
 	endsInSharedSurname := givenWordCount == 1 && len(rest) == 1 && !rest[0].followsComma && countFullWords(rest[0].words) > 1
 	// After two words, a single word is more often a credential or a city than the given name of "Garcia Lopez, Maria".
 	isUppercase := func(run nameRun) bool { return run.words[0] == strings.ToUpper(run.words[0]) }
-	isCompoundSurname := givenWordCount == 1 && (isUppercase(l.runs[index]) || l.start == 0 && !isUppercase(l.runs[index+1]))
+	isCompoundSurname := givenWordCount == 1 && (isUppercase(l.runs[index]) || l.runs[index].start == 0 && !isUppercase(l.runs[index+1]))
 	return (surnameWordCount == 1 || isCompoundSurname) && !endsInSharedSurname
 }
 

@@ -1,13 +1,13 @@
 package parser
 
 import (
-	"regexp"
 	"strings"
 )
 
 const (
-	legalSuffixList = `llc, l l c, inc, incorporated, co, corp, corporation, company, ltd, llp, pllc, pc, p c, pa, p a, lp, na, n a`
-	tradeWordList   = `title, escrow, abstract, signing, signings, closing, closings, closers, signers, settlement, settlements,
+	legalSuffixList = `llc, l l c, inc, incorporated, co, corp, corporation, company, ltd, llp, pllc, pc, p c, pa, p a, lp, na, n a,
+		apc, plc, lpa, s c, p s`
+	tradeWordList = `title, escrow, abstract, signing, signings, closing, closings, closers, signers, settlement, settlements,
 		notary, notaries, notarial, signature, signatures, law, legal, attorneys`
 	lenderWordList = `mortgage, bank, lending, loans, funding, financial, union, fcu, servicing, capital, savings, bancorp`
 )
@@ -28,8 +28,12 @@ var (
 	descriptiveWords = newPhraseSet(`first, home, mobile, doc, docs, document, lender, loan, credit, office, old, new, all, one,
 		state, county, city, street, line, sign, equity, reverse, senior, great, good, best, quick, sure, next, two, three, field,
 		vendor, desk, support, property, dispatch, team`)
-	properWordPattern = regexp.MustCompile(`[\pL\d][\pL\d'.-]*|&`)
 )
+
+// findProperWords returns the words of text with their periods, hyphens and ampersands, as in "A&B Title Co.".
+func findProperWords(text string) []span {
+	return findRuns(text, matchAlphanumericOr("&"), matchAlphanumericOr("&'.-"))
+}
 
 // findOrganizations returns the spans of the company names in text: capitalized words that end in a word such as "Title".
 func findOrganizations(text string) []span {
@@ -44,15 +48,15 @@ func findOrganizations(text string) []span {
 		}
 		run = nil
 	}
-	for _, bounds := range properWordPattern.FindAllStringIndex(text, -1) {
-		word := text[bounds[0]:bounds[1]]
+	for _, bounds := range findProperWords(text) {
+		word := text[bounds.start:bounds.end]
 		if len(run) > 0 {
-			if gap := text[run[len(run)-1].end:bounds[0]]; gap != " " && (gap != ", " || !continuesAfterComma(text[bounds[0]:], len(run))) {
+			if gap := text[run[len(run)-1].end:bounds.start]; gap != " " && (gap != ", " || !continuesAfterComma(text[bounds.start:], len(run))) {
 				endRun()
 			}
 		}
 		if isOrganizationPart(word) || len(run) > 0 && (organizationConnectors.matchesAll(word) || isTitleCaseNoun(word) || hasDigit(word) && len(word) <= 3) {
-			run = append(run, span{bounds[0], bounds[1]})
+			run = append(run, bounds)
 		} else {
 			endRun()
 		}

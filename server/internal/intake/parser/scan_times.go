@@ -14,27 +14,29 @@ type timeReference struct {
 	zone         *time.Location
 	// isDaylightTime is true when the source says so, as in "MDT".
 	isDaylightTime bool
+	hasMeridiem    bool
 }
 
 var (
 	explicitTimePattern = regexp.MustCompile(`(?i)(?:\b|T)(?P<hour>\d\d?)(?:` +
 		`(?:[:.]?(?P<minute>\d\d))?(?::\d\d)?\s?(?P<meridiem>[ap])(?:m\b|\. ?m\b\.?)|` +
-		`:(?P<minute>\d\d)(?::\d\d)?(?:(?P<meridiem>[ap])|ish)?\b)`)
+		`:(?P<minute>\d\d)(?::\d\d)?(?:(?P<meridiem>[ap])|ish| noon)?\b)`)
 	bareHourPattern = regexp.MustCompile(`(?i)\b(?P<hour>\d\d??)(?P<minute>\d\d)?(?:(?P<meridiem>[ap])|(?P<marker>-?ish| o'?clock| ?hrs| noon))?\b`)
 	hourWordPattern = regexp.MustCompile(`(?i)\b(?P<half>half past )?(?P<word>noon|midday|midnight|` + strings.Join(hourWordList, "|") + `)` +
 		`(?:[ -](?P<minutes>fifteen|thirty|forty.five))?(?P<marker> o'?clock| (?P<meridiem>[ap])\.?m)?\b`)
-	rangeEndPattern  = regexp.MustCompile(`(?i)^(?: ?- ?| to | or )\d\d?(?::\d\d| ?[ap]\.?m)`)
-	clauseEndPattern = regexp.MustCompile(`^(?:$|[,.;:!?)\n](?:\D|$)| - | \()`)
-	hourWordList     = []string{"one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven", "twelve"}
-	hourWords        = newPhraseSet(strings.Join(hourWordList, ","), `noon, midday, midnight`)
-	minutesByWord    = map[string]int{"fifteen": 15, "thirty": 30, "halfpast": 30, "fortyfive": 45}
-	bareHourPrefixes = newPhraseSet(`get there is, time is, earliest is, appointment is, signing is,
+	rangeEndPattern   = regexp.MustCompile(`(?i)^(?: ?- ?| to | or )\d\d?(?::\d\d| ?[ap]\.?m)`)
+	clauseEndPattern  = regexp.MustCompile(`^(?:$|[,.;:!?)\n](?:\D|$)| - | \()`)
+	followsDayPattern = regexp.MustCompile(`\d/\d+ $`)
+	hourWordList      = []string{"one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven", "twelve"}
+	hourWords         = newPhraseSet(strings.Join(hourWordList, ","), `noon, midday, midnight`)
+	minutesByWord     = map[string]int{"fifteen": 15, "thirty": 30, "halfpast": 30, "fortyfive": 45}
+	bareHourPrefixes  = newPhraseSet(`get there is, time is, earliest is, appointment is, signing is,
 		at, by, around, about, before, until, till, than, say, make it, make that, do, to, for, from,
 		instead of, not, now, between`)
 	fullHourPrefixes = newPhraseSet(`at, by, around, time`)
 	bareHourFollowUp = newPhraseSet(`_, on, at, in, with, for, to, or, and, if, so, then, sharp, instead, works, please, pls, is,
-		this, that, the, next, same, ok, but, now, eastern, central, mountain, pacific`)
-	morningPhrases = newPhraseSet(`morning, breakfast, before work`)
+		this, that, the, next, same, ok, but, now, local, eastern, central, mountain, pacific`)
+	morningPhrases = newPhraseSet(`morning, breakfast, early, first thing, before work, before school, before his, before her, before my`)
 	eveningPhrases = newPhraseSet(`tonight, tonite, evening, night, afternoon, after work, dinner`)
 
 	zoneSuffixPattern = regexp.MustCompile(`(?i)^(?: (?:our|my) time,?)?[\s(]*(?:[ecmp][sd]?t|ak[sd]?t|hst|utc|gmt|` +
@@ -63,7 +65,7 @@ func mustLoadZone(name string) *time.Location {
 // scanExplicitTimes finds the times that have a colon, AM or PM.
 func (p *passage) scanExplicitTimes() []dateTime {
 	var dateTimes []dateTime
-	for _, match := range findMatches(explicitTimePattern, p.masked) {
+	for _, match := range findNumberMatches(explicitTimePattern, p.masked) {
 		if p.masked[match.start] == 'T' {
 			match.start++
 		}
@@ -76,7 +78,7 @@ func (p *passage) scanExplicitTimes() []dateTime {
 func (p *passage) scanInformalTimes() []dateTime {
 	var dateTimes []dateTime
 	if hasDigit(p.masked) {
-		for _, match := range findMatches(bareHourPattern, p.masked) {
+		for _, match := range findNumberMatches(bareHourPattern, p.masked) {
 			isDuration := strings.Contains(strings.ToLower(match.groups["marker"]), "hrs") && match.groups["minute"] == ""
 			if !isDuration && match.getNumber("minute")%5 == 0 && p.isInformalTime(match) {
 				dateTimes = p.appendTime(dateTimes, match, match.getNumber("hour"), match.getNumber("minute"))
@@ -88,6 +90,7 @@ func (p *passage) scanInformalTimes() []dateTime {
 	}
 	for _, match := range findMatches(hourWordPattern, p.masked) {
 		switch word := strings.ToLower(match.groups["word"]); {
+		case isCapitalized(match.groups["word"]) && slices.ContainsFunc(findOrganizations(p.masked), func(s span) bool { return s.start == match.start }):
 		case word == "noon" || word == "midday":
 			dateTimes = p.appendTime(dateTimes, match, 12, 0)
 		case word == "midnight":
@@ -113,7 +116,8 @@ func (p *passage) isInformalTime(match patternMatch) bool {
 	if match.groups["minute"] != "" {
 		prefixes = fullHourPrefixes
 	}
-	hasPrefix := prefixes.matchesEnd(p.getPrefix(match.span)) || p.label.attribute == timeAttribute && strings.HasSuffix(before, "_ ")
+	hasPrefix := prefixes.matchesEnd(p.getPrefix(match.span)) || p.label.attribute == timeAttribute && strings.HasSuffix(before, "_ ") ||
+		match.groups["minute"] != "" && followsDayPattern.MatchString(p.text[max(0, match.start-len("1/22/2027 ")):match.start])
 	return hasPrefix && (clauseEndPattern.MatchString(after) || bareHourFollowUp.matchesStart(after))
 }
 
@@ -127,6 +131,7 @@ func (p *passage) appendTime(dateTimes []dateTime, match patternMatch, hour, min
 		hour:           p.resolveHour(match, hour),
 		minute:         minute,
 		zone:           applyFirstRule(zoneRules, zoneText),
+		hasMeridiem:    match.groups["meridiem"] != "",
 		isDaylightTime: daylightPhrases.occursIn(zoneText),
 	}
 	match.end += len(zoneText)
@@ -136,7 +141,7 @@ func (p *passage) appendTime(dateTimes []dateTime, match patternMatch, hour, min
 
 // resolveHour returns hour on the 24-hour clock. Without AM, PM or a part of the day, it is between 8 AM and 8 PM.
 func (p *passage) resolveHour(match patternMatch, hour int) int {
-	const firstWorkingHour, contextBytes = 8, 24
+	const firstWorkingHour, contextBytes = 8, 32
 	meridiem := strings.ToLower(match.groups["meridiem"])
 	context := p.text[max(0, match.start-contextBytes):min(len(p.text), match.end+contextBytes)]
 	switch {

@@ -8,22 +8,65 @@ import (
 
 var (
 	// rowKeyHeaders head a column whose cells label their own rows.
-	rowKeyHeaders     = newPhraseSet(`role, party, item, field, description, service, services, charge, capacity, type, fee type`)
-	longNumberPattern = regexp.MustCompile(`^\W*\d|\d{3}`)
-	roleHeaders       = newPhraseSet(`role, capacity, relationship, type, party, signs, signing`)
+	rowKeyHeaders        = newPhraseSet(`role, party, item, field, description, service, services, charge, capacity, type, fee type`)
+	longNumberPattern    = regexp.MustCompile(`^\W*\d|\d\d|\d/\d`)
+	unchangedValues      = newPhraseSet(`no change, unchanged, same`)
+	eventHeaders         = newPhraseSet(`milestone, event, step, task, stage`)
+	previousValueHeaders = newPhraseSet(`was, previous, previously, old, original, before, prior, from, value`)
+	currentValueHeaders  = newPhraseSet(`now, new, current, revised, updated, after, amended, value`)
+	roleHeaders          = newPhraseSet(`role, capacity, relationship, type, party, signs, signing`)
 )
 
 // hasUnknownLabel reports whether the row at index is a label and its value, as the row above or below it is.
 func hasUnknownLabel(rows []row, index int) bool {
 	cells := rows[index].cells
-	if len(cells) < 2 || cells[0].hasLabel() || cells[1].hasLabel() || len(splitWords(cells[0].text)) > maxUnknownLabelWords {
+	if len(cells) < 2 || cells[0].hasLabel() || cells[1].hasLabel() || len(splitWords(cells[0].text)) > maxUnknownLabelWords ||
+		longNumberPattern.MatchString(cells[0].text) || len(findOrganizations(cells[0].text)) > 0 {
 		return false
 	}
-	return !longNumberPattern.MatchString(cells[0].text) && len(findOrganizations(cells[0].text)) == 0 &&
-		slices.ContainsFunc(rows[max(0, index-1):min(len(rows), index+2)], func(other row) bool {
-			return len(other.cells) == len(cells) && other.cells[0].isBareLabel() && !other.cells[1].hasLabel() &&
-				getDistance(other.cells[0].startColumn, cells[0].startColumn) <= columnTolerance && !isHeaderRow(other)
-		})
+	return slices.ContainsFunc(rows[max(0, index-1):min(len(rows), index+2)], func(other row) bool {
+		if len(other.cells) != len(cells) || other.cells[0] == cells[0] || other.cells[1].hasLabel() || isHeaderRow(other) {
+			return false
+		}
+		isAligned := func(column int) bool {
+			return getDistance(other.cells[column].startColumn, cells[column].startColumn) <= columnTolerance
+		}
+		return other.cells[0].isBareLabel() && isAligned(0) ||
+			len(cells) == 2 && isAligned(1) && isPlausibleLabel(cells[0].text) && isPlausibleLabel(other.cells[0].text)
+	})
+}
+
+// hasUnknownHeaders reports whether each cell of the row at index has a word of a label, above a row that has only values.
+func hasUnknownHeaders(rows []row, index int) bool {
+	cells := rows[index].cells
+	if len(cells) < 2 || index+1 == len(rows) || len(rows[index+1].cells) < 2 || rows[index+1].cells[0].hasLabel() {
+		return false
+	}
+	return !slices.ContainsFunc(cells, func(c *cell) bool { return !c.isBareLabel() && !hasLabelWord(c.text) }) &&
+		!hasLabelWord(rows[index+1].cells[0].text) && slices.ContainsFunc(rows[index+1].cells, func(c *cell) bool { return hasDigit(c.text) })
+}
+
+func hasLabelWord(text string) bool {
+	parsed, _ := parseLabel(text)
+	return (parsed.subject != noSubject || parsed.attribute != noAttribute) && isPlausibleLabel(text) &&
+		!strings.Contains(text, ":") && applyFirstRule(productRules, text) == ""
+}
+
+// dropPreviousValues removes the column of old values from a table of changes, such as one headed "Item, Was, Now".
+func dropPreviousValues(rows []row) {
+	for headerIndex, header := range rows {
+		columnIndex := findCellIndex(header, previousValueHeaders)
+		if columnIndex < 0 || columnIndex != len(header.cells)-2 || !currentValueHeaders.matchesAll(header.cells[columnIndex+1].text) {
+			continue
+		}
+		for index := headerIndex + 1; index < len(rows) && len(rows[index].cells) > 1; index++ {
+			if cells := rows[index].cells; unchangedValues.matchesAll(cells[len(cells)-1].text) {
+				rows[index].cells = cells[:len(cells)-1]
+			} else if len(cells) > 2 || !cells[0].hasLabel() {
+				rows[index].cells = slices.Delete(cells, len(cells)-2, len(cells)-1)
+			}
+		}
+	}
 }
 
 // isHeaderRow reports whether current is a row of column headers, with no value among them.
@@ -47,7 +90,10 @@ func labelRowsByKey(header row, rowsBelow []row) bool {
 	for index, cell := range header.cells {
 		switch cell.label.attribute {
 		case timeAttribute, identifierAttribute:
-			return false
+			if !eventHeaders.matchesAll(header.cells[0].text) {
+				return false
+			}
+			keyIndex = 0
 		case amountAttribute:
 			if index > 0 && rowKeyHeaders.matchesAll(header.cells[0].text) {
 				keyIndex = 0
@@ -60,7 +106,8 @@ func labelRowsByKey(header row, rowsBelow []row) bool {
 		return false
 	}
 	for _, current := range rowsBelow {
-		if len(current.cells) < max(2, keyIndex+1) || len(current.cells) > len(header.cells) || strings.Contains(current.cells[0].text, ":") {
+		if len(current.cells) < max(2, keyIndex+1) || len(current.cells) > len(header.cells) || strings.Contains(current.cells[0].text, ":") ||
+			current.followsBlankLine && isHeaderRow(current) {
 			break
 		}
 		key := current.cells[keyIndex]

@@ -14,10 +14,15 @@ type message struct {
 	age         int
 	sender      string
 	isFromOwner bool
-	sentAt      time.Time
-	subject     string
-	lines       []string
-	passages    []*passage
+	// isReply is true when there is an older message.
+	isReply                 bool
+	sentAt                  time.Time
+	subject                 string
+	lines                   []string
+	hasUnsetTime, keepsTime bool
+	passages                []*passage
+	// senderLine is the name of the sender, which can be a company or a signer.
+	senderLine *passage
 }
 
 var (
@@ -27,6 +32,11 @@ var (
 	headerPattern      = regexp.MustCompile(`(?i)^\s*(from|sent|date|to|cc|bcc|reply-to|subject|importance|attachments):\s*(.*)$`)
 	// transcriptPattern matches "[time] sender: text" and "sender (time): text".
 	transcriptPattern = regexp.MustCompile(`^([\pL .]{0,30})[\[(]([^\])]*\d:\d\d[^\])]*)[\])] ?([^:]{0,40}):(.*)$`)
+	// logLinePattern matches "time sender: text".
+	logLinePattern = regexp.MustCompile(`^((?:[\d/]+,? )?\d\d?:\d\d ?[AP]M)[ -]+([\pL .]{2,30}|\+?\d{10,11}): (.*)$`)
+	// chatHeaderPattern matches "sender, time".
+	chatHeaderPattern = regexp.MustCompile(`^([^\d:]{3,60}), \d\d?:\d[1-46-9] ?[AP]M\s*$`)
+	minutesPattern    = regexp.MustCompile(`:\d\d`)
 	ownerAliases      = newPhraseSet(`me, you`)
 )
 
@@ -42,21 +52,38 @@ func splitThread(text string, referenceTime time.Time, owner Owner) []*message {
 	splitter := threadSplitter{referenceTime: referenceTime, current: &message{sentAt: referenceTime}}
 	for part := range strings.SplitSeq(text, "\f") {
 		splitter.startOlderMessage()
-		lines := strings.Split(part, "\n")
-		for index, line := range lines {
-			lines[index] = quotePrefixPattern.ReplaceAllString(line, "")
-		}
-		for len(lines) > 0 {
-			lines = lines[splitter.consumeLines(lines):]
-		}
+		splitter.consumePart(strings.Split(part, "\n"))
 	}
 	messages := slices.DeleteFunc(splitter.messages, func(m *message) bool { return len(m.lines) == 0 && m.subject == "" })
 	for age, message := range messages {
-		message.age = age
+		message.age, message.isReply = age, age < len(messages)-1
 		message.isFromOwner = isSamePerson(message.getSenderName(), owner.Name) || ownerAliases.matchesAll(message.getSenderName())
+		words := splitWords(strings.Join(message.lines, "\n"))
+		message.hasUnsetTime, message.keepsTime = unsetTimePhrases.occursInWords(words), sameTimePhrases.occursInWords(words)
 		message.passages = splitPassages(message)
+		message.senderLine = newPassage(label{text: "sender"}, message.getSenderName())
+		message.senderLine.message = message
 	}
 	return messages
+}
+
+// consumePart handles the lines of the text or of one attachment. Each new depth of quotation is an older message.
+func (s *threadSplitter) consumePart(lines []string) {
+	depths := make([]int, len(lines))
+	for index, line := range lines {
+		prefix := quotePrefixPattern.FindString(line)
+		lines[index], depths[index] = line[len(prefix):], strings.Count(prefix, ">")
+	}
+	maxDepth := 0
+	for index := 0; index < len(lines); index += s.consumeLines(lines[index:]) {
+		// A single line that starts with ">" is a bullet or an icon.
+		if depths[index] > maxDepth && index+1 < len(lines) && depths[index+1] >= depths[index] {
+			maxDepth = depths[index]
+			if len(s.current.lines) > 0 {
+				s.startOlderMessage()
+			}
+		}
+	}
 }
 
 // consumeLines handles the start of lines, and returns how many of them it used.
@@ -119,13 +146,25 @@ func (s *threadSplitter) consumeHeaders(lines []string) int {
 
 // consumeChatTimestamp starts a newer message at a transcript line, or at a line that is only a past day and time.
 func (s *threadSplitter) consumeChatTimestamp(line string) bool {
-	if !strings.Contains(line, ":") || !hasDigit(line) {
+	if !minutesPattern.MatchString(line) {
 		return false
 	}
 	if match := transcriptPattern.FindStringSubmatch(line); match != nil && !labelVocabulary.matchesAll(match[1]) {
 		s.startNewerMessage()
 		s.setSentTime(match[2])
 		s.current.sender, s.current.lines = strings.TrimSpace(match[1]+match[3]), []string{strings.TrimSpace(match[4])}
+		return true
+	}
+	if match := logLinePattern.FindStringSubmatch(line); match != nil && !labelVocabulary.matchesAll(match[2]) {
+		s.startNewerMessage()
+		s.setSentTime(match[1])
+		s.current.sender, s.current.lines = match[2], []string{match[3]}
+		return true
+	}
+	if match := chatHeaderPattern.FindStringSubmatch(line); match != nil && !appointmentCues.occursIn(match[1]) && isCapitalized(match[1]) &&
+		!isCommonWord(strings.Fields(match[1])[0]) && !isSentenceLike(match[1]) && len(newPassage(label{}, match[1]).dateTimes) == 0 {
+		s.startNewerMessage()
+		s.current.sender = match[1]
 		return true
 	}
 	const maxTimestampWordCount = 10

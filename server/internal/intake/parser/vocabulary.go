@@ -1,5 +1,12 @@
 package parser
 
+import (
+	"cmp"
+	"strings"
+
+	"inkroute.app/server/internal/intake/lexicon"
+)
+
 const sentenceOpenerList = `the, this, that, these, there, they, they're, their, he, he's, his, she, she's, her, we, we'll, we're,
 		our, you, you'll, you're, your, it, it's, i'll, i'm, my, please, pls, thanks, thank, can, could, would, if, let, call, ask,
 		bring, docs, documents, fee, pay, pays, scans, scanbacks, return, ship, drop, signer, signers, signing, borrower, borrowers,
@@ -40,4 +47,32 @@ var (
 func isCommonWord(word string) bool {
 	words := splitWords(word)
 	return commonWords.coversWords(words) || labelVocabulary.coversWords(words)
+}
+
+// classifySpelling returns the lists that have word, such as "given+ordinary" for "Rose", or "unlisted".
+func classifySpelling(word string) string {
+	firstPart, _, _ := strings.Cut(word, "-")
+	key := ToComparisonKey(firstPart)
+	var lists featureList
+	lists.addIf(len(key) <= 1, "initial")
+	lists.addIf(lexicon.GivenNames.Contains(key), "given")
+	lists.addIf(lexicon.Surnames.Contains(key), "surname")
+	lists.addIf(lexicon.OrdinaryWords.Contains(key), "ordinary")
+	return cmp.Or(strings.Join(lists, "+"), "unlisted")
+}
+
+// describeSpelling returns the features that tell the name of a person from that of a company or a place.
+func describeSpelling(words []string) featureList {
+	first, last := classifySpelling(words[0]), classifySpelling(words[len(words)-1])
+	features := featureList{"first spelling=" + first, "last spelling=" + last, "spellings=" + first + " " + last}
+	features.addIf(lexicon.Cities.Contains(ToComparisonKey(strings.Join(words, ""))), "city")
+	for _, word := range words {
+		features.add("any spelling", classifySpelling(word))
+	}
+	return features
+}
+
+// isOnlyOrdinaryWord reports whether word is an English word that is not also a name.
+func isOnlyOrdinaryWord(word string) bool {
+	return classifySpelling(word) == "ordinary"
 }

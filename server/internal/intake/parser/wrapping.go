@@ -11,10 +11,15 @@ const (
 	minFullWidthLineLength = 65
 	// minWrapCount is above 1 because the longest line of any text looks wrapped.
 	minWrapCount = 3
+	// wrapMarker is the space at which two lines were joined.
+	wrapMarker = "\r"
 )
 
 // nameRemainderPattern matches a line whose first clause is one word, unless that is a city before its state code.
 var nameRemainderPattern = regexp.MustCompile(`^[\pL'-]+(?:$|[.;]| \(|,$|, (?:\P{Lu}|.\P{Lu}))`)
+
+// openEndedWords cannot end a sentence.
+var openEndedWords = newPhraseSet(`a, an, the, and, or, at, in, on, of, to, for, from, with, by, is, are`)
 
 // lineBreak is two adjacent lines, without their indentation.
 type lineBreak struct{ line, nextLine string }
@@ -73,12 +78,21 @@ func (b lineBreak) maySplitName() bool {
 	return nextLabel.text == "" || organizationWords.matchesAll(nextLabel.text) && !organizationWords.matchesAll(lastWord)
 }
 
-// mayBeTruncated reports whether name starts or ends at one of wraps, where the name as written can continue.
-func mayBeTruncated(name string, wraps []lineBreak) bool {
+// findNameWraps returns the line breaks of text that can be inside a name, with each line as a comparison key.
+func findNameWraps(text string) []lineBreak {
+	var wraps []lineBreak
+	for _, b := range findPossibleWraps(strings.Split(text, "\n")) {
+		if b.maySplitName() {
+			wraps = append(wraps, lineBreak{ToComparisonKey(b.line), ToComparisonKey(b.nextLine)})
+		}
+	}
+	return wraps
+}
+
+// mayBeTruncated reports whether name starts or ends at one of nameWraps.
+func mayBeTruncated(name string, nameWraps []lineBreak) bool {
 	key := ToComparisonKey(name)
-	return slices.ContainsFunc(wraps, func(b lineBreak) bool {
-		return (strings.HasSuffix(ToComparisonKey(b.line), key) || strings.HasPrefix(ToComparisonKey(b.nextLine), key)) && b.maySplitName()
-	})
+	return slices.ContainsFunc(nameWraps, func(b lineBreak) bool { return strings.HasSuffix(b.line, key) || strings.HasPrefix(b.nextLine, key) })
 }
 
 func hasColumns(line string) bool {
@@ -86,7 +100,7 @@ func hasColumns(line string) bool {
 }
 
 // isWrapped reports whether current continues previousLine, the last line of previous.
-func isWrapped(previous row, previousLine string, current row, wrapWidth int) bool {
+func isWrapped(previous row, previousLine string, current row, wrapWidth, lineWidth int) bool {
 	last := previous.cells[len(previous.cells)-1]
 	if len(current.cells) != 1 || last.isBareLabel() || previousLine == "" || strings.Contains(previousLine, "   ") {
 		return false
@@ -96,13 +110,13 @@ func isWrapped(previous row, previousLine string, current row, wrapWidth int) bo
 	isLineFull := wrapWidth > 0 && joinedLength >= wrapWidth && !current.followsBlankLine && !strings.Contains(previousLine, "\t")
 	endsSentence := strings.ContainsAny(previousLine[len(previousLine)-1:], ".!?:")
 	switch {
-	case next.hasLabel() && (endsSentence || colonPattern.MatchString(next.text) || strings.Contains(next.text, " - ")):
+	case strings.HasSuffix(next.text, ":") && isProperName(next.text), next.hasLabel() && (endsSentence || findLabelColon(next.text) >= 0 || strings.Contains(next.text, " - ")):
 		return false
 	case next.isBareLabel() && isCapitalized(next.text):
 		return isLineFull && tradeWords.matchesAll(next.text) && next.text != strings.ToUpper(next.text)
 	case isLineFull && (!last.hasLabel() || !next.hasLabel()):
 		return true
-	case endsSentence || len(previous.cells) > 1:
+	case endsSentence || len(previous.cells) > 1, 2*joinedLength < lineWidth && !openEndedWords.matchesEnd(previousLine):
 		return false
 	case current.followsBlankLine:
 		return len(previousLine) >= minFullWidthLineLength && isSentenceLike(previousLine) && !next.hasLabel() && !last.hasLabel()
@@ -113,7 +127,7 @@ func isWrapped(previous row, previousLine string, current row, wrapWidth int) bo
 
 func (c *cell) appendWrappedText(text string) {
 	if !strings.HasSuffix(c.value, "-") || strings.HasSuffix(c.value, " -") {
-		text = " " + text
+		text = wrapMarker + text
 	}
 	c.value += text
 	c.text += text
