@@ -23,5 +23,4 @@ export const businessDetailsSchema = z.object({
 });
 
 export type ProfileFormValues = z.input<typeof profileSchema>;
-export type ProfileInput = z.output<typeof profileSchema>;
 export type OnboardingInput = z.output<typeof onboardingSchema>;

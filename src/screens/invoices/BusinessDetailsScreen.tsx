@@ -4,7 +4,7 @@ import { TextField, useDiscardGuard, useForm } from '../../components/form';
 import { Button, Screen, Text } from '../../components/ui';
 import { businessDetailsSchema } from '../../domain/profile/profileForms';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { editBusinessDetails } from '../../store/actions/profile';
+import { editProfile } from '../../store/actions/profile';
 import { selectProfile } from '../../store/selectors/profile';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -15,7 +15,7 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
     initialValues: profile,
     schema: businessDetailsSchema,
     onSubmit(values) {
-      dispatch(editBusinessDetails(profile, values));
+      dispatch(editProfile(profile, values, 'business details'));
       navigation.goBack();
     },
   });

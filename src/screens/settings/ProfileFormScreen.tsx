@@ -17,8 +17,8 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): R
   const form = useForm({
     initialValues: { ...initialProfile, defaultFee: formatPlainMoney(initialProfile.defaultFeeCents) },
     schema: profileSchema,
-    onSubmit(input) {
-      dispatch(editProfile(initialProfile, input));
+    onSubmit({ defaultFee, ...values }) {
+      dispatch(editProfile(initialProfile, { ...values, defaultFeeCents: defaultFee }, 'profile'));
       navigation.goBack();
     },
   });

@@ -4,10 +4,9 @@ import { buildCompanyValues } from '../../domain/companies/company';
 import { selectOrderSummary } from '../selectors/orders';
 import { selectProfile } from '../selectors/profile';
 import { deleteCompany, saveCompany } from './companies';
-import { editBusinessDetails } from './profile';
 import { invoiceOrder, saveInvoice, voidInvoice } from './invoices';
 import { editOrder } from './orders';
-import { updateProfile } from './profile';
+import { editProfile, updateProfile } from './profile';
 
 let device: TestDevice;
 beforeEach(async () => {
@@ -20,7 +19,7 @@ describe('a write while a form is open', () => {
     device.dispatch(updateProfile({ paymentInstructions: 'Zelle only' }));
 
     device.dispatch(
-      editBusinessDetails(initialProfile, { businessName: 'Reyes Notary', paymentInstructions: '' }),
+      editProfile(initialProfile, { businessName: 'Reyes Notary', paymentInstructions: '' }, 'details'),
     );
 
     expect(selectProfile(device.state)).toMatchObject({

@@ -34,6 +34,38 @@ describe('requirements', () => {
     });
   });
 
+  it('keeps the answers but not the confirmation on a return to an earlier home state', () => {
+    phone.dispatch(saveRequirements('TX', { idDigitsAllowed: 'no', confirmedOn: '2027-01-20' }));
+    phone.dispatch(updateProfile({ homeState: 'CA' }));
+
+    phone.dispatch(updateProfile({ homeState: 'TX' }));
+
+    expect(selectHomeStateRequirements(phone.state)).toMatchObject({
+      idDigitsAllowed: 'no',
+      confirmedOn: null,
+    });
+  });
+
+  it('clears a confirmation of the new home state that this device has not pulled', async () => {
+    const tablet = await phone.addSecondDevice();
+    tablet.dispatch(saveRequirements('CA', { confirmedOn: '2027-01-20' }));
+    await tablet.sync();
+
+    phone.dispatch(updateProfile({ homeState: 'CA' }));
+    await phone.sync();
+    await tablet.sync();
+
+    expect(selectHomeStateRequirements(tablet.state)).toMatchObject({ stateCode: 'CA', confirmedOn: null });
+  });
+
+  it('keeps the confirmation when the profile is saved with the same home state', () => {
+    phone.dispatch(saveRequirements('TX', { confirmedOn: '2027-01-20' }));
+
+    phone.dispatch(updateProfile({ displayName: 'Dana Okafor', homeState: 'TX' }));
+
+    expect(selectHomeStateRequirements(phone.state).confirmedOn).toBe('2027-01-20');
+  });
+
   it('merges the first answers of two offline devices', async () => {
     const tablet = await phone.addSecondDevice();
     phone.dispatch(saveRequirements('TX', { idDigitsAllowed: 'no' }));

@@ -1,32 +1,33 @@
 import { updateRow } from '../../domain/changes';
 import { toInstant } from '../../domain/dates';
+import { buildRequirementsChanges } from '../../domain/journal/requirements';
 import { buildRateChanges } from '../../domain/mileage/rates';
-import type { OnboardingInput, ProfileInput } from '../../domain/profile/profileForms';
+import type { OnboardingInput } from '../../domain/profile/profileForms';
 import type { Profile } from '../../types/api';
 import type { RowValues } from '../../types/records';
 import { selectProfile } from '../selectors/profile';
 import type { AppThunk } from '../store';
 
-export function updateProfile(values: Partial<RowValues<'profiles'>>): AppThunk {
-  return (_dispatch, getState, { replica }) =>
-    replica.commit('Changed your settings', [updateRow('profiles', selectProfile(getState()), values)]);
+type ProfileValues = Partial<RowValues<'profiles'>>;
+
+/** Saves the values that differ from the current profile. */
+export function updateProfile(values: ProfileValues): AppThunk {
+  return (dispatch, getState) => dispatch(editProfile(selectProfile(getState()), values, 'settings'));
 }
 
-/** profile is the row as it was when the form opened. */
-export function editProfile(profile: Profile, { defaultFee, ...values }: ProfileInput): AppThunk {
-  return (_dispatch, _getState, { replica }) =>
-    replica.commit('Edited your profile', [
-      updateRow('profiles', profile, { ...values, defaultFeeCents: defaultFee }),
-    ]);
-}
-
-/** Stores the sender's details that invoices print. initialProfile is the row as it was when the form opened. */
-export function editBusinessDetails(
-  initialProfile: Profile,
-  values: Partial<RowValues<'profiles'>>,
-): AppThunk {
-  return (_dispatch, _getState, { replica }) =>
-    replica.commit('Edited your business details', [updateRow('profiles', initialProfile, values)]);
+/**
+ * Saves the values that differ from initialProfile, the row as it was when the form opened. noun is the user's word
+ * for them. A new home state loses any earlier confirmation of its journal requirements, and keeps its answers.
+ */
+export function editProfile(initialProfile: Profile, values: ProfileValues, noun: string): AppThunk {
+  return (_dispatch, _getState, { replica }) => {
+    const { homeState = initialProfile.homeState } = values;
+    const changes = [updateRow('profiles', initialProfile, values)];
+    if (homeState !== initialProfile.homeState) {
+      changes.push(...buildRequirementsChanges(initialProfile.id, homeState, { confirmedOn: null }));
+    }
+    replica.commit(`Changed your ${noun}`, changes);
+  };
 }
 
 /** Stores the phone's zone, in which the server resolves "today" and "this month". */

@@ -93,7 +93,9 @@ it('keeps a profile field that changed while the form was open', () => {
   const { displayName, homeState, homeAddress } = profile;
   device.dispatch(updateProfile({ displayName: 'Dana Okafor' }));
 
-  device.dispatch(editProfile(profile, { displayName, homeState, homeAddress, defaultFee: 17500 }));
+  device.dispatch(
+    editProfile(profile, { displayName, homeState, homeAddress, defaultFeeCents: 17500 }, 'profile'),
+  );
 
   expect(selectProfile(device.state)).toMatchObject({ displayName: 'Dana Okafor', defaultFeeCents: 17500 });
 });
