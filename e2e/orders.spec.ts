@@ -80,17 +80,25 @@ test('Undo brings back a deleted order', async ({ account, openPhone }) => {
   await phone.expectText('Ada Okafor');
 });
 
-test('deleting an order with journal entries asks first', async ({ account, openPhone }) => {
-  await addEntry(account, {}, await addOrder(account, await addCompany(account)));
+test('Undo relinks the journal entries of an order whose deletion has synced', async ({
+  account,
+  openPhone,
+}) => {
+  const orderId = await addOrder(account, await addCompany(account));
+  await addEntry(account, {}, orderId);
+  const pullEntries = async () => (await account.api.pullRecords('')).records.journalEntries;
   const phone = await openPhone(account);
   await phone.tap('Orders', 'tab');
   await phone.tap(/Ada Okafor/);
-  await phone.expectText('1 act');
-
   await phone.tap('More actions');
   await phone.tap('Delete order');
+  await expect.poll(pullEntries).toMatchObject([{ orderId: null }]);
 
-  await phone.expectText('Delete this order?');
+  await phone.tap('Undo');
+
+  await expect.poll(pullEntries).toMatchObject([{ orderId }]);
+  await phone.tap(/Ada Okafor/);
+  await phone.expectText('1 act');
 });
 
 test('Appointment mode opens for a signing that runs past its end time', async ({ account, openPhone }) => {

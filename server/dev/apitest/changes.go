@@ -35,6 +35,11 @@ func BuildDelete(target api.Change) api.Change {
 	return BuildUpdate(target, Values{"deletedAt": Instant})
 }
 
+// BuildRestore returns a change that undoes the deletion of the row of target.
+func BuildRestore(target api.Change) api.Change {
+	return BuildUpdate(target, Values{"deletedAt": nil})
+}
+
 // BuildCompany returns a change that creates a title company.
 func BuildCompany(name string, overrides Values) api.Change {
 	return BuildCreate(api.RecordTypeCompanies, Values{

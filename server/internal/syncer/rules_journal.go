@@ -60,6 +60,15 @@ func unlinkJournalEntries(ctx context.Context, write *rowWrite, orderID uuid.UUI
 	return nil
 }
 
+// relinkJournalEntries sets orderId again on the entries that unlinkJournalEntries unlinked from an order.
+func relinkJournalEntries(ctx context.Context, write *rowWrite, orderID uuid.UUID) error {
+	err := write.Queries.RestoreJournalEntryOrder(ctx, db.RestoreJournalEntryOrderParams{OwnerID: write.OwnerID, OrderID: orderID, SyncVersion: write.SyncVersion})
+	if err != nil {
+		return fmt.Errorf("relink journal entries of order %s: %w", orderID, err)
+	}
+	return nil
+}
+
 // deleteRecordedDraft deletes the draft with the id of the write, if an entry has that id.
 func deleteRecordedDraft(ctx context.Context, write *rowWrite) error {
 	err := write.Queries.DeleteRecordedDraft(ctx, db.DeleteRecordedDraftParams{OwnerID: write.OwnerID, ID: write.change.ID, SyncVersion: write.SyncVersion})

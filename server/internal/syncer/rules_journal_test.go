@@ -242,6 +242,49 @@ func TestEntryForDeletedOrderIsAcceptedUnlinked(t *testing.T) {
 	assert.Nil(t, client.Pull(t, "").Records.JournalEntries[0].OrderID)
 }
 
+func TestRestoringOrderRelinksItsEntry(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	_, order := createOrder(t, client)
+	recordJournalEntry(t, client, &order.ID)
+	client.MustPush(t, apitest.BuildDelete(order))
+	cursor := client.Pull(t, "").Cursor
+
+	client.MustPush(t, apitest.BuildRestore(order))
+
+	entries := client.Pull(t, cursor).Records.JournalEntries
+	require.Len(t, entries, 1)
+	assert.Equal(t, &order.ID, entries[0].OrderID)
+}
+
+func TestRestoringOrderLinksEntryRecordedWhileItWasDeleted(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	_, order := createOrder(t, client)
+	client.MustPush(t, apitest.BuildDelete(order))
+	recordJournalEntry(t, client, &order.ID)
+
+	client.MustPush(t, apitest.BuildRestore(order))
+
+	assert.Equal(t, &order.ID, client.Pull(t, "").Records.JournalEntries[0].OrderID)
+}
+
+func TestRestoringOrderChangesNoOtherEntry(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	company, order := createOrder(t, client)
+	otherOrder := apitest.BuildOrder(company.ID, nil)
+	client.MustPush(t, otherOrder)
+	recordJournalEntry(t, client, &otherOrder.ID)
+	recordJournalEntry(t, client, nil)
+	client.MustPush(t, apitest.BuildDelete(order), apitest.BuildDelete(otherOrder))
+	cursor := client.Pull(t, "").Cursor
+
+	client.MustPush(t, apitest.BuildRestore(order))
+
+	assert.Empty(t, client.Pull(t, cursor).Records.JournalEntries)
+}
+
 func TestChainOfAnotherOwnerIsEmpty(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)

@@ -56,5 +56,10 @@ func reconcileOrder(ctx context.Context, write *rowWrite, order api.Order) error
 	if order.DeletedAt != nil {
 		return unlinkJournalEntries(ctx, write, order.ID)
 	}
+	if isRestored := write.findChangedField("deletedAt") != ""; isRestored {
+		if err := relinkJournalEntries(ctx, write, order.ID); err != nil {
+			return err
+		}
+	}
 	return checkCompanyReferences(ctx, write, order.CompanyID, api.ErrorCodeMissingReference)
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { useConfirm, useToast } from '../../components/common';
+import { useToast } from '../../components/common';
 import { ActionSheet, IconButton } from '../../components/ui';
 import { listSettableStatuses } from '../../domain/orders/orderChanges';
 import { isOpenOrder, ORDER_STATUS_LABELS } from '../../domain/orders/orderStatus';
 import { listBillableCharges, type OrderSummary } from '../../domain/orders/orderSummary';
 import { getSigningName } from '../../domain/orders/signerNames';
-import { useAppDispatch, useChildRows } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import { changeOrderStatus } from '../../store/actions/orders';
 import { deleteRows } from '../../store/actions/rows';
 import { PaidNowSheet } from '../payments/PaidNowSheet';
@@ -20,7 +20,6 @@ export function OrderMenu({ summary }: { summary: OrderSummary }): ReactElement 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const invoiceOrder = useInvoiceOrder();
-  const confirm = useConfirm();
   const { showToast, runAction } = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'status' | 'fee' | 'paidNow' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -28,21 +27,8 @@ export function OrderMenu({ summary }: { summary: OrderSummary }): ReactElement 
   const orderId = order.id;
   const signingName = getSigningName(order.signerNames);
   const isBillable = listBillableCharges(summary).length > 0;
-  const hasJournalEntries = useChildRows('journalEntries', orderId).length > 0;
 
-  async function deleteOrder(): Promise<void> {
-    // The server clears orderId on the entries of a deleted order, and restoring the order does not set it again.
-    const isConfirmed =
-      !hasJournalEntries ||
-      (await confirm({
-        title: 'Delete this order?',
-        message: 'Its journal entries are kept, but they lose their link to it for good.',
-        confirmLabel: 'Delete order',
-        isDestructive: true,
-      }));
-    if (!isConfirmed) {
-      return;
-    }
+  function deleteOrder(): void {
     const onUndo = dispatch(deleteRows('orders', [orderId], `the ${signingName} order`));
     navigation.goBack();
     showToast({ message: 'Order deleted. Its invoices, trips and journal entries are kept.', onUndo });

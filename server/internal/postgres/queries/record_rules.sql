@@ -12,10 +12,17 @@ SELECT EXISTS (
 );
 
 -- name: ClearJournalEntryOrder :exec
-UPDATE journal_entries SET order_id = NULL, sync_version = @sync_version
+-- field_updated_at keeps the time of the deletion under the key "orderId:<id>", which RestoreJournalEntryOrder matches.
+UPDATE journal_entries SET order_id = NULL, sync_version = @sync_version,
+    field_updated_at = journal_entries.field_updated_at
+        || jsonb_build_object('orderId:' || orders.id, (extract(epoch FROM orders.deleted_at) * 1000)::bigint)
 FROM orders
 WHERE journal_entries.owner_id = @owner_id AND journal_entries.order_id = @order_id::uuid
     AND orders.owner_id = @owner_id AND orders.id = @order_id::uuid AND orders.deleted_at IS NOT NULL;
+
+-- name: RestoreJournalEntryOrder :exec
+UPDATE journal_entries SET order_id = @order_id::uuid, sync_version = @sync_version
+WHERE owner_id = @owner_id AND field_updated_at ? ('orderId:' || @order_id::uuid);
 
 -- name: AllocateInvoiceNumber :one
 UPDATE accounts SET last_invoice_number = greatest(last_invoice_number + 1, profiles.minimum_invoice_number)
