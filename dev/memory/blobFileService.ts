@@ -71,6 +71,10 @@ export function createBlobFileService(
         close: async () => toLocalFile(new Blob(parts, { type }), name),
       };
     },
+    async removeTemporaryFile({ uri }) {
+      URL.revokeObjectURL(uri);
+      blobsByUri.delete(uri);
+    },
     // Temporary blobs live only as long as the page or the process.
     async clearTemporaryFiles() {},
     appendFilePart: async (form, file) => form.append('file', getBlob(file), file.name),

@@ -30,6 +30,8 @@ export interface FileService {
   removeFile(path: string): Promise<void>;
   /** Creates a file for sharing, which clearTemporaryFiles or the system removes later. */
   createTemporaryFile(name: string, mimeType: string): Promise<FileWriter>;
+  /** Removes a file that a picker or createTemporaryFile returned. Does nothing when it is missing. */
+  removeTemporaryFile(file: LocalFile): Promise<void>;
   /** Removes exports, printed PDFs and the copies that pickers leave behind. */
   clearTemporaryFiles(): Promise<void>;
   /** Adds file as the part named "file". The phone and the browser build that part differently. */
@@ -40,7 +42,7 @@ export interface FileService {
 /** The user has not allowed the app to use the camera. */
 export class CameraDeniedError extends Error {}
 
-/** Each picker resolves to null when the user cancels. */
+/** Each picker resolves to a temporary copy, which the caller removes, or to null when the user cancels. */
 export interface Pickers {
   pickDocument(kinds: ('pdf' | 'email')[]): Promise<PickedFile | null>;
   /** Returns a compressed JPEG. Rejects with a CameraDeniedError when the camera is not allowed. */

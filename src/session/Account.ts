@@ -2,6 +2,7 @@ import type { AccountApi } from '../services/api';
 import type { Services } from '../services/services';
 import { type AppStore, createStore, type ThunkContext } from '../store/store';
 import { AccountStorage, type WipeReason } from '../sync/AccountStorage';
+import { FileCleaner } from '../sync/FileCleaner';
 import { FileTransfers } from '../sync/FileTransfers';
 import { startLiveUpdates } from '../sync/liveUpdates';
 import { Replica } from '../sync/Replica';
@@ -16,6 +17,7 @@ export class Account implements ThunkContext {
   readonly store: AppStore;
   readonly replica: Replica;
   readonly syncEngine: SyncEngine;
+  readonly fileCleaner: FileCleaner;
   readonly fileTransfers: FileTransfers;
   private readonly abortController = new AbortController();
   private reconnectSocket: (() => void) | null = null;
@@ -31,15 +33,9 @@ export class Account implements ThunkContext {
     const api = (this.api = services.api.withToken(session.token));
     const store = (this.store = createStore(this));
     this.replica = new Replica(storage, clock, store.dispatch, () => this.requestSync(), signal);
-    this.fileTransfers = new FileTransfers({
-      ownerId: session.ownerId,
-      api,
-      files,
-      clock,
-      storage,
-      store,
-      signal,
-    });
+    const fileDependencies = { ownerId: session.ownerId, files, clock, storage, store, signal };
+    this.fileCleaner = new FileCleaner({ ...fileDependencies, replica: this.replica });
+    this.fileTransfers = new FileTransfers({ ...fileDependencies, api, fileCleaner: this.fileCleaner });
     this.syncEngine = new SyncEngine({
       api,
       storage,
@@ -111,13 +107,9 @@ export class Account implements ThunkContext {
 
   private async wipeData(reason: WipeReason): Promise<void> {
     const keepsOutbox = reason === 'signedOut';
-    const unsyncedIds = new Set([
-      ...this.replica.getOutbox().flatMap(entry => entry.changeset.changes.map(change => change.id)),
-      ...this.storage.readUploads().map(upload => upload.attachmentId),
-    ]);
     this.storage.writePendingWipe(reason);
     this.storage.clearConfirmedRows();
-    await this.fileTransfers.removeFiles(attachmentId => !(keepsOutbox && unsyncedIds.has(attachmentId)));
+    await (keepsOutbox ? this.fileCleaner.removeSyncedFiles() : this.fileCleaner.removeAllFiles());
     await this.services.files.clearTemporaryFiles();
     await this.services.push.cancelAll();
     if (keepsOutbox) {

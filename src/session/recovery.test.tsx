@@ -2,6 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { MEMORY_SESSION } from '../../dev/memory/MemoryServer';
+import { buildPhotoFile } from '../../dev/testing/journalActions';
 import { TestDevice } from '../../dev/testing/TestDevice';
 import { createId } from '../domain/ids';
 import { invoiceOrder } from '../store/actions/invoices';
@@ -94,3 +95,22 @@ it.each(['signedOut', 'accountDeleted'] as const)(
     expect(getStore('journal').size).toBe(0);
   },
 );
+
+it('removes at launch a stored file whose row was never committed', async () => {
+  const path = `${MEMORY_SESSION.ownerId}/${createId()}.jpg`;
+  await phone.services.files.importFile(buildPhotoFile(), path);
+
+  launchApp();
+
+  await screen.findByText('No signings yet');
+  expect(await phone.services.files.hasFile(path)).toBe(false);
+});
+
+it('removes at launch the temporary files of the previous run', async () => {
+  const clearTemporaryFiles = jest.spyOn(phone.services.files, 'clearTemporaryFiles');
+
+  launchApp();
+
+  await screen.findByText('No signings yet');
+  expect(clearTemporaryFiles).toHaveBeenCalledTimes(1);
+});

@@ -52,6 +52,7 @@ export function useSessionLifecycle(services: Services): SessionControls {
         return;
       }
       setState({ status: 'signedIn', account });
+      void account.fileCleaner.removeStaleFiles();
       account.startAutomaticSync();
       account.loadRemainingRecords().catch(reportStorageFailure);
     } catch {

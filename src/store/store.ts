@@ -8,6 +8,7 @@ import {
 
 import type { AccountApi } from '../services/api';
 import type { Services } from '../services/services';
+import type { FileCleaner } from '../sync/FileCleaner';
 import type { FileTransfers } from '../sync/FileTransfers';
 import type { Replica } from '../sync/Replica';
 import type { SyncEngine } from '../sync/SyncEngine';
@@ -27,6 +28,7 @@ export interface ThunkContext {
   api: AccountApi;
   replica: Replica;
   syncEngine: SyncEngine;
+  fileCleaner: FileCleaner;
   fileTransfers: FileTransfers;
 }
 

@@ -7,6 +7,7 @@ import type { AppStore } from '../store/store';
 import { syncStateChanged } from '../store/syncSlice';
 import type { Attachment } from '../types/api';
 import type { AccountStorage } from './AccountStorage';
+import type { FileCleaner } from './FileCleaner';
 import type { PendingUpload } from './outbox';
 import { rejectAfterAbort, RetryingTask } from './RetryingTask';
 
@@ -29,6 +30,7 @@ interface FileTransferDependencies {
   clock: Services['clock'];
   storage: AccountStorage;
   store: AppStore;
+  fileCleaner: FileCleaner;
   signal: AbortSignal;
 }
 
@@ -73,18 +75,8 @@ export class FileTransfers {
     return this.getLocalFile(attachment);
   }
 
-  /** Removes the cached files for whose attachment id shouldRemove returns true. */
-  async removeFiles(shouldRemove: (attachmentId: string) => boolean): Promise<void> {
-    const { files, ownerId } = this.dependencies;
-    for (const fileName of await files.listFileNames(ownerId)) {
-      if (shouldRemove(fileName.replace(/\..*/, ''))) {
-        await files.removeFile(`${ownerId}/${fileName}`);
-      }
-    }
-  }
-
   private async runPass(): Promise<void> {
-    const { storage, store, signal } = this.dependencies;
+    const { storage, store, fileCleaner, signal } = this.dependencies;
     const { attachments, orders } = store.getState().tables;
     this.removeObsoleteUploads();
     const uploads = storage.readActiveUploads().filter(upload => upload.status !== 'refused');
@@ -94,21 +86,11 @@ export class FileTransfers {
     });
     await runAll(
       [
+        () => fileCleaner.removeUnusedFiles(),
         ...uploads.map(upload => () => this.uploadFile(upload.attachmentId)),
         ...documentsOfOpenOrders.map(attachment => () => this.getFile(attachment)),
-        () => this.removeFiles(attachmentId => this.isFileObsolete(attachmentId)),
       ],
       signal,
-    );
-  }
-
-  /** Returns true when an attachment is deleted, and an Undo would not need this phone's copy of its content. */
-  private isFileObsolete(attachmentId: string): boolean {
-    const { storage, store } = this.dependencies;
-    return (
-      !store.getState().tables.attachments.byId.has(attachmentId) &&
-      Boolean(storage.readRow('attachments', attachmentId)?.deletedAt) &&
-      !storage.readUploads().some(upload => upload.attachmentId === attachmentId)
     );
   }
 

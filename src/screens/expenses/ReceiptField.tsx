@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
 
 import { usePhotoPicker, useToast } from '../../components/common';
 import { Field } from '../../components/form';
-import { Box, Button, IconButton, ListCard, ListRow, Row } from '../../components/ui';
+import { Box, Button, ListCard, Row } from '../../components/ui';
 import { useChildRows } from '../../hooks/useStore';
 import type { PickedFile } from '../../services/files';
 import { AttachmentRow } from '../attachments/AttachmentRow';
+import { PickedPhotoRow } from '../attachments/PickedPhotoRow';
 
 interface ReceiptFieldProps {
   /** Undefined for a new expense. */
@@ -40,7 +40,7 @@ export function ReceiptField({ expenseId, value: photos, onChange }: ReceiptFiel
               <AttachmentRow key={attachment.id} attachment={attachment} isRemovable />
             ))}
             {photos.map(photo => (
-              <NewPhotoRow
+              <PickedPhotoRow
                 key={photo.uri}
                 photo={photo}
                 onRemove={() => onChange(photos.filter(other => other !== photo))}
@@ -70,24 +70,3 @@ export function ReceiptField({ expenseId, value: photos, onChange }: ReceiptFiel
     </Field>
   );
 }
-
-function NewPhotoRow({ photo, onRemove }: { photo: PickedFile; onRemove(): void }): ReactElement {
-  return (
-    <ListRow
-      title={photo.name}
-      subtitle="Added when you save"
-      leading={<Image aria-hidden source={{ uri: photo.uri }} style={styles.thumbnail} />}
-      action={
-        <IconButton
-          icon="close"
-          label={`Remove ${photo.name}`}
-          variant="plain"
-          color="textSecondary"
-          onPress={onRemove}
-        />
-      }
-    />
-  );
-}
-
-const styles = StyleSheet.create({ thumbnail: { width: 56, height: 56, borderRadius: 12 } });

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
 
 import { usePhotoPicker, useToast } from '../../components/common';
-import { Banner, Button, IconButton, ListCard, ListRow, Row, Section } from '../../components/ui';
-import { formatByteCount } from '../../domain/numbers';
+import { Banner, Button, ListCard, Row, Section } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import type { PickedFile } from '../../services/files';
 import { selectHomeStateRequirements } from '../../store/selectors/journalRequirements';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
+import { PickedPhotoRow } from '../attachments/PickedPhotoRow';
 
 interface PhotosFieldProps {
   files: PickedFile[];
@@ -45,20 +44,10 @@ export function PhotosField({ files, onChange, recordedCount }: PhotosFieldProps
       {files.length > 0 && (
         <ListCard>
           {files.map(file => (
-            <ListRow
+            <PickedPhotoRow
               key={file.uri}
-              title={file.name}
-              subtitle={formatByteCount(file.byteCount)}
-              leading={<Image aria-hidden source={{ uri: file.uri }} style={styles.thumbnail} />}
-              action={
-                <IconButton
-                  icon="delete-outline"
-                  label={`Remove ${file.name}`}
-                  variant="plain"
-                  color="textSecondary"
-                  onPress={() => onChange(files.filter(other => other !== file))}
-                />
-              }
+              photo={file}
+              onRemove={() => onChange(files.filter(other => other !== file))}
             />
           ))}
         </ListCard>
@@ -70,5 +59,3 @@ export function PhotosField({ files, onChange, recordedCount }: PhotosFieldProps
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ thumbnail: { width: 48, height: 48, borderRadius: 12 } });

@@ -5,6 +5,7 @@ import { Banner, Button, Screen } from '../../components/ui';
 import { orderFormSchema, toOrderFormValues } from '../../domain/orders/orderForm';
 import { toImportedValues } from '../../domain/orders/orderImport';
 import { useAppDispatch, useAppSelector, useRow } from '../../hooks/useStore';
+import { useTemporaryFile } from '../../hooks/useTemporaryFile';
 import { saveImportedOrder } from '../../store/actions/orderImport';
 import { selectCompanies, selectSuggestedFee } from '../../store/selectors/companies';
 import type { ScreenProps } from '../../types/navigation';
@@ -16,6 +17,7 @@ import { useImportHighlights } from './useImportHighlights';
 export function ImportedOrderScreen({ navigation, route }: ScreenProps<'ImportedOrder'>): ReactElement {
   const { confirmation, fields, orderId } = route.params;
   const dispatch = useAppDispatch();
+  useTemporaryFile('file' in confirmation ? confirmation.file : undefined);
   const companies = useAppSelector(selectCompanies);
   const [initialOrder] = useState(useRow('orders', orderId));
   const [initialCompany] = useState(useRow('companies', initialOrder?.companyId) ?? null);

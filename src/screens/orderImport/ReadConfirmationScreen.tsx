@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 
 import { describeError, EmptyState } from '../../components/common';
 import { Button, Screen } from '../../components/ui';
@@ -8,11 +8,12 @@ import { getServiceDate } from '../../domain/orders/orderStatus';
 import { formatSignerNames } from '../../domain/orders/signerNames';
 import { joinDetails } from '../../domain/text';
 import { useAppDispatch, useAppSelector, useRow } from '../../hooks/useStore';
+import { useTemporaryFile } from '../../hooks/useTemporaryFile';
 import { ApiError, NetworkError } from '../../services/api';
 import { readConfirmation } from '../../store/actions/orderImport';
 import { selectOrderWithFileNumber } from '../../store/selectors/orders';
 import type { Order } from '../../types/api';
-import type { ScreenProps } from '../../types/navigation';
+import type { RootRoutes, ScreenProps } from '../../types/navigation';
 import { ReadingProgress } from './ReadingProgress';
 import { replaceImportScreens } from './replaceImportScreens';
 
@@ -34,18 +35,26 @@ export function ReadConfirmationScreen({ navigation, route }: ScreenProps<'ReadC
     gcTime: 0,
   });
   const existingOrder = useAppSelector(state => selectOrderWithFileNumber(state, fields?.fileNumber ?? ''));
+  const { keepFile } = useTemporaryFile('file' in confirmation ? confirmation.file : undefined);
+  const openOrderForm = useCallback(
+    (params: RootRoutes['ImportedOrder']) => {
+      keepFile();
+      navigation.dispatch(replaceImportScreens(params));
+    },
+    [keepFile, navigation],
+  );
 
   useEffect(() => {
     if (fields && !existingOrder) {
-      navigation.dispatch(replaceImportScreens({ confirmation, fields }));
+      openOrderForm({ confirmation, fields });
     }
-  }, [confirmation, existingOrder, fields, navigation]);
+  }, [confirmation, existingOrder, fields, openOrderForm]);
 
   if (fields && existingOrder) {
     return (
       <ExistingOrderChoice
         order={existingOrder}
-        onChoose={orderId => navigation.dispatch(replaceImportScreens({ confirmation, fields, orderId }))}
+        onChoose={orderId => openOrderForm({ confirmation, fields, orderId })}
       />
     );
   }
@@ -62,7 +71,7 @@ export function ReadConfirmationScreen({ navigation, route }: ScreenProps<'ReadC
         <Button
           label="Type it in instead"
           variant="secondary"
-          onPress={() => navigation.dispatch(replaceImportScreens({ confirmation, fields: null }))}
+          onPress={() => openOrderForm({ confirmation, fields: null })}
         />
       </>
     );

@@ -149,6 +149,15 @@ describe('temporary files', () => {
     expect(await listAllFileNames()).toEqual([expectedName]);
   });
 
+  it('removes one temporary file and keeps the others', async () => {
+    const writer = await fileService.createTemporaryFile('Photo 1.jpg', 'image/jpeg');
+    await fileService.createTemporaryFile('Photo 2.jpg', 'image/jpeg');
+
+    await fileService.removeTemporaryFile(await writer.close());
+
+    expect(await listAllFileNames()).toEqual(['Photo 2.jpg']);
+  });
+
   it('clears temporary files and keeps stored ones', async () => {
     const writer = await fileService.createTemporaryFile('Export.zip', 'application/zip');
     await fileService.importFile(await writer.close(), PATH);

@@ -39,6 +39,7 @@ export const fileService: FileService = {
   listFileNames: directory => listDirectory(toFullPath(directory)),
   removeFile: path => removePath(toFullPath(path)),
   createTemporaryFile,
+  removeTemporaryFile: ({ uri }) => removePath(toFilePath(uri)),
   clearTemporaryFiles: () => removePath(TEMPORARY_DIRECTORY),
   appendFilePart: async (form, { uri, name, mimeType }) => form.append('file', { uri, name, type: mimeType }),
   openInViewer,

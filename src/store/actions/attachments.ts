@@ -3,11 +3,13 @@ import { createId } from '../../domain/ids';
 import { UserError } from '../../domain/UserError';
 import { ApiError } from '../../services/api';
 import type { LocalFile, PickedFile } from '../../services/files';
-import type { Attachment, AttachmentParentType, Change } from '../../types/api';
+import type { Attachment, Change } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 import type { AppThunk } from '../store';
 
 const LIMITS = FIELD_LIMITS.Attachment;
+
+type AttachmentParent = Pick<Attachment, 'parentType' | 'parentId'>;
 
 export interface StoredAttachment {
   attachmentId: string;
@@ -16,12 +18,32 @@ export interface StoredAttachment {
   change: Change;
 }
 
-/** Moves a picked file into the app's own storage, without committing its row. */
-export function storeAttachment(
-  file: PickedFile,
-  parentType: AttachmentParentType,
-  parentId: string,
-): AppThunk<Promise<StoredAttachment>> {
+/**
+ * Copies files into the app's own storage, and calls commitChanges, which must commit the change of each attachment.
+ * The copies are removed when a file is refused or commitChanges throws.
+ */
+export function saveWithAttachments(
+  files: readonly PickedFile[],
+  parent: AttachmentParent,
+  commitChanges: (attachments: StoredAttachment[]) => void,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { fileCleaner }) => {
+    try {
+      await fileCleaner.runExclusively(async () => {
+        const attachments: StoredAttachment[] = [];
+        for (const file of files) {
+          attachments.push(await dispatch(storeAttachment(file, parent)));
+        }
+        commitChanges(attachments);
+      });
+    } catch (error) {
+      await fileCleaner.removeUnusedFiles();
+      throw error;
+    }
+  };
+}
+
+function storeAttachment(file: PickedFile, parent: AttachmentParent): AppThunk<Promise<StoredAttachment>> {
   return async (_dispatch, _getState, { services, fileTransfers }) => {
     const attachmentId = createId();
     const { mimeType } = file;
@@ -35,8 +57,7 @@ export function storeAttachment(
     }
     const fileName = file.name.slice(-LIMITS.fileName);
     const change = createRow('attachments', attachmentId, {
-      parentType,
-      parentId,
+      ...parent,
       fileName,
       mimeType,
       byteCount,
@@ -46,11 +67,28 @@ export function storeAttachment(
   };
 }
 
+/** Attaches file, and removes the picker's temporary copy whether or not that succeeds. */
 export function attachFileToOrder(file: PickedFile, orderId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { replica }) => {
-    const { change } = await dispatch(storeAttachment(file, 'order', orderId));
-    replica.commit(`Attached ${file.name}`, [change]);
+    try {
+      await dispatch(
+        saveWithAttachments([file], { parentType: 'order', parentId: orderId }, attachments =>
+          replica.commit(`Attached ${file.name}`, listAttachmentChanges(attachments)),
+        ),
+      );
+    } finally {
+      await dispatch(removeTemporaryFile(file));
+    }
   };
+}
+
+export function listAttachmentChanges(attachments: StoredAttachment[]): Change[] {
+  return attachments.map(attachment => attachment.change);
+}
+
+/** Waits for any save that is still copying file. */
+export function removeTemporaryFile(file: LocalFile): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { fileCleaner }) => fileCleaner.removeTemporaryFile(file);
 }
 
 /** Returns an attachment's content, downloading it when this phone lacks it. */

@@ -6,7 +6,7 @@ import type { PickedFile } from '../../services/files';
 import type { Expense } from '../../types/api';
 import type { AppThunk } from '../store';
 import { getChildRows } from '../tables';
-import { storeAttachment } from './attachments';
+import { listAttachmentChanges, saveWithAttachments } from './attachments';
 import { requireRow } from './requireRow';
 
 /** Creates an expense, or edits initialExpense, and attaches newReceipts to it. Resolves to its id. */
@@ -23,13 +23,12 @@ export function saveExpense(
     const change = initialExpense
       ? updateRow('expenses', initialExpense, values)
       : createRow('expenses', createId(), values);
-    const receipts = await Promise.all(
-      newReceipts.map(file => dispatch(storeAttachment(file, 'expense', change.id))),
+    const label = `${initialExpense ? 'Edited' : 'Added'} ${describeExpense(values)}`;
+    await dispatch(
+      saveWithAttachments(newReceipts, { parentType: 'expense', parentId: change.id }, receipts =>
+        replica.commit(label, [change, ...listAttachmentChanges(receipts)]),
+      ),
     );
-    replica.commit(`${initialExpense ? 'Edited' : 'Added'} ${describeExpense(values)}`, [
-      change,
-      ...receipts.map(receipt => receipt.change),
-    ]);
     return change.id;
   };
 }

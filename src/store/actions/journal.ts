@@ -14,7 +14,7 @@ import type { Change, JournalDraft, JournalPhoto } from '../../types/api';
 import { getJournalItem, selectJournalEntries, selectJournalItem } from '../selectors/journal';
 import { selectProfile } from '../selectors/profile';
 import type { AppThunk, RootState } from '../store';
-import { storeAttachment } from './attachments';
+import { listAttachmentChanges, saveWithAttachments } from './attachments';
 import { processInBatches } from './processInBatches';
 import { requireRow } from './requireRow';
 
@@ -37,16 +37,19 @@ export function recordEntry(
 ): AppThunk<Promise<string>> {
   return async (dispatch, getState, { replica, services }) => {
     const entryId = createId();
-    const { photos, changes } = await dispatch(storePhotos(photoFiles, entryId));
-    replica.commit(`Recorded a journal entry for ${fields.signerName}`, [
-      ...buildNewEntryChanges(
-        entryId,
-        findOrderId(getState(), orderId),
-        { ...fields, photos },
-        services.clock.now(),
+    await dispatch(
+      saveWithPhotos(photoFiles, entryId, (photos, changes) =>
+        replica.commit(`Recorded a journal entry for ${fields.signerName}`, [
+          ...buildNewEntryChanges(
+            entryId,
+            findOrderId(getState(), orderId),
+            { ...fields, photos },
+            services.clock.now(),
+          ),
+          ...changes,
+        ]),
       ),
-      ...changes,
-    ]);
+    );
     return entryId;
   };
 }
@@ -85,18 +88,21 @@ export function amendEntry(
   { initialFields, fields, reason, photoFiles }: AmendmentInput,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { replica, services }) => {
-    const { photos, changes } = await dispatch(storePhotos(photoFiles, entryId));
-    const head = requireRow(selectJournalItem(getState(), entryId)?.chain.at(-1), 'entry');
-    const values = buildNextVersion(head, initialFields, {
-      ...fields,
-      photos: [...fields.photos, ...photos],
-      reason,
-      recordedAt: toInstant(services.clock.now()),
-    });
-    replica.commit(`Amended the journal entry for ${fields.signerName}`, [
-      createRow('journalVersions', createId(), values),
-      ...changes,
-    ]);
+    await dispatch(
+      saveWithPhotos(photoFiles, entryId, (photos, changes) => {
+        const head = requireRow(selectJournalItem(getState(), entryId)?.chain.at(-1), 'entry');
+        const values = buildNextVersion(head, initialFields, {
+          ...fields,
+          photos: [...fields.photos, ...photos],
+          reason,
+          recordedAt: toInstant(services.clock.now()),
+        });
+        replica.commit(`Amended the journal entry for ${fields.signerName}`, [
+          createRow('journalVersions', createId(), values),
+          ...changes,
+        ]);
+      }),
+    );
   };
 }
 
@@ -108,19 +114,15 @@ export function indexJournal(signal: AbortSignal): AppThunk<Promise<void>> {
     );
 }
 
-function storePhotos(
+function saveWithPhotos(
   files: PickedFile[],
   entryId: string,
-): AppThunk<Promise<{ photos: JournalPhoto[]; changes: Change[] }>> {
-  return async dispatch => {
-    const attachments = await Promise.all(
-      files.map(file => dispatch(storeAttachment(file, 'journal', entryId))),
-    );
-    return {
-      photos: attachments.map(({ attachmentId, sha256 }) => ({ attachmentId, sha256 })),
-      changes: attachments.map(attachment => attachment.change),
-    };
-  };
+  commitChanges: (photos: JournalPhoto[], changes: Change[]) => void,
+): AppThunk<Promise<void>> {
+  return saveWithAttachments(files, { parentType: 'journal', parentId: entryId }, attachments => {
+    const photos = attachments.map(({ attachmentId, sha256 }) => ({ attachmentId, sha256 }));
+    commitChanges(photos, listAttachmentChanges(attachments));
+  });
 }
 
 /** Returns null when the order was deleted. Its acts are recorded all the same. */

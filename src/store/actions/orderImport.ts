@@ -6,10 +6,10 @@ import type { OrderInput } from '../../domain/orders/orderForm';
 import { getFileSource, hasExtractedFields } from '../../domain/orders/orderImport';
 import { UserError } from '../../domain/UserError';
 import type { PickedFile } from '../../services/files';
-import type { ExtractedFields, Order } from '../../types/api';
+import type { ExtractedFields, Order, OrderSource } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 import type { AppThunk } from '../store';
-import { storeAttachment } from './attachments';
+import { listAttachmentChanges, removeTemporaryFile, saveWithAttachments } from './attachments';
 import { createOrder, editOrder } from './orders';
 import { getPhoneTimezone } from './profile';
 
@@ -45,16 +45,37 @@ export function saveImportedOrder(
   initialOrder?: Order,
 ): AppThunk<Promise<string>> {
   return async dispatch => {
-    const orderId = initialOrder?.id ?? createId();
-    const file =
-      'file' in confirmation ? confirmation.file : await dispatch(writeTextFile(confirmation.text));
-    const { change } = await dispatch(storeAttachment(file, 'order', orderId));
-    if (initialOrder) {
-      dispatch(editOrder(initialOrder, input, [change]));
-    } else {
-      const source = 'file' in confirmation ? getFileSource(file.mimeType) : 'text';
-      dispatch(createOrder(input, { orderId, source, attachmentChanges: [change] }));
+    if ('file' in confirmation) {
+      const { file } = confirmation;
+      return dispatch(saveOrderWithFile(input, file, getFileSource(file.mimeType), initialOrder));
     }
+    const textFile = await dispatch(writeTextFile(confirmation.text));
+    try {
+      return await dispatch(saveOrderWithFile(input, textFile, 'text', initialOrder));
+    } finally {
+      await dispatch(removeTemporaryFile(textFile));
+    }
+  };
+}
+
+function saveOrderWithFile(
+  input: OrderInput,
+  file: PickedFile,
+  source: OrderSource,
+  initialOrder: Order | undefined,
+): AppThunk<Promise<string>> {
+  return async dispatch => {
+    const orderId = initialOrder?.id ?? createId();
+    await dispatch(
+      saveWithAttachments([file], { parentType: 'order', parentId: orderId }, attachments => {
+        const attachmentChanges = listAttachmentChanges(attachments);
+        if (initialOrder) {
+          dispatch(editOrder(initialOrder, input, attachmentChanges));
+        } else {
+          dispatch(createOrder(input, { orderId, source, attachmentChanges }));
+        }
+      }),
+    );
     return orderId;
   };
 }

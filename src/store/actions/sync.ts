@@ -11,7 +11,10 @@ export function retryRejectedEntry(entry: OutboxEntry): AppThunk {
 }
 
 export function discardRejectedEntry(entry: OutboxEntry): AppThunk {
-  return (_dispatch, _getState, { replica }) => replica.replaceEntry(entry, []);
+  return (_dispatch, _getState, { replica, fileCleaner }) => {
+    replica.replaceEntry(entry, []);
+    void fileCleaner.removeUnusedFiles();
+  };
 }
 
 export function retryUpload(attachmentId: string): AppThunk<Promise<boolean>> {
