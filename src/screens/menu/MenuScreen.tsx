@@ -8,6 +8,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectProfile } from '../../store/selectors/profile';
 import type { TabScreenProps } from '../../types/navigation';
 import { useSyncSummary } from '../sync/useSyncSummary';
+import { InvoicesTile, JournalTile } from './ShortcutTiles';
 
 export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement {
   const profile = useAppSelector(selectProfile);
@@ -24,12 +25,7 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
         />
       </ListCard>
       <MenuGroup title="Money">
-        <ActionTile
-          label="Invoices"
-          icon="receipt-long"
-          tone="info"
-          onPress={() => navigation.navigate('Invoices', {})}
-        />
+        <InvoicesTile />
         <ActionTile
           label="Mileage & Expenses"
           icon="directions-car"
@@ -44,12 +40,7 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
         />
       </MenuGroup>
       <MenuGroup title="Records">
-        <ActionTile
-          label="Journal"
-          icon="menu-book"
-          tone="purple"
-          onPress={() => navigation.navigate('Journal', {})}
-        />
+        <JournalTile />
         <ActionTile
           label="Companies"
           icon="apartment"

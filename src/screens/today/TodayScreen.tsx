@@ -25,6 +25,7 @@ import { selectAgenda } from '../../store/selectors/orders';
 import { selectProfile } from '../../store/selectors/profile';
 import type { TabScreenProps } from '../../types/navigation';
 import type { Instant } from '../../types/records';
+import { InvoicesTile, JournalTile } from '../menu/ShortcutTiles';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { AttentionList } from './AttentionList';
 import { NextSigningCard, NoSigningCard } from './NextSigningCard';
@@ -58,18 +59,8 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
       {hasOrders ? (
         <>
           <Columns>
-            <ActionTile
-              label="Journal"
-              icon="menu-book"
-              tone="purple"
-              onPress={() => navigation.navigate('Journal', {})}
-            />
-            <ActionTile
-              label="Invoices"
-              icon="receipt-long"
-              tone="info"
-              onPress={() => navigation.navigate('Invoices', {})}
-            />
+            <JournalTile />
+            <InvoicesTile />
             <ActionTile
               label="Payment"
               icon="payments"

@@ -3,19 +3,10 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { viewDocument } from '@react-native-documents/viewer';
 
-import {
-  clearFakeFileSystem,
-  fakeFileSystem,
-  listAllFileNames,
-  writeCacheFile,
-} from '../../../dev/testing/native/fakeFileSystem';
+import { fakeFileSystem, listAllFileNames, writeCacheFile } from '../../../dev/testing/native/fakeFileSystem';
 import { NetworkError } from '../api';
 import { fileService } from './fileService';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('../../../dev/testing/native/fakeFileSystem').fakeFileSystem,
-);
 jest.mock('@react-native-documents/viewer', () => ({
   errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
   isErrorWithCode: error => 'code' in error,
@@ -23,8 +14,6 @@ jest.mock('@react-native-documents/viewer', () => ({
 }));
 
 const PATH = 'owner/attachment.pdf';
-
-afterEach(clearFakeFileSystem);
 
 async function importContent(content, name = 'Loan package.pdf') {
   return fileService.importFile(

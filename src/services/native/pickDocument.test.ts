@@ -1,17 +1,9 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
-import {
-  clearFakeFileSystem,
-  listAllFileNames,
-  writeCacheFile,
-} from '../../../dev/testing/native/fakeFileSystem';
+import { listAllFileNames, writeCacheFile } from '../../../dev/testing/native/fakeFileSystem';
 import { TEMPORARY_DIRECTORY, toFileUri } from './directories';
 import { pickDocument } from './pickDocument';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('../../../dev/testing/native/fakeFileSystem').fakeFileSystem,
-);
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
@@ -27,7 +19,6 @@ beforeEach(async () => {
     .mocked(keepLocalCopy)
     .mockResolvedValue([{ status: 'success', localUri: await writeCacheFile('document', '%PDF') }]);
 });
-afterEach(clearFakeFileSystem);
 
 it('moves the local copy into the temporary directory', async () => {
   const file = await pickDocument(['pdf']);

@@ -3,18 +3,10 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
-import {
-  clearFakeFileSystem,
-  listAllFileNames,
-  writeCacheFile,
-} from '../../../dev/testing/native/fakeFileSystem';
+import { listAllFileNames, writeCacheFile } from '../../../dev/testing/native/fakeFileSystem';
 import { CameraDeniedError } from '../files';
 import { pickPhoto } from './pickPhoto';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('../../../dev/testing/native/fakeFileSystem').fakeFileSystem,
-);
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -27,7 +19,6 @@ beforeEach(() => {
   jest.mocked(request).mockResolvedValue('granted');
   jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
 });
-afterEach(clearFakeFileSystem);
 
 /** Makes the library return a HEIC photo of that size, and returns its manipulation context. */
 async function addLibraryPhoto(width, height) {

@@ -9,9 +9,6 @@ import { Platform } from 'react-native';
 
 import { createPushGateway } from './pushGateway';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('@notifee/react-native', () => ({
   AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1, SET_EXACT_AND_ALLOW_WHILE_IDLE: 3 },
   AndroidImportance: { HIGH: 4 },

@@ -1,21 +1,15 @@
 import { createMMKV } from 'react-native-mmkv';
 
-import { clearFakeFileSystem, fakeFileSystem } from '../../../dev/testing/native/fakeFileSystem';
+import { fakeFileSystem } from '../../../dev/testing/native/fakeFileSystem';
 import { fakeKeychain, secretsByService } from '../../../dev/testing/native/fakeKeychain';
 import { RECORDS_DIRECTORY } from './directories';
 import { createRecordStorage } from './recordStorage';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('../../../dev/testing/native/fakeFileSystem').fakeFileSystem,
-);
-jest.mock('react-native-keychain', () => require('../../../dev/testing/native/fakeKeychain').fakeKeychain);
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
 
-afterEach(async () => {
+afterEach(() => {
   jest.clearAllMocks();
   secretsByService.clear();
-  await clearFakeFileSystem();
 });
 
 function listUsedKeys() {

@@ -3,11 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fakeKeychain, secretsByService } from '../../../dev/testing/native/fakeKeychain';
 import { sessionStorage } from './sessionStorage';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('react-native-keychain', () => require('../../../dev/testing/native/fakeKeychain').fakeKeychain);
-
 const SESSION = { token: 'secret-token', ownerId: 'owner' };
 
 beforeEach(() => sessionStorage.writeSession(SESSION));
