@@ -1,5 +1,6 @@
 import type { Reminder } from '../../src/domain/reminders/reminder';
 import { FakePushGateway } from '../memory/FakePushGateway';
+import { isPermissionDenied } from './permissions';
 
 const POLL_INTERVAL_MS = 1000;
 const BANNER_DURATION_MS = 20_000;
@@ -11,6 +12,9 @@ const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; translate: -50%; wid
 export class BrowserPushGateway extends FakePushGateway {
   constructor() {
     super();
+    if (isPermissionDenied('notifications')) {
+      this.permission = 'denied';
+    }
     setInterval(
       () => this.fireDueReminders(Date.now()).forEach(reminder => this.showBanner(reminder)),
       POLL_INTERVAL_MS,

@@ -1,5 +1,6 @@
-import type { Pickers } from '../../src/services/files';
+import { CameraDeniedError, type Pickers } from '../../src/services/files';
 import { toLocalFile } from '../memory/blobFileService';
+import { isPermissionDenied } from './permissions';
 
 const EXTENSIONS = { pdf: '.pdf', email: '.eml' };
 const MAX_PHOTO_SIDE = 2400;
@@ -10,7 +11,10 @@ export const browserPickers: Pickers = {
     const file = await showFileDialog(kinds.map(kind => EXTENSIONS[kind]).join(','));
     return file && toLocalFile(file, file.name);
   },
-  async pickPhoto() {
+  async pickPhoto(source) {
+    if (source === 'camera' && isPermissionDenied('camera')) {
+      throw new CameraDeniedError('The camera permission is not granted');
+    }
     const file = await showFileDialog('image/*');
     return file && toLocalFile(await encodeJpeg(file), file.name.replace(/\.\w+$/, '.jpg'));
   },

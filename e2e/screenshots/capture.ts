@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import type { Locator } from '@playwright/test';
 
 import { buildDemoChanges } from '../../dev/demo/demoAccount';
 import { expect, test as base } from '../support/fixtures';
@@ -22,12 +23,16 @@ export const test = base.extend<{ demoPhone: Phone }>({
   },
 });
 
-/** Saves the screen as `screenshots/<theme>-<width>/<name>.png` and fails the test on a serious axe violation. */
-export async function captureScreen({ page }: Phone, name: string) {
+/**
+ * Saves the screen as `screenshots/<theme>-<width>/<name>.png` and fails the test on a serious axe violation.
+ * scrollTarget is scrolled to the top at each size.
+ */
+export async function captureScreen({ page }: Phone, name: string, scrollTarget?: Locator) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await scrollTarget?.evaluate(element => element.scrollIntoView());
       await saveSettledScreenshot(page, `screenshots/${colorScheme}-${viewport.width}/${name}.png`);
     }
     const { violations } = await new AxeBuilder({ page })

@@ -10,6 +10,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third button, which also declines the question. */
+  alternative?: { label: string; onPress(): void };
 }
 
 const [ConfirmContext, useConfirm] =
@@ -28,6 +30,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     request?.resolve(isConfirmed);
   }
 
+  function chooseAlternative(): void {
+    answerRequest(false);
+    request?.alternative?.onPress();
+  }
+
   return (
     <ConfirmContext value={confirm}>
       {children}
@@ -40,6 +47,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
               variant={request.isDestructive ? 'danger' : 'primary'}
               onPress={() => answerRequest(true)}
             />
+            {request.alternative && (
+              <Button label={request.alternative.label} variant="secondary" onPress={chooseAlternative} />
+            )}
             <Button
               label={request.cancelLabel ?? 'Cancel'}
               variant="secondary"

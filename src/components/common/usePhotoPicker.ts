@@ -1,11 +1,13 @@
 import { useServices } from '../../hooks/useServices';
 import { CameraDeniedError, type Pickers } from '../../services/files';
 import { useConfirm } from './ConfirmProvider';
+import { useToast } from './ToastProvider';
 
-/** Returns the photo picker, which offers the library when the camera is denied. */
+/** Returns the photo picker, which offers the library and the phone's settings when the camera is denied. */
 export function usePhotoPicker(): Pickers['pickPhoto'] {
-  const { pickers } = useServices();
+  const { pickers, links } = useServices();
   const confirm = useConfirm();
+  const { runAction } = useToast();
   return async source => {
     try {
       return await pickers.pickPhoto(source);
@@ -18,6 +20,10 @@ export function usePhotoPicker(): Pickers['pickPhoto'] {
         message:
           'You can allow it for Inkroute in your phone’s settings, or choose a photo you already have.',
         confirmLabel: 'Choose from library',
+        alternative: {
+          label: 'Open phone settings',
+          onPress: () => runAction(() => links.openAppSettings()),
+        },
       });
       return shouldUseLibrary ? pickers.pickPhoto('library') : null;
     }

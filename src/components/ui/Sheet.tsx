@@ -51,6 +51,9 @@ export function Sheet({
           height={isFullHeight ? maxHeight : undefined}
           maxHeight={maxHeight}
           bg={background}
+          borderWidth={1}
+          borderBottomWidth={0}
+          borderColor="border"
           borderTopLeftRadius="sheet"
           borderTopRightRadius="sheet"
           style={{ paddingBottom }}

@@ -12,7 +12,7 @@ export function StorageFailureScreen(): ReactElement {
         icon="sd-card-alert"
         tone="danger"
         title="Can’t open your records"
-        message="Inkroute couldn’t read its storage on this phone, and has changed nothing. Unlock the phone, check that the app is up to date, and try again."
+        message="Nothing was changed. Unlock the phone and check that Inkroute is up to date."
         action={{ label: 'Try again', icon: 'refresh', onPress: restoreSession }}
       />
     </Screen>
