@@ -67,6 +67,22 @@ test('offline, the question stays in the field and can be sent after reconnectin
   await phone.expectText('You’re owed nothing as of today.');
 });
 
+test('after reconnecting, a failed question no longer says Needs connection', async ({
+  account,
+  openPhone,
+}) => {
+  const phone = await openAssistant(await openPhone(account));
+  await phone.setOffline(true);
+  await askQuestion(phone, 'What am I owed?');
+  await phone.expectText('Needs connection');
+  await expect(phone.getControl('Send question')).toBeEnabled();
+
+  await phone.setOffline(false);
+
+  await phone.expectText('Your question didn’t get through. Send it again.');
+  await expect(phone.getText(/Needs connection/)).toBeHidden();
+});
+
 test('the history appears on a second device', async ({ account, openPhone }) => {
   const phone = await openAssistant(await openPhone(account));
 

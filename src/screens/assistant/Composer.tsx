@@ -6,6 +6,7 @@ import { BareInput } from '../../components/form';
 import { Banner, Box, Chip, Icon, Row, Touchable } from '../../components/ui';
 import { collapseWhitespace } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useStore';
+import { NetworkError } from '../../services/api';
 import { TOUCH_TARGET_SIZE } from '../../theme/theme';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 
@@ -103,9 +104,10 @@ function ProblemBanner({ error }: Pick<ComposerProps, 'error'>): ReactElement | 
       />
     );
   }
-  return (
-    error && (
-      <Banner tone="danger" icon="error-outline" title="No answer yet" message={describeError(error)} />
-    )
-  );
+  if (!error) {
+    return null;
+  }
+  const wasOffline = error instanceof NetworkError && !error.isTimeout;
+  const message = wasOffline ? 'Your question didn’t get through. Send it again.' : describeError(error);
+  return <Banner tone="danger" icon="error-outline" title="No answer yet" message={message} />;
 }

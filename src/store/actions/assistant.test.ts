@@ -61,6 +61,41 @@ it('saves nothing offline', async () => {
   expect(listTexts(device)).toEqual([]);
 });
 
+describe('when the sync and the answer take 20 seconds each', () => {
+  let device: TestDevice;
+  beforeEach(async () => {
+    device = await TestDevice.create();
+    jest.useFakeTimers();
+    const { api, syncEngine } = device.account;
+    jest.spyOn(syncEngine, 'synchronize').mockImplementation(() => resolveAfter(20_000, true));
+    jest
+      .spyOn(api, 'askAssistant')
+      .mockImplementation(() => resolveAfter(20_000, device.services.replies.answer));
+  });
+  afterEach(() => jest.useRealTimers());
+
+  function resolveAfter<Value>(delayMs: number, value: Value) {
+    return new Promise<Value>(resolve => setTimeout(() => resolve(value), delayMs));
+  }
+
+  it('times out after 30 seconds in total', async () => {
+    const onError = jest.fn();
+    device.dispatch(askAssistant(REQUEST)).catch(onError);
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(onError).toHaveBeenCalledWith(new NetworkError(true));
+  });
+
+  it('does not save the late answer', async () => {
+    device.dispatch(askAssistant(REQUEST)).catch(() => {});
+
+    await jest.advanceTimersByTimeAsync(40_000);
+
+    expect(listTexts(device)).toEqual([]);
+  });
+});
+
 it('clears a history that is longer than one changeset', async () => {
   const device = await TestDevice.create();
   const messages = Array.from({ length: FIELD_LIMITS.Changeset.changes }, () =>

@@ -7,23 +7,17 @@ import { FIELD_LIMITS } from '../../types/fieldLimits';
 import type { AppThunk } from '../store';
 import { deleteRows } from './rows';
 
-/** Syncs, asks the server, and saves the question with its answer. A failure saves nothing. */
+/** Covers the sync as well as the question, whose requests each have their own timeout. */
+const ANSWER_TIMEOUT_MS = 30_000;
+
+/** Saves a question with its answer. A failure or a timeout saves nothing. */
 export function askAssistant(request: AssistantRequest): AppThunk<Promise<AssistantAnswer>> {
-  return async (_dispatch, getState, { api, replica, syncEngine }) => {
-    await syncEngine.synchronize();
-    const { problem, outbox } = getState().sync;
-    if (problem === 'offline') {
-      throw new NetworkError();
-    }
-    const answer = await api.askAssistant(request);
-    const caveat =
-      outbox.length > 0
-        ? `\n\nThis leaves out ${formatCount(outbox.length, 'change')} saved only on this phone.`
-        : '';
-    const text = answer.text.slice(0, FIELD_LIMITS.AssistantMessage.text - caveat.length) + caveat;
+  return async (dispatch, _getState, { replica }) => {
+    const answer = await rejectAfterTimeout(dispatch(fetchAnswer(request)), ANSWER_TIMEOUT_MS);
+    const { text, citedIds } = answer;
     replica.commit('Asked the Assistant', [
       createRow('assistantMessages', createId(), { role: 'user', text: request.question, citedIds: [] }),
-      createRow('assistantMessages', createId(), { role: 'assistant', text, citedIds: answer.citedIds }),
+      createRow('assistantMessages', createId(), { role: 'assistant', text, citedIds }),
     ]);
     return answer;
   };
@@ -40,4 +34,29 @@ export function clearAssistantHistory(): AppThunk<() => void> {
     }
     return () => undoSteps.forEach(undoStep => undoStep());
   };
+}
+
+/** Syncs and asks the server. The answer's text says when it leaves out changes that are still in the outbox. */
+function fetchAnswer(request: AssistantRequest): AppThunk<Promise<AssistantAnswer>> {
+  return async (_dispatch, getState, { api, syncEngine }) => {
+    await syncEngine.synchronize();
+    const { problem, outbox } = getState().sync;
+    if (problem === 'offline') {
+      throw new NetworkError();
+    }
+    const answer = await api.askAssistant(request);
+    const caveat =
+      outbox.length > 0
+        ? `\n\nThis leaves out ${formatCount(outbox.length, 'change')} saved only on this phone.`
+        : '';
+    const text = answer.text.slice(0, FIELD_LIMITS.AssistantMessage.text - caveat.length) + caveat;
+    return { ...answer, text };
+  };
+}
+
+function rejectAfterTimeout<Result>(task: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new NetworkError(true)), timeoutMs);
+    task.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
