@@ -39,6 +39,20 @@ describe('readConfirmation', () => {
 });
 
 describe('saveImportedOrder', () => {
+  it('numbers the second pasted confirmation of an order', async () => {
+    const device = await TestDevice.create();
+    const orderId = await device.dispatch(saveImportedOrder(buildOrderInput(), { text: 'Fee: $140' }));
+
+    await device.dispatch(
+      saveImportedOrder(buildOrderInput(), { text: 'Fee: $160' }, device.getRow('orders', orderId)),
+    );
+
+    expect(device.listRows('attachments').map(row => row.fileName)).toEqual([
+      'Confirmation.txt',
+      'Confirmation 2.txt',
+    ]);
+  });
+
   it('saves the company, the order and its source in one changeset', async () => {
     const device = await TestDevice.create();
 

@@ -6,14 +6,15 @@ import type { OrderInput } from '../../domain/orders/orderForm';
 import { getFileSource, hasExtractedFields } from '../../domain/orders/orderImport';
 import { UserError } from '../../domain/UserError';
 import type { PickedFile } from '../../services/files';
-import type { ExtractedFields, Order, OrderSource } from '../../types/api';
+import type { Attachment, ExtractedFields, Order, OrderSource } from '../../types/api';
 import { FIELD_LIMITS } from '../../types/fieldLimits';
 import type { AppThunk } from '../store';
+import { getChildRows } from '../tables';
 import { listAttachmentChanges, removeTemporaryFile, saveWithAttachments } from './attachments';
 import { createOrder, editOrder } from './orders';
 import { getPhoneTimezone } from './profile';
 
-const PASTED_TEXT_FILE_NAME = 'Confirmation.txt';
+const PASTED_TEXT_MIME_TYPE = 'text/plain';
 
 /** What the user imports an order from. */
 export type Confirmation = { text: string } | { file: PickedFile };
@@ -44,12 +45,13 @@ export function saveImportedOrder(
   confirmation: Confirmation,
   initialOrder?: Order,
 ): AppThunk<Promise<string>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     if ('file' in confirmation) {
       const { file } = confirmation;
       return dispatch(saveOrderWithFile(input, file, getFileSource(file.mimeType), initialOrder));
     }
-    const textFile = await dispatch(writeTextFile(confirmation.text));
+    const attachments = initialOrder ? getChildRows(getState().tables.attachments, initialOrder.id) : [];
+    const textFile = await dispatch(writeTextFile(getPastedTextFileName(attachments), confirmation.text));
     try {
       return await dispatch(saveOrderWithFile(input, textFile, 'text', initialOrder));
     } finally {
@@ -80,10 +82,16 @@ function saveOrderWithFile(
   };
 }
 
-function writeTextFile(text: string): AppThunk<Promise<PickedFile>> {
+/** Numbers each pasted confirmation after the first, so that an order's documents can be told apart. */
+function getPastedTextFileName(orderAttachments: readonly Attachment[]): string {
+  const textCount = orderAttachments.filter(({ mimeType }) => mimeType === PASTED_TEXT_MIME_TYPE).length;
+  return textCount === 0 ? 'Confirmation.txt' : `Confirmation ${textCount + 1}.txt`;
+}
+
+function writeTextFile(fileName: string, text: string): AppThunk<Promise<PickedFile>> {
   return async (_dispatch, _getState, { services }) => {
     const bytes = strToU8(text);
-    const writer = await services.files.createTemporaryFile(PASTED_TEXT_FILE_NAME, 'text/plain');
+    const writer = await services.files.createTemporaryFile(fileName, PASTED_TEXT_MIME_TYPE);
     await writer.append(bytes);
     return { ...(await writer.close()), byteCount: bytes.length };
   };
