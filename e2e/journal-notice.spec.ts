@@ -82,6 +82,23 @@ test('the notice is amber again when the home state changes', async ({ account, 
   await phone.expectText('0 of 7');
 });
 
+test('the notice is amber again after a return to an earlier home state', async ({ account, openPhone }) => {
+  await saveTexasAnswers(account, { confirmedOn: toCalendarDate(Date.now()) });
+  await setHomeState(account, 'OK');
+  const phone = await openPhone(account);
+  await phone.openMenuItem('Settings');
+  await phone.tap('Edit profile');
+  await phone.tap(/^Home state: /);
+  await phone.fill('State or two-letter code', 'TX');
+  await phone.tap(/^Texas/);
+
+  await phone.tap('Save profile');
+
+  await phone.tap('Back');
+  await phone.tap('Journal');
+  await expect(phone.getText(UNCONFIRMED_TITLE)).toHaveCSS('color', AMBER);
+});
+
 test('the office’s page opens, and an office without one is only named', async ({ account, phone }) => {
   await phone.tap(UNCONFIRMED_TITLE);
   await Promise.all([
