@@ -10,7 +10,7 @@ export function assertConverged(tables: Tables, records: RecordSet): void {
   for (const type of RECORD_TYPES) {
     const rows: Row[] = records[type];
     const expectedRows = new Map(rows.filter(row => row.deletedAt === null).map(row => [row.id, row]));
-    assert.deepEqual({ [type]: tables[type].byId }, { [type]: expectedRows });
+    assert.deepEqual({ [type]: new Map<string, Row>(tables[type].byId) }, { [type]: expectedRows });
   }
 }
 

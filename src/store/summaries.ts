@@ -2,6 +2,7 @@ import { type InvoiceSummary, summarizeInvoice } from '../domain/invoices/invoic
 import { type OrderSummary, summarizeOrder } from '../domain/orders/orderSummary';
 import type { RecordType } from '../types/api';
 import type { Rows } from '../types/records';
+import { PersistentMap } from './PersistentMap';
 import { getChildRows, type Tables, type TableUpdate } from './tables';
 
 /**
@@ -9,11 +10,14 @@ import { getChildRows, type Tables, type TableUpdate } from './tables';
  * so that a save recomputes only the few that it affects.
  */
 export interface Summaries {
-  invoices: ReadonlyMap<string, InvoiceSummary>;
-  orders: ReadonlyMap<string, OrderSummary>;
+  invoices: PersistentMap<InvoiceSummary>;
+  orders: PersistentMap<OrderSummary>;
 }
 
-export const EMPTY_SUMMARIES: Summaries = { invoices: new Map(), orders: new Map() };
+export const EMPTY_SUMMARIES: Summaries = {
+  invoices: PersistentMap.createEmpty(),
+  orders: PersistentMap.createEmpty(),
+};
 
 /** Returns the summaries of tables, given those of oldTables and the updates that led from one to the other. */
 export function updateSummaries(
@@ -52,11 +56,11 @@ export function updateSummaries(
   visitChangedRows('invoices', markInvoiceStale);
   visitChangedRows('payments', payment => markInvoiceStale(oldTables.invoices.byId.get(payment.invoiceId)));
 
-  const invoices = replaceEntries(summaries.invoices, invoiceIds, id => {
+  const invoices = summaries.invoices.replaceEntries(invoiceIds, id => {
     const invoice = tables.invoices.byId.get(id);
     return invoice && summarizeInvoice(invoice, getChildRows(tables.payments, id));
   });
-  const orders = replaceEntries(summaries.orders, orderIds, id => {
+  const orders = summaries.orders.replaceEntries(orderIds, id => {
     const order = tables.orders.byId.get(id);
     const orderInvoices = getChildRows(tables.invoices, id)
       .map(invoice => invoices.get(invoice.id))
@@ -72,25 +76,4 @@ export function updateSummaries(
     );
   });
   return { invoices, orders };
-}
-
-/** Returns a copy of map with the entries of ids recomputed. An undefined value removes its entry. */
-function replaceEntries<Value>(
-  map: ReadonlyMap<string, Value>,
-  ids: ReadonlySet<string>,
-  computeValue: (id: string) => Value | undefined,
-): ReadonlyMap<string, Value> {
-  if (ids.size === 0) {
-    return map;
-  }
-  const copy = new Map(map);
-  ids.forEach(id => {
-    const value = computeValue(id);
-    if (value === undefined) {
-      copy.delete(id);
-    } else {
-      copy.set(id, value);
-    }
-  });
-  return copy;
 }

@@ -3,12 +3,13 @@ import { createAction } from '@reduxjs/toolkit';
 import { listKeys } from '../domain/collections';
 import type { RecordType } from '../types/api';
 import type { Row, Rows } from '../types/records';
+import { PersistentMap } from './PersistentMap';
 
 /** The rows of one record type that are not deleted, with pending changes applied. */
-export interface Table<TableRow> {
-  byId: ReadonlyMap<string, TableRow>;
+export interface Table<TableRow extends object> {
+  byId: PersistentMap<TableRow>;
   /** Keyed as PARENT_ID_GETTERS says. An array keeps its identity until one of its rows changes. */
-  byParentId: ReadonlyMap<string, readonly TableRow[]>;
+  byParentId: PersistentMap<readonly TableRow[]>;
 }
 
 export type Tables = { [Type in RecordType]: Table<Rows[Type]> };
@@ -45,8 +46,12 @@ const PARENT_ID_GETTERS: { [Type in RecordType]: ParentIdGetter<Type> } = {
 export const RECORD_TYPES = listKeys(PARENT_ID_GETTERS);
 
 const NO_ROWS: readonly never[] = [];
+const EMPTY_TABLE: Table<Row> = {
+  byId: PersistentMap.createEmpty(),
+  byParentId: PersistentMap.createEmpty(),
+};
 export const EMPTY_TABLES = Object.fromEntries(
-  RECORD_TYPES.map((type): [RecordType, Table<Row>] => [type, { byId: new Map(), byParentId: new Map() }]),
+  RECORD_TYPES.map((type): [RecordType, Table<Row>] => [type, EMPTY_TABLE]),
 ) as Tables;
 
 export const rowsChanged = createAction<TableUpdate[]>('tables/rowsChanged');
@@ -59,7 +64,10 @@ export function updateTables(tables: Tables, updates: readonly TableUpdate[]): T
 }
 
 /** Returns the rows whose parent is parentId, in no particular order. */
-export function getChildRows<TableRow>(table: Table<TableRow>, parentId: string): readonly TableRow[] {
+export function getChildRows<TableRow extends object>(
+  table: Table<TableRow>,
+  parentId: string,
+): readonly TableRow[] {
   return table.byParentId.get(parentId) ?? NO_ROWS;
 }
 
@@ -69,8 +77,6 @@ function updateTable<Type extends RecordType>(
   rowsById: ReadonlyMap<string, Rows[Type] | undefined>,
 ): Table<Rows[Type]> {
   const getParentIds: ParentIdGetter<Type> = PARENT_ID_GETTERS[type];
-  const byId = new Map(table.byId);
-  const byParentId = new Map(table.byParentId);
   const rebuiltGroups = new Map<string, Rows[Type][]>();
 
   /** Returns the writable group of a parent, which starts as its rows that are not in this update. */
@@ -79,27 +85,27 @@ function updateTable<Type extends RecordType>(
     if (!group) {
       group = table.byParentId.get(parentId)?.filter(child => !rowsById.has(child.id)) ?? [];
       rebuiltGroups.set(parentId, group);
-      byParentId.set(parentId, group);
     }
     return group;
   }
 
-  rowsById.forEach((row, id) => {
+  const byId = table.byId.replaceEntries(rowsById.keys(), id => {
+    const row = rowsById.get(id);
     const oldRow = table.byId.get(id);
     if (oldRow) {
       getParentIds(oldRow).forEach(parentId => parentId !== null && rebuildGroup(parentId));
     }
     if (!row || row.deletedAt !== null) {
-      byId.delete(id);
-      return;
+      return undefined;
     }
-    byId.set(id, row);
     for (const parentId of getParentIds(row)) {
       const group = parentId === null ? null : rebuildGroup(parentId);
       if (group && group.at(-1) !== row) {
         group.push(row);
       }
     }
+    return row;
   });
+  const byParentId = table.byParentId.replaceEntries(rebuiltGroups.keys(), id => rebuiltGroups.get(id));
   return { byId, byParentId };
 }

@@ -18,7 +18,7 @@ interface TableDefinition<Row> {
 export type TableDefinitions<Type extends RecordType> = { [Key in Type]: TableDefinition<Rows[Key]> };
 
 /** Returns the rows in ascending order of a key, which is computed once for each row. */
-export function sortRows<Row>(table: Table<Row>, getKey: (row: Row) => number): Row[] {
+export function sortRows<Row extends object>(table: Table<Row>, getKey: (row: Row) => number): Row[] {
   return Array.from(table.byId.values(), row => ({ row, key: getKey(row) }))
     .sort((a, b) => a.key - b.key)
     .map(({ row }) => row);

@@ -9,9 +9,9 @@ export function selectInvoiceSummary(state: RootState, invoiceId: string): Invoi
 }
 
 /** Every invoice, in no particular order. */
-export const selectInvoiceSummaries = createAppSelector([state => state.summaries.invoices], invoices =>
-  Array.from(invoices.values()),
-);
+export function selectInvoiceSummaries(state: RootState): readonly InvoiceSummary[] {
+  return state.summaries.invoices.listValues();
+}
 
 /** Drafts and open invoices, earliest due date first. */
 export const selectUnpaidInvoices = createAppSelector([selectInvoiceSummaries], invoices =>

@@ -35,9 +35,9 @@ export function selectJournalItem({ tables }: RootState, entryId: string): Journ
   return entry && getJournalItem(entry, tables.journalVersions);
 }
 
-export const selectJournalEntries = createAppSelector([state => state.tables.journalEntries], entries =>
-  Array.from(entries.byId.values()),
-);
+export function selectJournalEntries(state: RootState): readonly JournalEntry[] {
+  return state.tables.journalEntries.byId.listValues();
+}
 
 /** Every entry, latest first. It parses each payload that indexJournal has not reached yet. */
 export const selectJournalDays = createAppSelector([selectJournalEntries, selectVersionTable], listDays);

@@ -21,9 +21,9 @@ function compareSortTimes(a: OrderSummary, b: OrderSummary): number {
   return a.sortTime - b.sortTime;
 }
 
-const selectUnsortedOrders = createAppSelector([state => state.summaries.orders], orders =>
-  Array.from(orders.values()),
-);
+function selectUnsortedOrders(state: RootState): readonly OrderSummary[] {
+  return state.summaries.orders.listValues();
+}
 
 /** Every order, earliest first. */
 export const selectOrderSummaries = createAppSelector([selectUnsortedOrders], orders =>
