@@ -24,13 +24,20 @@ export function countSigners({ signerNames }: Order): number {
 }
 
 /**
- * Returns the median act count of the last pastSignings with signerCount signers.
+ * Returns the median act count of the latest pastSignings with signerCount signers.
  * Without such a signing it scales the others, and without any it returns null.
+ * pastSignings come latest first, and are read only until the sample is full.
  */
-export function getUsualActCount(pastSignings: readonly PastSigning[], signerCount: number): number | null {
-  const matchingSignings = pastSignings.filter(signing => signing.signerCount === signerCount);
-  const actCounts = (matchingSignings.length > 0 ? matchingSignings : pastSignings)
-    .slice(-SAMPLE_SIZE)
+export function getUsualActCount(pastSignings: Iterable<PastSigning>, signerCount: number): number | null {
+  const matchingSignings: PastSigning[] = [];
+  const otherSignings: PastSigning[] = [];
+  for (const signing of pastSignings) {
+    (signing.signerCount === signerCount ? matchingSignings : otherSignings).push(signing);
+    if (matchingSignings.length === SAMPLE_SIZE) {
+      break;
+    }
+  }
+  const actCounts = (matchingSignings.length > 0 ? matchingSignings : otherSignings.slice(0, SAMPLE_SIZE))
     .map(signing => Math.round((signing.actCount / signing.signerCount) * signerCount))
     .sort((a, b) => a - b);
   return actCounts[Math.floor((actCounts.length - 1) / 2)] ?? null;

@@ -13,8 +13,8 @@ export interface CheckInContext {
   visitTime: number;
   visitDate: CalendarDate;
   itinerary: Itinerary;
-  /** Every trip of the account, by id. */
-  tripsById: ReadonlyMap<string, Trip>;
+  /** Every trip from or to the signing's address, for any order. */
+  tripsAtAddress: readonly Trip[];
   /** The miles that the agent logged by hand for this appointment. */
   loggedMiles: number;
   usualActCount: number | null;

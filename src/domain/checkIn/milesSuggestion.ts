@@ -17,11 +17,11 @@ interface MilesSuggestion {
 
 /** Prefers the miles last confirmed between the two addresses of leg to an estimate. */
 export function suggestMiles(leg: TripLeg, context: CheckInContext): MilesSuggestion {
-  const { itinerary, tripsById, loggedMiles, visitDate } = context;
+  const { itinerary, tripsAtAddress, loggedMiles, visitDate } = context;
   if (loggedMiles > 0) {
     return { milesText: '', source: `You already logged ${formatMiles(loggedMiles)}` };
   }
-  const trip = findLatestTrip(tripsById.values(), leg.origin.address, leg.destination.address);
+  const trip = findLatestTrip(tripsAtAddress, leg.origin.address, leg.destination.address);
   const oneWayMiles = trip ? getOneWayMiles(trip) : estimateOneWayMiles(leg, itinerary.home);
   const miles = roundMiles((oneWayMiles ?? 0) * (leg.roundTrip ? 2 : 1));
   const tripKind = leg.roundTrip ? 'Round trip' : 'One way';

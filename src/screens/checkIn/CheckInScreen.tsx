@@ -16,7 +16,7 @@ import type { SavedCheckIn } from '../../domain/checkIn/savedCheckIn';
 import { toCalendarDate } from '../../domain/dates';
 import { getSigningName } from '../../domain/orders/signerNames';
 import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useRow } from '../../hooks/useStore';
 import { saveCheckIn } from '../../store/actions/checkIn';
 import { selectCheckInContext } from '../../store/selectors/checkIn';
 import type { ScreenProps } from '../../types/navigation';
@@ -26,13 +26,18 @@ import { OutcomeTiles } from './OutcomeTiles';
 export function CheckInScreen({ navigation, route }: ScreenProps<'CheckIn'>): ReactElement {
   const { orderId } = route.params;
   const now = useNow();
-  const context = useAppSelector(state => selectCheckInContext(state, orderId, now));
-  const [initialOrder] = useState(context?.summary.order);
-  if (!context) {
+  const order = useRow('orders', orderId);
+  const [initialOrder] = useState(order);
+  // A selector runs during the save, before the next render, so it checks the order itself to skip that work.
+  const context = useAppSelector(state => {
+    const currentOrder = state.tables.orders.byId.get(orderId);
+    const isOpen = currentOrder && isAppointmentOpen(initialOrder ?? currentOrder, currentOrder);
+    return isOpen ? selectCheckInContext(state, orderId, now) : undefined;
+  });
+  if (!order) {
     return <MissingRecordScreen title="Check-in" noun="order" />;
   }
-  const { order } = context.summary;
-  if (isAppointmentOpen(initialOrder ?? order, order)) {
+  if (context) {
     return <CheckInForm context={context} now={now} />;
   }
   return (

@@ -1,4 +1,5 @@
 import { countSigners, getUsualActCount, type PastSigning } from '../../domain/checkIn/actsSuggestion';
+import { isSameAddress } from '../../domain/checkIn/addresses';
 import {
   type CheckInContext,
   getUnusedAppointmentNumber,
@@ -11,6 +12,7 @@ import { sumMiles } from '../../domain/mileage/miles';
 import type { OrderSummary } from '../../domain/orders/orderSummary';
 import type { DocumentType, Order, OrderEvent, Trip } from '../../types/api';
 import type { CalendarDate } from '../../types/records';
+import type { RootState } from '../store';
 import { getChildRows, type Tables } from '../tables';
 import { createAppSelector } from './createAppSelector';
 import { getEntryContent } from './journalContent';
@@ -18,20 +20,35 @@ import { selectOrderDrafts } from './journalDrafts';
 import { selectOrderSummaries, selectOrderSummary } from './orders';
 import { selectProfile } from './profile';
 
+const selectTripsAtAddress = createAppSelector(
+  [
+    state => state.tables.trips.byId.listValues(),
+    (state, orderId: string) => state.tables.orders.byId.get(orderId)?.address ?? '',
+  ],
+  (trips, address) =>
+    trips.filter(trip => isSameAddress(trip.destination, address) || isSameAddress(trip.origin, address)),
+);
+
+/** Unlike now, this stops changing once the appointment has started, so the context stays cached. */
+function selectVisitTime(state: RootState, orderId: string, now: number): number {
+  const order = state.tables.orders.byId.get(orderId);
+  return order ? getVisitTime(order, now) : now;
+}
+
 export const selectCheckInContext = createAppSelector(
   [
     selectOrderSummary,
     selectOrderSummaries,
     state => state.tables,
     state => selectProfile(state).homeAddress,
-    (_state, _orderId: string, now: number) => now,
+    selectTripsAtAddress,
+    selectVisitTime,
   ],
-  (summary, summaries, tables, homeAddress, now): CheckInContext | undefined => {
+  (summary, summaries, tables, homeAddress, tripsAtAddress, visitTime): CheckInContext | undefined => {
     if (!summary) {
       return undefined;
     }
     const { order } = summary;
-    const visitTime = getVisitTime(order, now);
     const visitDate = toCalendarDate(visitTime);
     const otherVisits = listVisits(tables, summaries, visitDate).filter(visit => visit.order.id !== order.id);
     return {
@@ -45,10 +62,10 @@ export const selectCheckInContext = createAppSelector(
         previousVisit: otherVisits.filter(visit => visit.time < visitTime).at(-1),
         nextVisit: otherVisits.find(visit => visit.time > visitTime),
       },
-      tripsById: tables.trips.byId,
+      tripsAtAddress,
       loggedMiles: sumMiles(listManualTrips(tables, order, visitDate)),
       usualActCount: getUsualActCount(
-        listPastSignings(tables, summaries, order.docType),
+        iteratePastSignings(tables, summaries, order.docType),
         countSigners(order),
       ),
       journalSignerNames: listJournalSignerNames(tables, order),
@@ -76,7 +93,7 @@ function listVisits(
   const { startTime, endTime } = getDayBounds(date);
   return summaries
     .filter(
-      ({ order, sortTime }) => order.address !== '' && (sortTime >= startTime || order.startsAt === null),
+      ({ order, sortTime }) => (sortTime >= startTime || order.startsAt === null) && order.address !== '',
     )
     .flatMap(({ order }) => {
       const trips = getChildRows(tables.trips, order.id).filter(trip => trip.date === date);
@@ -100,14 +117,18 @@ function listManualTrips(tables: Tables, order: Order, date: CalendarDate): Trip
   return trips.filter(trip => !checkInTrips.includes(trip));
 }
 
-function listPastSignings(
+/** Yields the completed signings of docType, latest first. */
+function* iteratePastSignings(
   tables: Tables,
   summaries: readonly OrderSummary[],
   docType: DocumentType,
-): PastSigning[] {
-  return summaries
-    .filter(({ order }) => order.status === 'completed' && order.docType === docType)
-    .flatMap(({ order }) => toPastSigning(tables, order) ?? []);
+): Generator<PastSigning> {
+  for (const { order } of [...summaries].reverse()) {
+    const signing = order.status === 'completed' && order.docType === docType && toPastSigning(tables, order);
+    if (signing) {
+      yield signing;
+    }
+  }
 }
 
 /** The journal outranks the check-in's answer, because drafts can be added and removed afterwards. */
