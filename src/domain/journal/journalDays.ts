@@ -17,7 +17,23 @@ export function groupItemsByDay(items: readonly JournalItem[]): JournalDay[] {
   return Array.from(
     groupBy(items, item => item.performedOn),
     ([date, itemsOfDay]) => ({ date, items: itemsOfDay.sort(compareItems) }),
-  ).sort((a, b) => (a.date < b.date ? 1 : -1));
+  ).sort(compareDays);
+}
+
+/** Returns days with oldItems replaced by newItems. Only the days of those items are grouped again. */
+export function replaceJournalItems(
+  days: readonly JournalDay[],
+  oldItems: readonly JournalItem[],
+  newItems: readonly JournalItem[],
+): JournalDay[] {
+  const staleDates = new Set([...oldItems, ...newItems].map(item => item.performedOn));
+  const staleItems = days.filter(day => staleDates.has(day.date)).flatMap(day => day.items);
+  // Setting an existing key keeps its position, and so the order of pending acts at one time.
+  const itemsById = new Map<string, JournalItem | null>(staleItems.map(item => [item.entry.id, item]));
+  oldItems.forEach(item => itemsById.set(item.entry.id, null));
+  newItems.forEach(item => itemsById.set(item.entry.id, item));
+  const regroupedDays = groupItemsByDay([...itemsById.values()].filter(item => item !== null));
+  return [...regroupedDays, ...days.filter(day => !staleDates.has(day.date))].sort(compareDays);
 }
 
 /** Finds items by signer, document or exact entry number. */
@@ -43,6 +59,10 @@ function filterDays(
   return days
     .map(({ date, items }) => ({ date, items: items.filter(isMatch) }))
     .filter(day => day.items.length > 0);
+}
+
+function compareDays(a: JournalDay, b: JournalDay): number {
+  return a.date < b.date ? 1 : -1;
 }
 
 /** Acts at one time go by entry number, which a pending entry lacks. */
