@@ -3,8 +3,9 @@ import {
   type InvoiceFilter,
   matchesInvoiceFilter,
 } from '../../domain/invoices/invoiceFilter';
+import type { InvoiceSummary } from '../../domain/invoices/invoiceSummary';
 import { filterByQuery, toSearchText } from '../../domain/text';
-import type { Invoice } from '../../types/api';
+import type { Company, Invoice } from '../../types/api';
 import type { CalendarDate } from '../../types/records';
 import type { RootState } from '../store';
 import { cacheByObject } from './cacheByObject';
@@ -12,11 +13,21 @@ import { getCompanySearchText } from './companies';
 import { createAppSelector } from './createAppSelector';
 import { selectInvoiceSummaries, selectUnpaidInvoices } from './invoices';
 
-const getInvoiceSearchText = cacheByObject(({ number, recipientName, lines }: Invoice) =>
-  toSearchText(
-    [number, recipientName, ...lines.map(line => `${line.signerNames.join(' ')} ${line.fileNumber}`)].join(
-      ' ',
-    ),
+function buildInvoiceSearchText(
+  { number, recipientName, lines }: Invoice,
+  company: Company | undefined,
+): string {
+  let text = `${number ?? ''} ${recipientName}`;
+  for (const line of lines) {
+    text += ` ${line.signerNames.join(' ')} ${line.fileNumber}`;
+  }
+  return `${toSearchText(text)} ${getCompanySearchText(company)}`;
+}
+
+/** The cached texts include company names, so the cache is replaced when a company changes. */
+const selectSearchTextGetter = createAppSelector([state => state.tables.companies], companies =>
+  cacheByObject(({ invoice }: InvoiceSummary) =>
+    buildInvoiceSearchText(invoice, companies.byId.get(invoice.companyId)),
   ),
 );
 
@@ -37,12 +48,6 @@ export const selectFilteredInvoices = createAppSelector(
 
 /** Searches invoices of every status by number, company, signer and file number. */
 export const selectMatchingInvoices = createAppSelector(
-  [selectNewestInvoices, state => state.tables.companies, (_state, query: string) => query],
-  (invoices, companies, query) =>
-    filterByQuery(
-      invoices,
-      query,
-      ({ invoice }) =>
-        `${getInvoiceSearchText(invoice)} ${getCompanySearchText(companies.byId.get(invoice.companyId))}`,
-    ),
+  [selectNewestInvoices, (_state, query: string) => query, selectSearchTextGetter],
+  filterByQuery<InvoiceSummary>,
 );
