@@ -225,6 +225,15 @@ describe('the suggested acts', () => {
     expect(suggestActCount(device.addOrder())).toBe(5);
   });
 
+  it.each([
+    ['the same signer count', {}, 3],
+    ['another signer count', COUPLE, 6],
+  ])('come from only the five latest signings with %s', (_name, overrides, expectedCount) => {
+    [9, 9, 9, 1, 2, 3, 4, 5].forEach(actCount => checkInOrder(device, device.addOrder(), { actCount }));
+
+    expect(suggestActCount(device.addOrder(overrides))).toBe(expectedCount);
+  });
+
   it('are scaled from another signer count when none matches', () => {
     checkInOrder(device, device.addOrder(), { actCount: 4 });
 
