@@ -13,6 +13,10 @@ const CARRIERS = [
 
 /** Returns the carrier whose format and check digit trackingNumber has. */
 export function findCarrierName(trackingNumber: string): string | undefined {
+  // The first lookup compiles every carrier's patterns, and most check-ins have no number.
+  if (trackingNumber === '') {
+    return undefined;
+  }
   return CARRIERS.find(({ courier }) => getTracking(trackingNumber.toUpperCase(), [courier]))?.name;
 }
 
