@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
 
 import { formatDateTimePhrase, formatRelativeDateTime, toCalendarDate } from '../../domain/dates';
 import { getSigningName } from '../../domain/orders/signerNames';
@@ -12,7 +13,8 @@ export function useSigningPrompts(): Prompt[] {
   const navigation = useNavigation();
   const now = useNow();
   const today = toCalendarDate(now);
-  const { pendingCheckIns, documentsToReturn } = useAppSelector(state => selectAgenda(state, now));
+  const pendingCheckIns = useAppSelector(state => selectAgenda(state, now).pendingCheckIns, shallowEqual);
+  const documentsToReturn = useAppSelector(state => selectAgenda(state, now).documentsToReturn, shallowEqual);
 
   const checkInPrompts = pendingCheckIns.map(({ order }): Prompt => ({
     key: `checkIn:${order.id}`,

@@ -5,7 +5,7 @@ import { filterByQuery, toSearchText } from '../../domain/text';
 import type { Order } from '../../types/api';
 import { cacheByObject } from './cacheByObject';
 import { getCompanySearchText } from './companies';
-import { createAppSelector } from './createAppSelector';
+import { createAppSelector, createStableSelector } from './createAppSelector';
 import { selectOrderSummaries } from './orders';
 
 export const getOrderSearchText = cacheByObject(
@@ -13,7 +13,7 @@ export const getOrderSearchText = cacheByObject(
     `${toSearchText(`${order.signerNames.join(' ')} ${order.fileNumber}`)} ${getCompanySearchText(company)}`,
 );
 
-export const selectStatusCounts = createAppSelector([selectOrderSummaries], orders => {
+export const selectStatusCounts = createStableSelector([selectOrderSummaries], orders => {
   const counts: Partial<Record<DisplayStatus, number>> = {};
   orders.forEach(({ status }) => (counts[status] = (counts[status] ?? 0) + 1));
   return counts;

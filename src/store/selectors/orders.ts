@@ -10,7 +10,7 @@ import { buildAgenda, listOrdersOnDate } from '../../domain/today/agenda';
 import type { Order } from '../../types/api';
 import type { RootState } from '../store';
 import { cacheByObject } from './cacheByObject';
-import { createAppSelector } from './createAppSelector';
+import { createAppSelector, createStableSelector } from './createAppSelector';
 import { selectOpenInvoices } from './invoices';
 
 export function selectOrderSummary(state: RootState, orderId: string): OrderSummary | undefined {
@@ -31,11 +31,11 @@ export const selectOrderSummaries = createAppSelector([selectUnsortedOrders], or
 );
 
 /** The few orders with work left on them, earliest first. Today reads these, so a save does not sort every order. */
-const selectActiveOrders = createAppSelector([selectUnsortedOrders], orders =>
+const selectActiveOrders = createStableSelector([selectUnsortedOrders], orders =>
   orders.filter(summary => summary.isActive).sort(compareSortTimes),
 );
 
-const selectOrdersOfDay = createAppSelector(
+const selectOrdersOfDay = createStableSelector(
   [selectUnsortedOrders, (_state, now: number) => toCalendarDate(now)],
   (orders, date) => listOrdersOnDate(orders, date).sort(compareSortTimes),
 );
@@ -44,12 +44,12 @@ export const selectOpenOrders = createAppSelector([selectActiveOrders], orders =
   orders.filter(summary => isOpenOrder(summary.order)),
 );
 
-export const selectOrdersToInvoice = createAppSelector([selectActiveOrders], orders =>
+export const selectOrdersToInvoice = createStableSelector([selectActiveOrders], orders =>
   orders.filter(summary => summary.toInvoiceCents > 0),
 );
 
 /** The cents in each stage. */
-export const selectPipeline = createAppSelector(
+export const selectPipeline = createStableSelector(
   [selectOpenOrders, selectOrdersToInvoice, selectOpenInvoices],
   (openOrders, ordersToInvoice, openInvoices): Record<PipelineStage, number> => ({
     booked: sumBy(openOrders, getBookedCents),
