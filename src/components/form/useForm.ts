@@ -50,19 +50,23 @@ export function useForm<Values extends FormikValues, Output>({
   const isSavedRef = useRef(false);
 
   async function saveValues(values: Values): Promise<void> {
+    const result = schema.safeParse(values);
+    if (result.success) {
+      isSavedRef.current = true;
+      hideError();
+      await onSubmit(result.data);
+    } else if (!isInSheet) {
+      // In a sheet every field is in sight, and the toast would cover them.
+      throw new UserError('Check the fields marked in red.');
+    }
+  }
+
+  async function submitValues(values: Values): Promise<void> {
     if (isSavedRef.current) {
       return;
     }
     try {
-      const result = schema.safeParse(values);
-      if (result.success) {
-        isSavedRef.current = true;
-        hideError();
-        await onSubmit(result.data);
-      } else if (!isInSheet) {
-        // In a sheet every field is in sight, and the toast would cover them.
-        throw new UserError('Check the fields marked in red.');
-      }
+      await saveValues(values);
     } catch (error) {
       isSavedRef.current = false;
       if (showsErrorToast) {
@@ -71,7 +75,9 @@ export function useForm<Values extends FormikValues, Output>({
     }
   }
 
-  const formik = useFormik<Values>({ initialValues: firstValues, onSubmit: saveValues });
+  const formik = useFormik<Values>({ initialValues: firstValues, onSubmit: submitValues });
+  // formik is a new object on every render, and these two functions are not.
+  const { setFormikState, handleSubmit } = formik;
   const issues = formik.submitCount > 0 ? (schema.safeParse(formik.values).error?.issues ?? []) : [];
 
   function getError(path: string): string | undefined {
@@ -80,7 +86,7 @@ export function useForm<Values extends FormikValues, Output>({
 
   function setValues(values: Partial<FormikValues>): void {
     isSavedRef.current = false;
-    formik.setFormikState(state => ({ ...state, values: { ...state.values, ...values } }));
+    setFormikState(state => ({ ...state, values: { ...state.values, ...values } }));
   }
 
   return {
@@ -94,7 +100,7 @@ export function useForm<Values extends FormikValues, Output>({
     }),
     getError,
     setValues,
-    submit: () => formik.handleSubmit(),
+    submit: () => handleSubmit(),
     isSaved: () => isSavedRef.current,
   };
 }

@@ -54,7 +54,7 @@ export function GroupedList<Item extends object>({
     (): ListContent<Item> => ({
       data: listCells(groups, cellLimit),
       keyExtractor: ({ group, item }) => (item ? getKey(item) : `title:${group.key}`),
-      renderItem: ({ item: cell }) => renderCell(cell, renderItem),
+      renderItem: ({ item: cell }) => <ListCell cell={cell} renderItem={renderItem} />,
     }),
     [groups, cellLimit, getKey, renderItem],
   );
@@ -98,7 +98,14 @@ function listCells<Item>(groups: readonly ListGroup<Item>[], cellLimit: number):
   return cells;
 }
 
-function renderCell<Item>({ group, item }: Cell<Item>, renderItem: (item: Item) => ReactNode): ReactElement {
+/** A component, so that its content is memoized when FlatList renders every cell again. */
+function ListCell<Item>({
+  cell: { group, item },
+  renderItem,
+}: {
+  cell: Cell<Item>;
+  renderItem(item: Item): ReactNode;
+}): ReactElement {
   if (!item) {
     return <GroupTitle group={group} />;
   }
