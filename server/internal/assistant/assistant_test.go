@@ -1,8 +1,6 @@
 package assistant_test
 
 import (
-	"encoding/json"
-	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -15,7 +13,6 @@ import (
 	"inkroute.app/server/api"
 	"inkroute.app/server/dev/apitest"
 	"inkroute.app/server/internal/app"
-	"inkroute.app/server/internal/journal"
 )
 
 var completed = apitest.Values{"status": "completed"}
@@ -39,27 +36,6 @@ func addSentInvoice(t *testing.T, client *apitest.Client, companyName string) uu
 	return invoice.ID
 }
 
-// addJournalEntry records an entry with one version for each of signerNames.
-func addJournalEntry(t *testing.T, client *apitest.Client, signerNames ...string) uuid.UUID {
-	t.Helper()
-	entry := apitest.BuildCreate(api.RecordTypeJournalEntries, apitest.Values{"orderId": nil})
-	changes, prevHash := []api.Change{entry}, "GENESIS"
-	var reason *string
-	for index, signerName := range signerNames {
-		payload, err := json.Marshal(api.JournalPayload{
-			EntryID: entry.ID, Version: index + 1, Reason: reason, RecordedAt: time.Now(), PerformedAt: time.Now(), SignerName: signerName,
-			ActType: "jurat", IDType: "passport", IDLast4: new("7731"), DocTitle: "Name Affidavit", Photos: []api.JournalPhoto{},
-		})
-		require.NoError(t, err)
-		hash := journal.ComputeHash(prevHash, string(payload))
-		client.MustPush(t, append(changes, apitest.BuildCreate(api.RecordTypeJournalVersions, apitest.Values{
-			"entryId": entry.ID, "version": index + 1, "payload": string(payload), "reason": reason, "prevHash": prevHash, "hash": hash,
-		}))...)
-		changes, prevHash, reason = nil, hash, new("typo")
-	}
-	return entry.ID
-}
-
 func TestAnswerStatesTheBalanceAndCitesItsInvoices(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)
@@ -77,7 +53,7 @@ func TestAnswerUsesNoRecordsOfAnotherOwner(t *testing.T) {
 	owner, otherOwner := server.SignIn(t, "dana"), server.SignIn(t, "lee")
 	company := apitest.BuildCompany("Summit Signing", nil)
 	owner.MustPush(t, company, apitest.BuildOrder(company.ID, completed), apitest.BuildPayment(addSentInvoice(t, owner, "Lone Oak Title"), 5000, nil))
-	addJournalEntry(t, owner, "Mei Lin")
+	addJournalEntry(t, owner, nil, "Mei Lin")
 
 	for _, question := range []string{"amount owed", "income", "payments", "unbilled work", "journal entry 1", "address for Okafor", "Lone Oak balance"} {
 		require.NotEmpty(t, askQuestion(t, owner, question).CitedIds, question)
@@ -154,38 +130,6 @@ func TestListOfLongNamesStaysWithinTheTextLimit(t *testing.T) {
 	client.MustPush(t, changes...)
 
 	assert.Len(t, []rune(askQuestion(t, client, "List the signings I did").Text), 5000)
-}
-
-func TestJournalAnswerReadsTheLatestVersion(t *testing.T) {
-	t.Parallel()
-	client := apitest.NewSignedInClient(t)
-	entryID := addJournalEntry(t, client, "Mei Harmon", "Mei Novak")
-
-	assert.Equal(t, []uuid.UUID{entryID}, askQuestion(t, client, "journal entries for Novak").CitedIds)
-	assert.Empty(t, askQuestion(t, client, "journal entries for Harmon").CitedIds)
-	assert.Contains(t, askQuestion(t, client, "entry 1").Text, "Mei Novak")
-}
-
-func TestJournalAnswerStatesIDDigitsOnlyOnRequest(t *testing.T) {
-	t.Parallel()
-	client := apitest.NewSignedInClient(t)
-	addJournalEntry(t, client, "Mei Novak")
-
-	assert.NotContains(t, askQuestion(t, client, "What ID did Novak show?").Text, "7731")
-	assert.Contains(t, askQuestion(t, client, "Last four of Novak's ID?").Text, "7731")
-}
-
-func TestAlteredJournalPayloadLeavesTheOtherEntriesAnswerable(t *testing.T) {
-	t.Parallel()
-	client := apitest.NewSignedInClient(t)
-	intactID, alteredID := addJournalEntry(t, client, "Mei Novak"), addJournalEntry(t, client, "Sam Ortiz")
-
-	for _, payload := range []string{"not json", "", "null", `{"performedAt":7}`, fmt.Sprintf(`{"performedAt":%q,"feeCents":`, apitest.Instant)} {
-		_, err := client.Server.Pool.Exec(t.Context(), "UPDATE journal_versions SET payload = $1 WHERE entry_id = $2", payload, alteredID)
-		require.NoError(t, err)
-
-		assert.Contains(t, askQuestion(t, client, "List my journal entries").CitedIds, intactID, payload)
-	}
 }
 
 func TestInvalidPreviousQueryIsIgnored(t *testing.T) {

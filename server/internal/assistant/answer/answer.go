@@ -138,7 +138,7 @@ func (c composer) mergeByID(found []records.Record) []records.Record {
 }
 
 func newAnswer(text string, cited []records.Record) Answer {
-	result := Answer{Text: text}
+	result := Answer{Text: text, CitedIDs: make([]uuid.UUID, 0, len(cited))}
 	sharesCompany := cited[0].Company != nil
 	for _, record := range cited {
 		result.CitedIDs = append(result.CitedIDs, record.ID)

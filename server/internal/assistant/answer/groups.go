@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"inkroute.app/server/internal/assistant/period"
 	"inkroute.app/server/internal/assistant/query"
 	"inkroute.app/server/internal/assistant/records"
 )
@@ -53,9 +54,9 @@ func (c composer) describeGroups(found []records.Record) Answer {
 
 func (c composer) describeLeaders(leaders []group) Answer {
 	var names []string
-	var members []records.Record
+	var memberLists [][]records.Record
 	for _, leader := range leaders {
-		names, members = append(names, leader.label), append(members, leader.members...)
+		names, memberLists = append(names, leader.label), append(memberLists, leader.members)
 	}
 	verb, template := "has", figureTemplates[c.Measure].long
 	if len(leaders) > 1 {
@@ -65,7 +66,7 @@ func (c composer) describeLeaders(leaders []group) Answer {
 	text := fmt.Sprintf("%s %s the %s%s: %s.", capitalize(JoinNames(names, "and")), verb, c.describeRanking(), c.describeScope(), figure)
 	// A record can be in several of the tied groups, as an order is under each of its signers.
 	isCited := map[uuid.UUID]bool{}
-	return newAnswer(text, slices.DeleteFunc(members, func(record records.Record) bool {
+	return newAnswer(text, slices.DeleteFunc(slices.Concat(memberLists...), func(record records.Record) bool {
 		isRepeat := isCited[record.ID]
 		isCited[record.ID] = true
 		return isRepeat
@@ -92,23 +93,29 @@ func (c composer) describeRanking() string {
 
 // groupRecords returns the groups in the order of their earliest record. A record without a value is in none.
 func (c composer) groupRecords(found []records.Record) []group {
-	var groups []group
-	indexByValue := map[string]int{}
-	for _, record := range found {
-		for _, value := range record.GetValues(c.GroupBy) {
-			if value == "" {
-				continue
+	var values []string
+	indexesByValue := map[string][]int{}
+	var recordValues []string
+	for index, record := range found {
+		// The name of a period is slow to format, and the records of one date are adjacent.
+		if index == 0 || !c.GroupBy.IsCalendarUnit() || period.CountDays(found[index-1].Time, record.Time) != 0 {
+			recordValues = record.GetValues(c.GroupBy)
+		}
+		for _, value := range recordValues {
+			indexes, exists := indexesByValue[value]
+			if !exists && value != "" {
+				values = append(values, value)
 			}
-			index, exists := indexByValue[value]
-			if !exists {
-				index, indexByValue[value] = len(groups), len(groups)
-				groups = append(groups, group{label: getLabel(value)})
-			}
-			groups[index].members = append(groups[index].members, record)
+			indexesByValue[value] = append(indexes, index)
 		}
 	}
-	for index, item := range groups {
-		groups[index].members = c.mergeByID(item.members)
+	groups := make([]group, len(values))
+	for groupIndex, value := range values {
+		members := make([]records.Record, 0, len(indexesByValue[value]))
+		for _, index := range indexesByValue[value] {
+			members = append(members, found[index])
+		}
+		groups[groupIndex] = group{label: getLabel(value), members: c.mergeByID(members)}
 	}
 	return groups
 }

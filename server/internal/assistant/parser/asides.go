@@ -21,6 +21,7 @@ func scanWithoutAsides(question string, context Context) *sentence {
 	clauses = slices.DeleteFunc(clauses, func(clause string) bool {
 		return scanSentence(clause, Context{Today: context.Today}).isAsideOf(whole)
 	})
+	context.Names = whole.names
 	remainder := scanSentence(strings.Join(clauses, ", "), context)
 	if remainder.findTopic() == "" || remainder.has(pronoun) || remainder.hasWord("that", "then", "there") {
 		return whole

@@ -36,6 +36,9 @@ func (s *sentence) scanNames(names []query.Name) {
 	for _, name := range names {
 		nameWords := slices.DeleteFunc(splitWords(name.Text), func(word string) bool { return slices.Contains(optionalNameWords, word) })
 		for start := range s.tokens {
+			if !s.tokens[start].canStartName(nameWords) {
+				continue
+			}
 			if match, isFound := matchName(s.tokens[start:], name, nameWords); isFound {
 				matchesByStart[start] = append(matchesByStart[start], match)
 			}
@@ -46,6 +49,16 @@ func (s *sentence) scanNames(names []query.Name) {
 			s.acceptBestMatches(start, matches)
 		}
 	}
+}
+
+// canStartName is a fast test that rules out most pairs: a word of the vocabulary starts a name only when it is spelled alike.
+func (t *token) canStartName(nameWords []string) bool {
+	for _, word := range nameWords {
+		if !t.isKnown || strings.HasPrefix(word, t.typed) || strings.HasPrefix(t.typed, word) {
+			return true
+		}
+	}
+	return false
 }
 
 // acceptBestMatches keeps the longest and closest matches. Signers can share a name; two companies are an ambiguity.
@@ -70,7 +83,7 @@ func (s *sentence) acceptBestMatches(start int, matches []nameMatch) {
 	var values []string
 	for _, match := range matches {
 		if compareMatches(match, best) == 0 {
-			values = append(values, match.name.Value)
+			values, s.names = append(values, match.name.Value), append(s.names, match.name)
 		}
 	}
 	values = slices.Compact(slices.Sorted(slices.Values(values)))

@@ -15,6 +15,8 @@ type sentence struct {
 	today    time.Time
 	concepts []concept
 	filters  query.Filters
+	// names are the names of the context that the sentence mentions.
+	names []query.Name
 	// pastPeriod and futurePeriod are the two readings of the period. They differ for "friday" or "march".
 	pastPeriod, futurePeriod period.Period
 	periodCount              int

@@ -26,13 +26,16 @@ func countEdits(typed, expected string) int {
 		return 0
 	}
 	distance := edlib.OSADamerauLevenshteinDistance(typed, expected)
-	isShortWordEdit := lengthDifference == 1 || slices.Equal(listLetters(typed), listLetters(expected)) ||
-		(lengthDifference == 0 && len(typed) > 3 && differsByAdjacentKey(typed, expected))
-	if (distance == 1 && (len(typed) >= minLengthForOneEdit || isShortWordEdit)) ||
+	if (distance == 1 && (len(typed) >= minLengthForOneEdit || isShortWordEdit(typed, expected))) ||
 		(distance == 2 && max(len(typed), len(expected)) >= minLengthForTwoEdits) {
 		return distance
 	}
 	return 0
+}
+
+func isShortWordEdit(typed, expected string) bool {
+	return len(expected) == len(typed)+1 || slices.Equal(listLetters(typed), listLetters(expected)) ||
+		(len(expected) == len(typed) && len(typed) > 3 && differsByAdjacentKey(typed, expected))
 }
 
 func differsByAdjacentKey(typed, expected string) bool {

@@ -66,6 +66,17 @@ func (p Period) Contains(instant time.Time) bool {
 	return !date.Before(p.From) && !p.EndsBefore(date)
 }
 
+// GetInstants returns the first instant of the period in location, and the first instant after it. An open end is nil.
+func (p Period) GetInstants(location *time.Location) (start, end *time.Time) {
+	if !p.From.IsZero() {
+		start = new(time.Date(p.From.Year(), p.From.Month(), p.From.Day(), 0, 0, 0, 0, location))
+	}
+	if !p.To.IsZero() {
+		end = new(time.Date(p.To.Year(), p.To.Month(), p.To.Day()+1, 0, 0, 0, 0, location))
+	}
+	return start, end
+}
+
 // EndsBefore reports whether the whole period precedes date.
 func (p Period) EndsBefore(date time.Time) bool {
 	return !p.To.IsZero() && p.To.Before(date)

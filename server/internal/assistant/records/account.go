@@ -27,6 +27,13 @@ type Account struct {
 	companies map[uuid.UUID]*db.Company
 	// orders is nil until loadOrders has run.
 	orders map[uuid.UUID]*Order
+
+	// loadRows sets these to the rows that one query needs. invoiceNumbers is nil when it needs every invoice.
+	invoiceNumbers []string
+	invoices       []db.InvoiceSummary
+	invoiceLines   []db.ListAssistantInvoiceLinesRow
+	journalEntries []db.ListAssistantJournalEntriesRow
+	journalFees    []db.ListAssistantJournalFeesByOrderRow
 }
 
 // Order is an order that is not deleted.
@@ -37,6 +44,8 @@ type Order struct {
 	ServiceTime time.Time
 	// IsPaid is set only for a query that asks about it.
 	IsPaid bool
+
+	city string
 }
 
 // LoadAccount reads the account of ownerID as of now.
@@ -101,7 +110,7 @@ func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNum
 	cities := map[string]bool{}
 	for _, order := range a.orders {
 		addNames(query.Signer, order.SignerNames)
-		cities[findCity(order.Address)] = true
+		cities[order.city] = true
 		fileNumbers = append(fileNumbers, order.FileNumber)
 	}
 	addNames(query.City, slices.Collect(maps.Keys(cities)))
@@ -121,7 +130,7 @@ func (a *Account) loadOrders(ctx context.Context) error {
 	a.orders = make(map[uuid.UUID]*Order, len(rows))
 	for index := range rows {
 		row := &rows[index]
-		a.orders[row.ID] = &Order{ListAssistantOrdersRow: row, ServiceTime: getServiceTime(row, a.Now.Location())}
+		a.orders[row.ID] = &Order{ListAssistantOrdersRow: row, ServiceTime: getServiceTime(row, a.Now.Location()), city: findCity(row.Address)}
 	}
 	return nil
 }

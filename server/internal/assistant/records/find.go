@@ -61,25 +61,30 @@ var listersByTopic = map[query.Topic]func(*Account, context.Context, query.Query
 	query.Miles:        (*Account).listTrips,
 	query.Deduction:    (*Account).listTrips,
 	query.Expenses:     (*Account).listExpenses,
-	query.Journal:      (*Account).listJournalEntries,
 	query.NotarialFees: (*Account).listNotarialFees,
 	query.Companies:    (*Account).listCompanies,
 }
 
 // FindRecords returns the records that a valid query selects, earliest first. The topic must not be Settings.
 func (a *Account) FindRecords(ctx context.Context, q query.Query) ([]Record, error) {
-	if needsOrders(q) {
-		if err := a.loadOrders(ctx); err != nil {
-			return nil, err
+	if err := a.loadRows(ctx, q); err != nil {
+		return nil, fmt.Errorf("load rows of topic %s: %w", q.Topic, err)
+	}
+	if q.Topic == query.Journal {
+		return a.listJournalEntries(q), nil
+	}
+	if needsPaidOrders(q) {
+		if err := a.markPaidOrders(ctx); err != nil {
+			return nil, fmt.Errorf("mark paid orders: %w", err)
 		}
 	}
 	found, err := listersByTopic[q.Topic](a, ctx, q)
 	if err != nil {
 		return nil, fmt.Errorf("list records of topic %s: %w", q.Topic, err)
 	}
-	scale := float64(GetUnit(q.Topic).Scale)
+	scale, conditions := float64(GetUnit(q.Topic).Scale), listConditions(q)
 	found = slices.DeleteFunc(found, func(record Record) bool {
-		return !q.Period.Contains(record.Time) || !q.Amount.Contains(float64(record.Amount)/scale) || !record.matches(q.Filters)
+		return !q.Period.Contains(record.Time) || !q.Amount.Contains(float64(record.Amount)/scale) || !record.meetsConditions(conditions)
 	})
 	slices.SortFunc(found, func(first, second Record) int {
 		if order := getSortTime(first, q.Topic).Compare(getSortTime(second, q.Topic)); order != 0 {
@@ -88,18 +93,6 @@ func (a *Account) FindRecords(ctx context.Context, q query.Query) ([]Record, err
 		return cmp.Or(cmp.Compare(getSortName(first), getSortName(second)), bytes.Compare(first.ID[:], second.ID[:]))
 	})
 	return found, nil
-}
-
-// needsOrders reports whether the records of q are orders, or take an attribute that q uses from their order.
-func needsOrders(q query.Query) bool {
-	switch q.Topic {
-	case query.Signings, query.Schedule, query.Documents, query.Income, query.Profit, query.Uninvoiced, query.NotarialFees:
-		return true
-	case query.Miles, query.Deduction, query.Expenses, query.Journal:
-		return q.Uses(query.OrderAttributes...) || q.Uses(query.Company, query.CompanyKind, query.OrderStatus)
-	default:
-		return q.Uses(query.OrderAttributes...) || q.Filters.Has(query.InvoiceNumber)
-	}
 }
 
 // getSortTime orders unpaid invoices by due date, although a period selects them by issue date.

@@ -11,11 +11,16 @@ import (
 	"inkroute.app/server/internal/postgres/db"
 )
 
-// listChargesAndLines returns the earned charges by charge id, each citing its order, and the lines that can bill them.
-func (a *Account) listChargesAndLines(ctx context.Context) (map[uuid.UUID]Record, []db.ListAssistantInvoiceLinesRow, error) {
+func (a *Account) loadInvoiceLines(ctx context.Context) (err error) {
+	a.invoiceLines, err = a.queries.ListAssistantInvoiceLines(ctx, db.ListAssistantInvoiceLinesParams{OwnerID: a.Profile.ID, Numbers: a.invoiceNumbers})
+	return err
+}
+
+// listCharges returns the earned charges by charge id, each citing its order.
+func (a *Account) listCharges(ctx context.Context) (map[uuid.UUID]Record, error) {
 	fees, err := a.queries.ListAssistantOrderFees(ctx, a.Profile.ID)
 	if err != nil {
-		return nil, nil, err
+		return nil, err
 	}
 	charges := make(map[uuid.UUID]Record, len(a.orders)+len(fees))
 	for id, order := range a.orders {
@@ -28,16 +33,15 @@ func (a *Account) listChargesAndLines(ctx context.Context) (map[uuid.UUID]Record
 			charges[fee.ID] = a.linkOrder(Record{ID: fee.OrderID, Time: fee.ServiceDate.Time, Amount: fee.AmountCents, Row: &fee}, &fee.OrderID)
 		}
 	}
-	lines, err := a.queries.ListAssistantInvoiceLines(ctx, a.Profile.ID)
-	return charges, lines, err
+	return charges, nil
 }
 
 func (a *Account) listUninvoicedCharges(ctx context.Context, _ query.Query) ([]Record, error) {
-	charges, lines, err := a.listChargesAndLines(ctx)
+	charges, err := a.listCharges(ctx)
 	if err != nil {
 		return nil, err
 	}
-	for _, line := range lines {
+	for _, line := range a.invoiceLines {
 		delete(charges, line.ChargeID)
 	}
 	return slices.Collect(maps.Values(charges)), nil
@@ -46,7 +50,7 @@ func (a *Account) listUninvoicedCharges(ctx context.Context, _ query.Query) ([]R
 // listIncome mirrors listIncomeEntries in the app: the lines of issued invoices, less their write-offs,
 // plus the earned charges on no issued invoice. A line cites its order, or its invoice when it has none.
 func (a *Account) listIncome(ctx context.Context, _ query.Query) ([]Record, error) {
-	charges, lines, err := a.listChargesAndLines(ctx)
+	charges, err := a.listCharges(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -55,7 +59,7 @@ func (a *Account) listIncome(ctx context.Context, _ query.Query) ([]Record, erro
 		return nil, err
 	}
 	found := make([]Record, 0, len(charges))
-	for _, line := range lines {
+	for _, line := range a.invoiceLines {
 		if !line.IsIssued {
 			continue
 		}

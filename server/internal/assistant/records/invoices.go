@@ -11,23 +11,27 @@ import (
 	"inkroute.app/server/internal/postgres/db"
 )
 
+var openStatuses = []string{"sent", "partial"}
+
 // IsInvoiceOpen reports whether invoice is issued and has a balance.
 func IsInvoiceOpen(invoice *db.InvoiceSummary) bool {
-	return invoice.Status == "sent" || invoice.Status == "partial"
+	return slices.Contains(openStatuses, invoice.Status)
 }
 
-func (a *Account) listInvoices(ctx context.Context, q query.Query) ([]Record, error) {
-	invoices, err := a.queries.ListAssistantInvoices(ctx, db.ListAssistantInvoicesParams{OwnerID: a.Profile.ID, Numbers: q.Filters[query.InvoiceNumber]})
-	if err != nil {
-		return nil, err
+func (a *Account) loadInvoices(ctx context.Context, q query.Query) (err error) {
+	params := db.ListAssistantInvoicesParams{OwnerID: a.Profile.ID, Numbers: a.invoiceNumbers}
+	if slices.Contains(balanceTopics, q.Topic) {
+		params.Statuses = openStatuses
 	}
-	ordersByInvoice, err := a.indexInvoiceOrders(ctx, q)
-	if err != nil {
-		return nil, err
-	}
-	var found []Record
-	for index := range invoices {
-		invoice := &invoices[index]
+	a.invoices, err = a.queries.ListAssistantInvoices(ctx, params)
+	return err
+}
+
+func (a *Account) listInvoices(_ context.Context, q query.Query) ([]Record, error) {
+	ordersByInvoice := a.indexInvoiceOrders()
+	found := make([]Record, 0, len(a.invoices))
+	for index := range a.invoices {
+		invoice := &a.invoices[index]
 		if record, isSelected := a.measureInvoice(invoice, q); isSelected {
 			record.ID, record.Company, record.Orders, record.Row = invoice.ID, a.companies[invoice.CompanyID], ordersByInvoice[invoice.ID], invoice
 			found = append(found, record)
@@ -57,33 +61,23 @@ func (a *Account) measureInvoice(invoice *db.InvoiceSummary, q query.Query) (rec
 	}
 }
 
-// indexInvoiceOrders returns the orders on each invoice. It reads nothing when q does not need them.
-func (a *Account) indexInvoiceOrders(ctx context.Context, q query.Query) (map[uuid.UUID][]*Order, error) {
+// indexInvoiceOrders returns the orders on each invoice. It is empty when the query does not need them.
+func (a *Account) indexInvoiceOrders() map[uuid.UUID][]*Order {
 	ordersByInvoice := map[uuid.UUID][]*Order{}
-	if !needsOrders(q) {
-		return ordersByInvoice, nil
-	}
-	lines, err := a.queries.ListAssistantInvoiceLines(ctx, a.Profile.ID)
-	if err != nil {
-		return nil, err
-	}
-	for _, line := range lines {
+	for _, line := range a.invoiceLines {
 		if order, exists := a.orders[line.OrderID]; exists && !slices.Contains(ordersByInvoice[line.InvoiceID], order) {
 			ordersByInvoice[line.InvoiceID] = append(ordersByInvoice[line.InvoiceID], order)
 		}
 	}
-	return ordersByInvoice, nil
+	return ordersByInvoice
 }
 
-func (a *Account) listPayments(ctx context.Context, q query.Query) ([]Record, error) {
-	payments, err := a.queries.ListAssistantPayments(ctx, a.Profile.ID)
+func (a *Account) listPayments(ctx context.Context, _ query.Query) ([]Record, error) {
+	payments, err := a.queries.ListAssistantPayments(ctx, db.ListAssistantPaymentsParams{OwnerID: a.Profile.ID, Numbers: a.invoiceNumbers})
 	if err != nil {
 		return nil, err
 	}
-	ordersByInvoice, err := a.indexInvoiceOrders(ctx, q)
-	if err != nil {
-		return nil, err
-	}
+	ordersByInvoice := a.indexInvoiceOrders()
 	found := make([]Record, len(payments))
 	for index, payment := range payments {
 		found[index] = Record{

@@ -8,7 +8,6 @@ import (
 
 	"inkroute.app/server/api"
 	"inkroute.app/server/internal/assistant/query"
-	"inkroute.app/server/internal/postgres/db"
 )
 
 const (
@@ -16,14 +15,8 @@ const (
 	statusScheduled = string(api.OrderStatusScheduled)
 )
 
-func (a *Account) listOrders(ctx context.Context, q query.Query) ([]Record, error) {
-	statuses := q.Filters[query.OrderStatus]
-	if q.Detail == query.PaidStatus || slices.Contains(statuses, query.StatusPaid) || slices.Contains(statuses, query.StatusUnpaid) {
-		if err := a.markPaidOrders(ctx); err != nil {
-			return nil, err
-		}
-	}
-	var found []Record
+func (a *Account) listOrders(_ context.Context, q query.Query) ([]Record, error) {
+	found := make([]Record, 0, len(a.orders))
 	for _, order := range a.orders {
 		record := a.newOrderRecord(order, order.FeeCents)
 		if q.Topic == query.Documents && order.DueBackAt != nil {
@@ -66,20 +59,16 @@ func (a *Account) linkOrder(record Record, orderID *uuid.UUID) Record {
 
 // markPaidOrders sets IsPaid on the orders whose charges are all invoiced and whose invoices are all paid.
 func (a *Account) markPaidOrders(ctx context.Context) error {
-	invoices, err := a.queries.ListAssistantInvoices(ctx, db.ListAssistantInvoicesParams{OwnerID: a.Profile.ID})
-	if err != nil {
-		return err
-	}
-	charges, lines, err := a.listChargesAndLines(ctx)
+	charges, err := a.listCharges(ctx)
 	if err != nil {
 		return err
 	}
 	isInvoicePaid := map[uuid.UUID]bool{}
-	for _, invoice := range invoices {
+	for _, invoice := range a.invoices {
 		isInvoicePaid[invoice.ID] = invoice.Status == query.StatusPaid
 	}
 	isInvoiced, hasBalance := map[uuid.UUID]bool{}, map[uuid.UUID]bool{}
-	for _, line := range lines {
+	for _, line := range a.invoiceLines {
 		isInvoiced[line.OrderID] = true
 		hasBalance[line.OrderID] = hasBalance[line.OrderID] || !isInvoicePaid[line.InvoiceID]
 		delete(charges, line.ChargeID)

@@ -2,7 +2,6 @@ package records
 
 import (
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -50,6 +49,9 @@ func (r Record) GetValues(attribute query.Attribute) []string {
 	case query.DayPart:
 		return []string{getDayPart(r.Time)}
 	}
+	if len(r.Orders) == 1 && attribute != query.Signer {
+		return r.Orders[0].getValues(attribute)
+	}
 	var values []string
 	for _, order := range r.Orders {
 		values = append(values, order.getValues(attribute)...)
@@ -84,24 +86,10 @@ func (r Record) getRowValue(attribute query.Attribute) (value string, exists boo
 	case *db.ListAssistantTripsRow:
 		values = map[query.Attribute]string{query.City: findCity(row.Destination)}
 	case *JournalEntry:
-		return row.getValue(attribute)
+		return row.groupValue, slices.Contains(entryAttributes, attribute)
 	}
 	value, exists = values[attribute]
 	return value, exists
-}
-
-func (r Record) matches(filters query.Filters) bool {
-	for attribute, expectedValues := range filters {
-		isExpected := func(value string) bool {
-			return slices.ContainsFunc(expectedValues, func(expected string) bool {
-				return value == expected || (attribute == query.DocTitle && strings.Contains(strings.ToLower(value), expected))
-			})
-		}
-		if !slices.ContainsFunc(r.GetValues(attribute), isExpected) {
-			return false
-		}
-	}
-	return true
 }
 
 func (o *Order) getValues(attribute query.Attribute) []string {
@@ -113,7 +101,7 @@ func (o *Order) getValues(attribute query.Attribute) []string {
 	case attribute == query.DocType:
 		return []string{o.DocType}
 	case attribute == query.City:
-		return []string{findCity(o.Address)}
+		return []string{o.city}
 	case attribute != query.OrderStatus:
 		return nil
 	case o.Status != statusCompleted:

@@ -7,8 +7,16 @@ WHERE owner_id = @owner_id AND deleted_at IS NULL;
 -- name: ListAssistantOrderFees :many
 SELECT id, order_id, kind, amount_cents, service_date FROM order_fees WHERE owner_id = @owner_id AND deleted_at IS NULL;
 
+-- name: ListAssistantInvoiceNumbers :many
+-- Returns the invoices that have a line for one of order_ids.
+SELECT DISTINCT invoices.number
+FROM invoices, jsonb_array_elements(invoices.lines) AS line
+WHERE invoices.owner_id = @owner_id AND line ->> 'orderId' IN (SELECT unnest(@order_ids::uuid[])::text);
+
 -- name: ListAssistantInvoices :many
-SELECT * FROM invoice_summaries WHERE owner_id = @owner_id AND (@numbers::text[] IS NULL OR number = ANY (@numbers::text[]));
+SELECT * FROM invoice_summaries
+WHERE owner_id = @owner_id AND (@numbers::text[] IS NULL OR number IN (SELECT unnest(@numbers::text[])))
+    AND (@statuses::text[] IS NULL OR status = ANY (@statuses::text[]));
 
 -- name: ListAssistantInvoiceLines :many
 -- Returns the lines of the invoices that are not void. A line without an order or a charge has the nil UUID.
@@ -23,7 +31,8 @@ SELECT invoices.id AS invoice_id, invoices.company_id,
         WHERE payments.owner_id = invoices.owner_id AND payments.invoice_id = invoices.id AND payments.deleted_at IS NULL
     ))::boolean AS is_issued
 FROM invoices, jsonb_array_elements(invoices.lines) AS line
-WHERE invoices.owner_id = @owner_id AND invoices.voided_at IS NULL;
+WHERE invoices.owner_id = @owner_id AND invoices.voided_at IS NULL
+    AND (@numbers::text[] IS NULL OR invoices.number IN (SELECT unnest(@numbers::text[])));
 
 -- name: ListAssistantWriteOffs :many
 SELECT invoices.id, invoices.company_id, invoices.issue_date, invoices.write_off_cents
@@ -35,7 +44,8 @@ WHERE invoices.owner_id = @owner_id AND invoices.write_off_cents > 0 AND summari
 SELECT payments.id, payments.invoice_id, payments.amount_cents, payments.received_on, payments.method, invoices.company_id, invoices.number
 FROM payments
 JOIN invoices ON invoices.owner_id = payments.owner_id AND invoices.id = payments.invoice_id
-WHERE payments.owner_id = @owner_id AND payments.deleted_at IS NULL;
+WHERE payments.owner_id = @owner_id AND payments.deleted_at IS NULL
+    AND (@numbers::text[] IS NULL OR invoices.number IN (SELECT unnest(@numbers::text[])));
 
 -- name: ListAssistantTrips :many
 SELECT id, order_id, date, destination, purpose, (miles * 10)::bigint AS mile_tenths
@@ -54,33 +64,33 @@ SELECT id, order_id, date, category, amount_cents, vendor FROM expenses WHERE ow
 -- name: ListAssistantVendors :many
 SELECT DISTINCT vendor FROM expenses WHERE owner_id = @owner_id AND deleted_at IS NULL;
 
--- name: ListAssistantJournalValues :many
--- Returns performedAt, and the other values whose key is in keys, of the first versions that can match a query.
--- Every amendment is returned too, so that it replaces its first version.
--- The payload is read as text, because a cast to json is slower and fails on an altered payload.
--- A quote inside a JSON string is escaped, so a quoted name before a colon is always a key.
-SELECT entry_id, version,
-    split_part(split_part(payload, '"performedAt":', 2), '"', 2)::text AS performed_at,
-    (CASE WHEN 'actType' = ANY (@keys::text[]) THEN split_part(split_part(payload, '"actType":', 2), '"', 2) ELSE '' END)::text AS act_type,
-    (CASE WHEN 'idType' = ANY (@keys::text[]) THEN split_part(split_part(payload, '"idType":', 2), '"', 2) ELSE '' END)::text AS id_type,
-    (CASE WHEN 'docTitle' = ANY (@keys::text[]) THEN split_part(split_part(payload, '"docTitle":', 2), '"', 2) ELSE '' END)::text AS doc_title,
-    (CASE WHEN 'signerName' = ANY (@keys::text[]) THEN split_part(split_part(payload, '"signerName":', 2), '"', 2) ELSE '' END)::text AS signer_name,
-    (CASE WHEN 'feeCents' = ANY (@keys::text[]) THEN split_part(split_part(payload, '"feeCents":', 2), ',', 1) ELSE '' END)::text AS fee_cents
-FROM journal_versions
-WHERE journal_versions.owner_id = @owner_id AND (version > 1 OR (
-    (@seqs::text[] IS NULL OR entry_id IN (
-        SELECT entries.id FROM journal_entries AS entries WHERE entries.owner_id = @owner_id AND entries.seq::text = ANY (@seqs::text[])
-    ))
-    AND (@order_ids::uuid[] IS NULL OR entry_id IN (
-        SELECT entries.id FROM journal_entries AS entries
-        WHERE entries.owner_id = @owner_id AND (entries.order_id IS NULL OR entries.order_id IN (SELECT unnest(@order_ids::uuid[])))
-    ))
-    AND (@signer_names::text[] IS NULL OR split_part(split_part(payload, '"signerName":', 2), '"', 2) = ANY (@signer_names::text[]))
-    AND (@last_date::text = '' OR left(split_part(split_part(payload, '"performedAt":', 2), '"', 2), 10) COLLATE "C" BETWEEN @first_date::text AND @last_date::text)
-));
-
 -- name: ListAssistantJournalEntries :many
-SELECT id, seq, order_id FROM journal_entries WHERE owner_id = @owner_id AND (@seqs::text[] IS NULL OR seq::text = ANY (@seqs::text[]));
+-- Returns the entries that match every filter that is not NULL. A journal has tens of thousands, so order_id is NULL
+-- without includes_order_id, and the ids are bytes: pgx decodes a uuid.UUID through text.
+SELECT uuid_send(entry_id) AS entry_id, performed_at,
+    (CASE WHEN @includes_order_id::boolean THEN uuid_send(order_id) END)::bytea AS order_id,
+    (CASE @group_by::text
+        WHEN 'actType' THEN act_type WHEN 'idType' THEN id_type WHEN 'docTitle' THEN doc_title WHEN 'signerName' THEN signer_name ELSE ''
+    END)::text AS group_value
+FROM journal_summaries
+WHERE owner_id = @owner_id
+    AND performed_at >= coalesce(sqlc.narg(start_time)::timestamptz, '-infinity')
+    AND performed_at < coalesce(sqlc.narg(end_time)::timestamptz, 'infinity')
+    AND (@seqs::text[] IS NULL OR seq::text = ANY (@seqs::text[]))
+    AND (@signer_names::text[] IS NULL OR signer_name IN (SELECT unnest(@signer_names::text[])))
+    AND (@act_types::text[] IS NULL OR act_type = ANY (@act_types::text[]))
+    AND (@id_types::text[] IS NULL OR id_type = ANY (@id_types::text[]))
+    AND (@doc_title_patterns::text[] IS NULL OR lower(doc_title COLLATE "C") LIKE ANY (@doc_title_patterns::text[]))
+ORDER BY performed_at, seq;
+
+-- name: ListAssistantJournalFeesByOrder :many
+SELECT order_id::uuid AS order_id, sum(fee_cents)::bigint AS fee_cents
+FROM journal_summaries
+WHERE owner_id = @owner_id AND order_id IS NOT NULL
+GROUP BY order_id;
+
+-- name: ListAssistantJournalFeesWithoutOrder :many
+SELECT entry_id, performed_at, fee_cents FROM journal_summaries WHERE owner_id = @owner_id AND order_id IS NULL;
 
 -- name: GetAssistantJournalEntry :one
 SELECT entries.seq, versions.payload
@@ -92,7 +102,4 @@ LIMIT 1;
 
 -- name: ListAssistantJournalSigners :many
 -- Returns the signers of the entries that belong to no order.
-SELECT DISTINCT split_part(split_part(versions.payload, '"signerName":', 2), '"', 2)::text AS signer_name
-FROM journal_entries AS entries
-JOIN journal_versions AS versions ON versions.owner_id = entries.owner_id AND versions.entry_id = entries.id
-WHERE entries.owner_id = @owner_id AND entries.order_id IS NULL;
+SELECT DISTINCT signer_name FROM journal_summaries WHERE owner_id = @owner_id AND order_id IS NULL;
