@@ -73,6 +73,17 @@ func rankWords() map[string]int {
 	return ranks
 }
 
+// findPhrase returns the longest phrase of the lexicon at the start of words. wordCount is 0 when there is none.
+func findPhrase(words []string) (phrase string, wordCount int) {
+	for wordCount = min(len(words), maxPhraseWordCount); wordCount > 0; wordCount-- {
+		phrase = strings.Join(words[:wordCount], " ")
+		if _, exists := meanings[phrase]; exists {
+			return phrase, wordCount
+		}
+	}
+	return "", 0
+}
+
 func isInVocabulary(word string) bool {
 	_, exists := wordRanks[word]
 	return exists

@@ -92,7 +92,9 @@ func (s *sentence) acceptBestMatches(start int, matches []nameMatch) {
 	}
 	s.isApproximate = s.isApproximate || best.cost > 1 || preferredAttribute != ""
 	s.filters.Add(best.name.Attribute, values...)
-	s.consumeTokens(start, best.tokenCount)
+	for index := start; index < start+best.tokenCount; index++ {
+		s.tokens[index].isConsumed, s.tokens[index].isName = true, true
+	}
 }
 
 // matchName matches the start of tokens to the words of a name, in order. Words of the name can be skipped.

@@ -2,6 +2,7 @@ package parser_test
 
 import (
 	"encoding/json"
+	"fmt"
 	"testing"
 	"time"
 
@@ -65,6 +66,18 @@ func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 		"Acme keeps dodging me, how much do they owe",
 	} {
 		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
+	}
+}
+
+func TestUnknownCompanyOfKnownWordsGetsNoQuery(t *testing.T) {
+	for _, name := range []string{"first choice", "best signing", "quick sign", "great land", "top title company", "ready sign", "lone point"} {
+		for _, format := range []string{
+			"what does %s owe me", "has %s paid me", "is %s late", "%s balance", "what did I earn from %s last month", "average fee with %s",
+		} {
+			question := fmt.Sprintf(format, name)
+
+			assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
+		}
 	}
 }
 

@@ -41,7 +41,8 @@ func scanSentence(text string, context Context) *sentence {
 	s.scanWith(s.readClockTime)
 	s.scanWith(func(words []string) int { return s.readFileNumber(words, context.FileNumbers) })
 	s.reportCapitalizedNames(text)
-	s.scanWith(s.readPhrase)
+	s.scanPhrases()
+	s.reportNamesOfKnownWords()
 	for _, item := range s.tokens {
 		switch {
 		case item.isConsumed:
@@ -58,17 +59,22 @@ func scanSentence(text string, context Context) *sentence {
 // It consumes as many tokens as read returns.
 func (s *sentence) scanWith(read func(words []string) (wordCount int)) {
 	for start := range s.tokens {
-		var words []string
-		for _, item := range s.tokens[start:] {
-			if item.isConsumed {
-				break
-			}
-			words = append(words, item.word)
-		}
-		if len(words) > 0 {
+		if words := s.listUnconsumedWords(start); len(words) > 0 {
 			s.consumeTokens(start, read(words))
 		}
 	}
+}
+
+// listUnconsumedWords returns the words from index start up to the next consumed token.
+func (s *sentence) listUnconsumedWords(start int) []string {
+	var words []string
+	for _, item := range s.tokens[start:] {
+		if item.isConsumed {
+			break
+		}
+		words = append(words, item.word)
+	}
+	return words
 }
 
 func (s *sentence) consumeTokens(start, count int) {
@@ -112,14 +118,11 @@ func isFalsePeriod(words []string, wordCount int) bool {
 		(isBareOrdinal && slices.Contains([]concept{signing, appointment, invoice, payment, highest, lowest, most, slow, fast}, meanings[nextWord].concept))
 }
 
-// readPhrase reads the longest phrase of the lexicon at the start of words.
-func (s *sentence) readPhrase(words []string) int {
-	for wordCount := min(len(words), maxPhraseWordCount); wordCount > 0; wordCount-- {
-		phrase := strings.Join(words[:wordCount], " ")
-		found, exists := meanings[phrase]
-		switch {
-		case !exists:
-			continue
+// scanPhrases reads the longest phrase of the lexicon at each unconsumed token.
+func (s *sentence) scanPhrases() {
+	for start := range s.tokens {
+		phrase, wordCount := findPhrase(s.listUnconsumedWords(start))
+		switch found := meanings[phrase]; {
 		case found.attribute != "":
 			s.filters.Add(found.attribute, found.value)
 		case found.concept == unsupported:
@@ -127,9 +130,27 @@ func (s *sentence) readPhrase(words []string) int {
 		case found.concept != filler:
 			s.concepts = append(s.concepts, found.concept)
 		}
-		return wordCount
+		for index := start; index < start+wordCount; index++ {
+			s.tokens[index].isConsumed, s.tokens[index].phrase = true, phrase
+		}
 	}
-	return 0
+}
+
+// getWord returns "" when index is outside the sentence.
+func (s *sentence) getWord(index int) string {
+	if index < 0 || index >= len(s.tokens) {
+		return ""
+	}
+	return s.tokens[index].word
+}
+
+// joinWords returns the words of the sentence, each between spaces.
+func (s *sentence) joinWords() string {
+	var text strings.Builder
+	for _, item := range s.tokens {
+		text.WriteString(" " + item.word)
+	}
+	return text.String() + " "
 }
 
 // has reports whether the sentence contains one of concepts.

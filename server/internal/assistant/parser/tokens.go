@@ -19,6 +19,10 @@ type token struct {
 	// isKnown is true for a number and for a word of the vocabulary.
 	isKnown    bool
 	isConsumed bool
+	// isName is true for a word of a name in the account.
+	isName bool
+	// phrase is the phrase of the lexicon that the word belongs to, or "".
+	phrase string
 }
 
 // wordPattern keeps a code, an amount, a date or a time whole, and splits other text at every non-letter.

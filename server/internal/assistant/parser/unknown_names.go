@@ -1,9 +1,12 @@
 package parser
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
+
+	"inkroute.app/server/internal/assistant/query"
 )
 
 var (
@@ -11,12 +14,29 @@ var (
 	wordsAfterName  = strings.Fields("owe pay balance title escrow")
 
 	capitalizedWordPattern = regexp.MustCompile(`\b[a-z]+ ([A-Z][a-z]{2,})`)
+
+	// subjectPatterns capture the subject of a verb that only a company is the subject of.
+	subjectPatterns = []*regexp.Regexp{
+		regexp.MustCompile(` (?:does|did) (.+?) (?:owe|pay|send me|give me|hire|take to) `),
+		regexp.MustCompile(`(?:^| much| what| many \w+) has (.+?) (?:paid|sent|given|owed) `),
+		regexp.MustCompile(`^ is (.+?) (?:late|behind|overdue|past due|paid up|caught up|squared) `),
+	}
+	// commonSubjectPattern matches a subject with a pronoun or a determiner, and a bare noun for a kind of record.
+	commonSubjectPattern = regexp.MustCompile(`^(?:not |all (?:of )?)?(?:i|we|you|he|she|it|they|there|the|an?|my|our|their|this|that|these|those|each|` +
+		`(?:any|every|some|no)(?:one|body|thing)?|last|next)\b|^\w+$`)
+
+	// brandWords are in the vocabulary, but begin the name of a business when no determiner precedes them.
+	brandWords = strings.Fields(`first best better top main primary leading quick fast prompt speedy ready clear complete final
+		great good nice real sure right simply happy family land door road point side way shape spot deep cool source`)
+	nameBeforeBalancePattern = regexp.MustCompile(`^(?: \w+){2,4} (?:owe|balance) `)
+	wordsBeforeCompany       = strings.Fields("for from with at about bill billed invoice invoiced")
+	// commonNouns end no name of a business, so "top client" is a description.
+	commonNouns = strings.Fields("client customer payer paying invoice payment fee expense trip appointment entry day week month quarter year now")
 )
 
 // isNamePosition reports whether the token at index stands where a name would, as in "from X" and "X owes".
 func (s *sentence) isNamePosition(index int) bool {
-	return (index > 0 && slices.Contains(wordsBeforeName, s.tokens[index-1].word)) ||
-		(index+1 < len(s.tokens) && slices.Contains(wordsAfterName, s.tokens[index+1].word))
+	return slices.Contains(wordsBeforeName, s.getWord(index-1)) || slices.Contains(wordsAfterName, s.getWord(index+1))
 }
 
 func (s *sentence) hasUnknownName() bool {
@@ -39,4 +59,66 @@ func (s *sentence) reportCapitalizedNames(text string) {
 			}
 		}
 	}
+}
+
+// reportNamesOfKnownWords finds, by their position, the unknown companies whose words are all in the vocabulary.
+func (s *sentence) reportNamesOfKnownWords() {
+	if name := cmp.Or(s.findUnknownSubject(), s.findUnknownBrand()); name != "" {
+		s.unknownWords = append(s.unknownWords, strings.Fields(name)...)
+	}
+}
+
+// findUnknownSubject returns "closing source" for "what does closing source owe?", or "" when the subject is no name.
+func (s *sentence) findUnknownSubject() string {
+	text := s.joinWords()
+	for _, pattern := range subjectPatterns {
+		bounds := pattern.FindStringSubmatchIndex(text)
+		if bounds == nil {
+			continue
+		}
+		subject := s.tokens[strings.Count(text[:bounds[2]], " ")-1 : strings.Count(text[:bounds[3]], " ")]
+		isCommon := commonSubjectPattern.MatchString(text[bounds[2]:bounds[3]]) || meanings[subject[0].phrase].attribute != ""
+		hasOnlyPhrases := !slices.ContainsFunc(subject, func(item token) bool { return item.phrase == "" })
+		if hasOnlyPhrases && (!isCommon || subject[0].isBrandWord()) {
+			return joinTyped(subject)
+		}
+	}
+	return ""
+}
+
+// findUnknownBrand returns "quick sign" for "income from quick sign" and "trinity point" when only Trinity Gate exists.
+func (s *sentence) findUnknownBrand() string {
+	for index, item := range s.tokens {
+		switch {
+		case !item.isBrandWord(), slices.Contains(commonNouns, s.getWord(index+1)):
+		case s.startsCompanyPosition(index):
+			return joinTyped(s.tokens[index:min(index+2, len(s.tokens))])
+		case index == 0:
+		case s.tokens[index-1].isName && s.filters.Has(query.Company) && isFiller(item.word),
+			s.startsCompanyPosition(index-1) && s.tokens[index-1].phrase != "" && !isFiller(s.tokens[index-1].phrase):
+			return joinTyped(s.tokens[index-1 : index+1])
+		}
+	}
+	return ""
+}
+
+// startsCompanyPosition reports whether the token at index begins X in "from X", "I billed X" or "X balance".
+func (s *sentence) startsCompanyPosition(index int) bool {
+	if index > 0 {
+		return slices.Contains(wordsBeforeCompany, s.tokens[index-1].typed)
+	}
+	return nameBeforeBalancePattern.MatchString(s.joinWords()) && !s.filters.Has(query.Company) && !s.has(who, howMuch) && !s.hasWord("my", "the")
+}
+
+// isBrandWord is false inside a longer phrase or a period, such as "right now" and "first quarter".
+func (t *token) isBrandWord() bool {
+	return t.phrase == t.word && slices.Contains(brandWords, t.word)
+}
+
+func joinTyped(tokens []token) string {
+	words := make([]string, len(tokens))
+	for index, item := range tokens {
+		words[index] = item.typed
+	}
+	return strings.Join(words, " ")
 }
