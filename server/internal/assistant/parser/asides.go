@@ -1,40 +1,108 @@
 package parser
 
 import (
-	"regexp"
 	"slices"
 	"strings"
+
+	"inkroute.app/server/internal/assistant/query"
 )
 
-// minAsideWordCount keeps a short fragment, such as "Acme only", from passing for an aside.
-const minAsideWordCount = 3
-
-var clauseSeparator = regexp.MustCompile(`[,;.!?:—] | - `)
-
-// scanWithoutAsides leaves out the clauses that only explain why the user asks, as in "my CPA is bugging me, what did I spend?".
-func scanWithoutAsides(question string, context Context) *sentence {
-	whole := scanSentence(question, context)
-	clauses := clauseSeparator.Split(question, -1)
-	if len(whole.unknownWords) == 0 || len(clauses) == 1 {
-		return whole
-	}
-	clauses = slices.DeleteFunc(clauses, func(clause string) bool {
-		return scanSentence(clause, Context{Today: context.Today}).isAsideOf(whole)
-	})
-	context.Names = whole.names
-	remainder := scanSentence(strings.Join(clauses, ", "), context)
-	if remainder.findTopic() == "" || remainder.has(pronoun) || remainder.hasWord("that", "then", "there") {
-		return whole
-	}
-	remainder.isApproximate = true
-	return remainder
+// topicConcepts each name what a question is about, so that it needs no aside to supply that.
+var topicConcepts = []concept{
+	owed, overdue, due, invoice, billed, uninvoiced, earn, profit, receive, paid, pay, payer, payment, spend, deduction,
+	signing, appointment, schedule, company, dueBack, miles, journal, identification,
 }
 
-// isAsideOf reports whether s, a clause scanned without names, is a remark about the user that states no condition.
-func (s *sentence) isAsideOf(whole *sentence) bool {
-	holdsName := slices.ContainsFunc(s.unknownWords, func(word string) bool { return !slices.Contains(whole.unknownWords, word) })
-	holdsCondition := holdsName || s.periodCount > 0 || len(s.filters) > 0 || len(s.unsupportedWords) > 0 || s.hasUnknownName()
-	isQuestion := s.has(howMany, howMuch, who, which, when, where, permission, advice) || s.hasWord("what")
-	narrowsScope := s.hasWord("only", "just", "count", "include", "including", "leave", "skip", "ignore")
-	return len(s.tokens) >= minAsideWordCount && len(s.unknownWords) > 0 && !holdsCondition && !isQuestion && !narrowsScope
+// splitAside separates a question from the clauses that only explain why the user asks, as in "my CPA is bugging me,
+// what did I spend?". Both results are nil when there is no such clause.
+func splitAside(text string, whole *sentence, context Context) (question, aside *sentence) {
+	clauseTexts := splitClauses(text, len(whole.unknownWords)+len(whole.unsupportedWords) > 0 || whole.has(advice, offTopic))
+	if len(clauseTexts) == 1 {
+		return nil, nil
+	}
+	context.Names, context.FileNumbers = whole.names, whole.filters[query.FileNumber]
+	clauses := make([]*sentence, len(clauseTexts))
+	for index, clauseText := range clauseTexts {
+		clauses[index] = scanSentence(clauseText, context)
+	}
+	mainIndex := slices.IndexFunc(clauses, (*sentence).isQuestion)
+	if mainIndex < 0 {
+		mainIndex = slices.IndexFunc(clauses, func(clause *sentence) bool { return len(clause.unknownWords) == 0 && clause.findTopic() != "" })
+	}
+	var questionTexts, asideTexts []string
+	for index, clause := range clauses {
+		if index != mainIndex && clause.isStatement() {
+			asideTexts = append(asideTexts, clauseTexts[index])
+		} else {
+			questionTexts = append(questionTexts, clauseTexts[index])
+		}
+	}
+	if len(asideTexts) == 0 {
+		return nil, nil
+	}
+	question, aside = scanSentence(strings.Join(questionTexts, ", "), context), scanSentence(strings.Join(asideTexts, ", "), context)
+	if !question.standsWithout(aside) {
+		return nil, nil
+	}
+	question.isApproximate = true
+	return question, aside
+}
+
+// standsWithout is false for "I have some late invoices, how many are there?", whose topic is in the aside.
+func (s *sentence) standsWithout(aside *sentence) bool {
+	refersToRecords := s.has(pronoun) && len(aside.names) == 0
+	namesRecord := s.filters.IdentifiesRecord() || aside.filters.IdentifiesRecord()
+	return !aside.has(topicConcepts...) || namesRecord || ((s.has(topicConcepts...) || s.hasSequence(average, fee)) && !refersToRecords)
+}
+
+// takeScopeFrom copies the names and the period of aside that the question refers to.
+// isClear is false when the aside holds a condition that may or may not apply.
+func (s *sentence) takeScopeFrom(aside *sentence) (isClear bool) {
+	topic := s.findTopic()
+	if s.filters.IdentifiesRecord() {
+		return true
+	}
+	return s.takeFiltersFrom(aside, topic) && s.takePeriodFrom(aside, topic) && !s.mayReferToUnknownName(aside)
+}
+
+func (s *sentence) takeFiltersFrom(aside *sentence, topic query.Topic) (isClear bool) {
+	for attribute, values := range aside.filters {
+		isAboutAll := s.asksForAllTime() || (attribute == query.Company && s.has(who, company))
+		switch {
+		case s.filters.Has(attribute), attribute == query.DayPart, attribute == query.ClockTime, topic != "" && !topic.Supports(attribute):
+		case s.refersBack(), !s.isPersonal() && !isAboutAll:
+			s.filters[attribute], s.ambiguousNames = values, append(s.ambiguousNames, aside.ambiguousNames...)
+		case !isAboutAll:
+			return false
+		}
+	}
+	return true
+}
+
+func (s *sentence) takePeriodFrom(aside *sentence, topic query.Topic) (isClear bool) {
+	switch {
+	case aside.periodCount == 0, s.periodCount > 0, s.has(next), s.asksForAllTime(), s.filters.IdentifiesRecord():
+		return true
+	case s.has(samePeriod), s.hasWord("then"), topic == query.Schedule, topic == "":
+		s.setPeriod(aside.pastPeriod, aside.futurePeriod)
+		return aside.periodCount == 1
+	default:
+		return slices.Contains(currentStateTopics, topic)
+	}
+}
+
+// mayReferToUnknownName is true for "Acme keeps dodging me, what do they owe?" and "calling Acme, what's the balance?".
+func (s *sentence) mayReferToUnknownName(aside *sentence) bool {
+	if len(aside.unknownWords) == 0 || s.filters.Has(query.Company) || s.filters.IdentifiesRecord() || s.has(who, company) {
+		return false
+	}
+	isAnchored := s.isPersonal() || s.periodCount > 0 || s.has(next) || s.hasWord("total") || s.asksForAllTime()
+	return aside.hasUnknownName() || (s.has(pronoun) && len(s.filters) == 0) || !isAnchored
+}
+
+// refersBack reports whether the question has a word that stands for something named before.
+func (s *sentence) refersBack() bool {
+	lastWord := s.getWord(len(s.tokens) - 1)
+	return s.has(pronoun) || strings.Contains(s.joinWords(), " on it ") || strings.Contains(s.joinWords(), " spent there ") ||
+		lastWord == "that" || lastWord == "it" || (lastWord == "there" && !s.has(owed))
 }

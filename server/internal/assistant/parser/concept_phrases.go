@@ -41,6 +41,7 @@ var conceptPhrases = map[concept]string{
 	future:        `upcoming, coming up, ahead, future, will, going to, later, expect, expected, expecting, projected, on deck, on tap`,
 	earlierPeriod: `month before, week before, year before, quarter before, before that, the day before`,
 	laterPeriod:   `month after, week after, following week, following month, following day, the day after`,
+	samePeriod:    `that day, that week, that weekend, that month, that quarter, that year, that period, same period, same month, same week`,
 	followUp:      `what about, how about, same for, same thing, same question, instead`,
 	pronoun:       `they, them, their, he, she, him, her, his, those, these, that one, of that, of it, was that, were those`,
 

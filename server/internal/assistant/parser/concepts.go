@@ -37,6 +37,7 @@ const (
 	future
 	earlierPeriod
 	laterPeriod
+	samePeriod
 	followUp
 	pronoun
 

@@ -66,7 +66,7 @@ func (s *sentence) usesNegation(result query.Query) bool {
 // usesTimeWords detects the remains of a rate or of a period that was not understood, as in "the last week of May".
 func (s *sentence) usesTimeWords(result query.Query) bool {
 	switch {
-	case s.has(earlierPeriod, laterPeriod):
+	case s.has(earlierPeriod, laterPeriod), s.has(samePeriod) && s.periodCount == 0:
 		return false
 	case s.has(sequence):
 		isNeighbor := (result.Operation == query.Next || result.Operation == query.Last) && !result.Filters.IdentifiesRecord() && !s.hasWord("that")

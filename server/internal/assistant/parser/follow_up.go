@@ -7,23 +7,35 @@ import (
 	"inkroute.app/server/internal/assistant/query"
 )
 
+// currentStateTopics take no period from an earlier question or clause.
+var currentStateTopics = []query.Topic{query.Owed, query.Overdue, query.Uninvoiced, query.DaysToPay}
+
 // resolveReferences replaces "they" and "the month before" with the company and the period that they refer to.
 func (s *sentence) resolveReferences(previous query.Query) {
 	if previous.NamedCompany != "" && s.hasWord("they", "them", "their") && !s.filters.Has(query.Company) && !s.has(who, company) {
 		s.filters.Add(query.Company, previous.NamedCompany)
 	}
 	unit := previous.Period.GetUnit()
-	if !s.has(earlierPeriod, laterPeriod) || unit == "" || !s.hasWord(string(unit)) {
-		return
+	var referenced period.Period
+	switch {
+	case s.has(samePeriod):
+		referenced = previous.Period
+	case s.has(earlierPeriod) && s.hasWord(string(unit)):
+		referenced = period.GetEnclosing(unit, previous.Period.From.AddDate(0, 0, -1))
+	case s.has(laterPeriod) && s.hasWord(string(unit)):
+		referenced = period.GetEnclosing(unit, previous.Period.To.AddDate(0, 0, 1))
 	}
-	date := previous.Period.From.AddDate(0, 0, -1)
-	if s.has(laterPeriod) {
-		date = previous.Period.To.AddDate(0, 0, 1)
+	if !referenced.IsZero() {
+		s.setPeriod(referenced, referenced)
+		s.concepts = append(s.concepts, followUp)
 	}
-	s.pastPeriod = period.GetEnclosing(unit, date)
-	s.futurePeriod = s.pastPeriod
+}
+
+// setPeriod replaces a reference such as "that month" with the two readings of its period.
+func (s *sentence) setPeriod(pastPeriod, futurePeriod period.Period) {
+	s.pastPeriod, s.futurePeriod = pastPeriod, futurePeriod
 	s.periodCount++
-	s.concepts = append(slices.DeleteFunc(s.concepts, func(item concept) bool { return item == earlierPeriod || item == laterPeriod }), followUp)
+	s.removeConcepts(earlierPeriod, laterPeriod, samePeriod)
 }
 
 func (s *sentence) isFollowUp() bool {
@@ -97,7 +109,7 @@ func inheritScope(result *query.Query, previous query.Query) {
 	if result.Filters.IdentifiesRecord() {
 		return
 	}
-	isCurrentState := slices.Contains([]query.Topic{query.Owed, query.Overdue, query.Uninvoiced, query.DaysToPay}, result.Topic)
+	isCurrentState := slices.Contains(currentStateTopics, result.Topic)
 	sharesPeriod := result.Topic == previous.Topic || (!isCurrentState && result.Topic.IsUpcoming() == previous.Topic.IsUpcoming())
 	if result.Period.IsZero() && sharesPeriod && result.Topic.Supports(query.Day) {
 		result.Period = previous.Period

@@ -52,7 +52,24 @@ func Parse(question string, context Context) Result {
 	if len(tokenize(question)) > maxWordCount {
 		return Result{Outcome: Unsure}
 	}
-	s := scanWithoutAsides(question, context)
+	whole := scanSentence(question, context)
+	core, aside := splitAside(question, whole, context)
+	if core == nil {
+		return whole.interpret(context)
+	}
+	isScopeClear := core.takeScopeFrom(aside)
+	coreResult, wholeResult := core.interpret(context), whole.interpret(context)
+	switch {
+	case coreResult.Outcome != Understood:
+		return wholeResult
+	case isScopeClear:
+		return coreResult
+	default:
+		return Result{Outcome: Unsure, Query: query.Query{Topic: coreResult.Query.Topic}, UnknownText: wholeResult.UnknownText}
+	}
+}
+
+func (s *sentence) interpret(context Context) Result {
 	if context.Previous != nil {
 		s.resolveReferences(*context.Previous)
 	}

@@ -94,6 +94,34 @@ func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 	}
 }
 
+func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
+	for question, plainQuestion := range map[string]string{
+		"I got behind on paperwork, how many jobs still need an invoice":   "how many jobs still need an invoice",
+		"my husband thinks this is a hobby so tell me how much I made":     "how much I made",
+		"I'm checking a 1099, what did Lone Oak pay me in 2026?":           "what did Lone Oak pay me in 2026",
+		"Lone Oak keeps lowballing me. what's my average fee with them":    "my average fee with Lone Oak",
+		"My daughter has a game Saturday, do I have anything booked then?": "do I have anything booked Saturday",
+		"Running late to O'Brien, what's the address?":                     "address for O'Brien",
+		"I need my mileage for 2026 because my CPA is bugging me":          "my mileage for 2026",
+	} {
+		expected := parser.Parse(plainQuestion, buildContext())
+
+		require.Equal(t, parser.Understood, expected.Outcome, plainQuestion)
+		assert.Equal(t, expected.Query, parser.Parse(question, buildContext()).Query, question)
+	}
+}
+
+func TestAsideThatMayBeAConditionGetsNoQuery(t *testing.T) {
+	for _, question := range []string{
+		"Lone Oak just paid me, how much am I owed now",
+		"Just finished a refi, how much have I made today",
+		"About to call Acme, what's the balance?",
+		"what did I earn last month, just the hospital ones",
+	} {
+		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
+	}
+}
+
 func TestFollowUpEqualsTheWholeQuestion(t *testing.T) {
 	context := buildContext()
 	context.Previous = new(parser.Parse("what did I earn from Lone Oak this month", context).Query)

@@ -52,9 +52,13 @@ func (s *sentence) asksForAction() bool {
 
 // isAboutBusiness tells "how many miles did I drive to Waco?" from "how many miles is it to the moon?".
 func (s *sentence) isAboutBusiness(topic query.Topic) bool {
-	isPersonal := s.hasWord("i", "my", "we", "our") || (s.hasWord("me") && s.has(pay, paid, spend))
+	isPersonal := s.isPersonal()
 	if len(s.unknownWords) == 0 {
 		return topic != "" || isPersonal || s.periodCount+len(s.filters) > 0
+	}
+	if s.has(earn) && s.hasWord("did", "does") && !s.hasWord("i", "me", "my", "we") {
+		// The income of someone else.
+		return false
 	}
 	usesTradeWord := s.has(owed, overdue, invoice, billed, uninvoiced, appointment, payment, payer, journal, fileNumber) ||
 		s.hasWord("signing", "closing", "fee", "expense", "paying")

@@ -158,6 +158,10 @@ func (s *sentence) has(concepts ...concept) bool {
 	return slices.ContainsFunc(s.concepts, func(item concept) bool { return slices.Contains(concepts, item) })
 }
 
+func (s *sentence) removeConcepts(concepts ...concept) {
+	s.concepts = slices.DeleteFunc(s.concepts, func(item concept) bool { return slices.Contains(concepts, item) })
+}
+
 // hasSequence reports whether one of followers is the next concept after leader.
 func (s *sentence) hasSequence(leader concept, followers ...concept) bool {
 	for index := 1; index < len(s.concepts); index++ {
@@ -175,6 +179,10 @@ func (s *sentence) hasWord(words ...string) bool {
 
 func (s *sentence) startsWith(words ...string) bool {
 	return len(s.tokens) > 0 && slices.Contains(words, s.tokens[0].word)
+}
+
+func (s *sentence) isPersonal() bool {
+	return s.hasWord("i", "my", "we", "our") || (s.hasWord("me", "us") && s.has(pay, paid, spend, owed))
 }
 
 // hasLightVerb reports a verb or particle that forms idioms, such as "go through". It is filler beside a named topic,

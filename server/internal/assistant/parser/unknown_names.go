@@ -10,7 +10,7 @@ import (
 )
 
 var (
-	wordsBeforeName = strings.Fields("for from with at in about during since does has only just mean")
+	wordsBeforeName = strings.Fields("for from with at in about during since does has only just mean call calling email emailing")
 	wordsAfterName  = strings.Fields("owe pay balance title escrow")
 
 	capitalizedWordPattern = regexp.MustCompile(`\b[a-z]+ ([A-Z][a-z]{2,})`)
