@@ -89,35 +89,6 @@ func readIdiom(words []string) int {
 	return wordCount
 }
 
-func (s *sentence) readPeriod(words []string) int {
-	pastPeriod, wordCount := period.Parser{Today: s.today}.Parse(words)
-	futurePeriod, futureWordCount := period.Parser{Today: s.today, PrefersFuture: true}.Parse(words)
-	if futureWordCount > wordCount {
-		pastPeriod, wordCount = futurePeriod, futureWordCount
-	} else if futureWordCount < wordCount {
-		futurePeriod = pastPeriod
-	}
-	if wordCount == 0 || isFalsePeriod(words, wordCount) {
-		return 0
-	}
-	if s.periodCount == 0 || s.pastPeriod != pastPeriod {
-		s.periodCount++
-	}
-	s.pastPeriod, s.futurePeriod = pastPeriod, futurePeriod
-	return wordCount
-}
-
-// isFalsePeriod detects the verb in "may I" and the ordinal in "my 2nd signing".
-func isFalsePeriod(words []string, wordCount int) bool {
-	if wordCount == len(words) {
-		return false
-	}
-	lastWord, nextWord := words[wordCount-1], words[wordCount]
-	isBareOrdinal := ordinalPattern.MatchString(strings.Join(words[:wordCount], " "))
-	return (lastWord == "may" && nextWord == "i") ||
-		(isBareOrdinal && slices.Contains([]concept{signing, appointment, invoice, payment, highest, lowest, most, slow, fast}, meanings[nextWord].concept))
-}
-
 // scanPhrases reads the longest phrase of the lexicon at each unconsumed token.
 func (s *sentence) scanPhrases() {
 	for start := range s.tokens {

@@ -31,6 +31,7 @@ var wordPattern = regexp.MustCompile(`(?:\pL+-?)?\d+(?:[-/:.,]\d+|-?\pL+\d*)*|\p
 var (
 	shortYearPattern = regexp.MustCompile(` ['’‘](\d\d)\b`)
 	dateRangePattern = regexp.MustCompile(`( \d\d?(?:/\d+)*) ?[-–] ?(\d\d?(?:[/ ,?]|$))`)
+	couplePattern    = regexp.MustCompile(`(?i)\b(last|past|next) couple (?:of )?`)
 
 	cardinalWords = strings.Fields("zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen")
 	ordinalWords  = strings.Fields("zeroth first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth")
@@ -55,6 +56,7 @@ func splitWords(text string) []string {
 
 func tokenize(text string) []token {
 	text = dateRangePattern.ReplaceAllString(shortYearPattern.ReplaceAllString(text, " 20$1"), "$1 to $2")
+	text = couplePattern.ReplaceAllString(text, "$1 2 ")
 	var tokens []token
 	for words := wordPattern.FindAllString(foldText(text), -1); len(words) > 0; {
 		digits, wordCount := readSpelledNumber(words)
@@ -75,6 +77,9 @@ func tokenize(text string) []token {
 	for index, item := range tokens {
 		if item.word == "may" && index > 0 && tokens[index-1].word == "how" {
 			tokens[index].word = "many"
+		}
+		if item.word == "first" && index == len(tokens)-1 && index > 1 && tokens[index-1].word == "the" && slices.Contains([]string{"on", "since"}, tokens[index-2].word) {
+			tokens[index].word = "1st"
 		}
 		tokens[index].isKnown = isInVocabulary(item.word) || hasDigit(item.word)
 	}

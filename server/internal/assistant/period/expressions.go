@@ -20,7 +20,7 @@ var (
 
 // Keywords are the words that can be part of a period, for spelling correction.
 var Keywords = slices.Concat(monthNames, weekdayNames, strings.Fields(
-	"this last next week month year today tomorrow yesterday weekend since after before between until through ago previous prior past beginning christmas thanksgiving eve remainder"))
+	"this last next week month year today tomorrow yesterday weekend since after before between until through ago previous prior past beginning christmas thanksgiving eve remainder onward forward halloween"))
 
 // expression is one way to name a period. resolve returns the zero Period for a date that does not exist.
 type expression struct {
@@ -55,6 +55,12 @@ var expressions = []expression{
 	newExpression(`(?:rest|remainder|end) of (?:the |this |my )?{unit}`, func(p Parser, groups []string) Period {
 		return Period{p.Today, p.getRelative(Unit(groups[0]), 0).To}
 	}),
+	newExpression(`(?:rest|remainder) of (?:today|{month})`, func(p Parser, groups []string) Period {
+		if groups[0] == "" {
+			return Period{p.Today, p.Today}
+		}
+		return Period{p.Today, p.findMonths(parseMonth(groups[0]), 1, "").To}
+	}),
 	newExpression(`(?:q|quarter )([1-4]){year?}`, func(p Parser, groups []string) Period {
 		return p.findMonths(3*parseNumber(groups[0])-2, 3, groups[1])
 	}),
@@ -67,6 +73,10 @@ var expressions = []expression{
 	newExpression(`(first|1st|2nd) half of (20\d\d|this year|last year)`, func(p Parser, groups []string) Period {
 		return p.findMonths(6*ordinals[groups[0]]-5, 6, groups[1])
 	}),
+	newExpression(`last week of {month}{year?}`, func(p Parser, groups []string) Period {
+		end := p.findMonths(parseMonth(groups[0]), 1, groups[1]).To
+		return Period{end.AddDate(0, 0, -6), end}
+	}),
 	newExpression(`{weekday} (?:of )?(this|last|next) week|(this|last|next) week (?:on )?{weekday}`, func(p Parser, groups []string) Period {
 		weekStart := p.getRelative(week, offsets[cmp.Or(groups[1], groups[2])]).From
 		return GetEnclosing(day, weekStart.AddDate(0, 0, slices.Index(weekdayNames, cmp.Or(groups[0], groups[3]))))
@@ -74,6 +84,10 @@ var expressions = []expression{
 	newExpression(`(?:last|past|previous|prior) (\d{1,3}) {unit}|(?:this )?past {unit}`, func(p Parser, groups []string) Period {
 		start := addUnits(p.Today, Unit(cmp.Or(groups[1:]...)), -parseNumber(cmp.Or(groups[0], "1")))
 		return Period{start.AddDate(0, 0, 1), p.Today}
+	}),
+	newExpression(`(a|\d{1,3}) {unit} from (?:today|now)|in (\d{1,3}) (day)`, func(p Parser, groups []string) Period {
+		count := max(1, parseNumber(cmp.Or(groups[0], groups[2])))
+		return GetEnclosing(day, addUnits(p.Today, Unit(cmp.Or(groups[1], groups[3])), count))
 	}),
 	newExpression(`(?:next|coming) (\d{1,3}) {unit}`, func(p Parser, groups []string) Period {
 		return Period{p.Today, addUnits(p.Today, Unit(groups[1]), parseNumber(groups[0])).AddDate(0, 0, -1)}
@@ -101,6 +115,13 @@ var expressions = []expression{
 		start := p.findMonths(parseMonth(groups[0]), 1, groups[1]).From
 		return Period{start, start.AddDate(0, 0, 6)}
 	}),
+	newExpression(`(first|1st|2nd|last) half of {month}{year?}`, func(p Parser, groups []string) Period {
+		whole := p.findMonths(parseMonth(groups[1]), 1, groups[2])
+		if ordinals[groups[0]] == 1 {
+			return Period{whole.From, whole.From.AddDate(0, 0, 14)}
+		}
+		return Period{whole.From.AddDate(0, 0, 15), whole.To}
+	}),
 	newExpression(`week of {month} {day}{year?}`, func(p Parser, groups []string) Period {
 		if date := p.findDay(parseMonth(groups[0]), groups[1], groups[2]); !date.IsZero() {
 			return GetEnclosing(week, date.From)
@@ -115,6 +136,9 @@ var expressions = []expression{
 	}),
 	newExpression(`{weekday?}(\d\d?)/(\d\d?)(?:/(\d\d|\d{4}))?`, func(p Parser, groups []string) Period {
 		return p.findDay(parseNumber(groups[0]), groups[1], groups[2])
+	}),
+	newExpression(`(0?[1-9]|1[0-2])/(\d{4})`, func(p Parser, groups []string) Period {
+		return p.findMonths(parseNumber(groups[0]), 1, groups[1])
 	}),
 	newExpression(`(\d{4})-(\d\d)-(\d\d)`, func(p Parser, groups []string) Period {
 		return p.findDay(parseNumber(groups[1]), groups[2], groups[0])
@@ -137,7 +161,7 @@ var expressions = []expression{
 	newExpression(`(?:this )?(?:(last|past|next|coming) )?{weekday}`, func(p Parser, groups []string) Period {
 		return p.skipCurrent(day, groups[0]).findWeekday(groups[1])
 	}),
-	newExpression(`(?:this |(?:month|start|beginning) of )?(?:(last|past|next|coming) )?{month}{year?}`, func(p Parser, groups []string) Period {
+	newExpression(`(?:this |month of )?(?:(last|past|next|coming) )?{month}{year?}`, func(p Parser, groups []string) Period {
 		return p.skipCurrent(month, groups[0]).findMonths(parseMonth(groups[1]), 1, groups[2])
 	}),
 	newExpression(`(?:(?:tax |calendar )?year (?:of )?)?((?:19|20)\d\d)(?: tax year)?`, func(p Parser, groups []string) Period {

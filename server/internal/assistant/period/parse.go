@@ -1,6 +1,7 @@
 package period
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -12,6 +13,17 @@ type Parser struct {
 	// PrefersFuture resolves "friday" or "march" to the next one instead of the latest one.
 	PrefersFuture bool
 }
+
+var (
+	// openRangePrefixes maps the words before a bound to the preposition that they mean.
+	openRangePrefixes = map[string]string{
+		"since": "since", "starting": "since", "starting in": "since", "starting on": "since", "starting from": "since", "beginning in": "since",
+		"back to": "since", "after": "after", "before": "before", "prior to": "before",
+		"by": "through", "until": "through", "through": "through", "up to": "through",
+	}
+	edgePattern        = regexp.MustCompile(`^(?:the )?(?:start|beginning|end) of `)
+	sinceSuffixPattern = regexp.MustCompile(`^(?:(?:to|until|through|and|up to|up until) (?:now|date|present)|onward|forward|on$)\b`)
+)
 
 // Parse reads the period at the start of words. wordCount is 0 when there is none.
 func (p Parser) Parse(words []string) (result Period, wordCount int) {
@@ -34,16 +46,22 @@ func (p Parser) Parse(words []string) (result Period, wordCount int) {
 
 // parseOpenRange reads a preposition and one bound, such as "since november".
 func (p Parser) parseOpenRange(words []string) (Period, int) {
-	if !slices.Contains([]string{"since", "after", "before", "by", "until", "through"}, words[0]) {
+	prefixCount := min(2, len(words))
+	preposition, exists := openRangePrefixes[strings.Join(words[:prefixCount], " ")]
+	if !exists {
+		prefixCount, preposition = 1, openRangePrefixes[words[0]]
+	}
+	if preposition == "" {
 		return Period{}, 0
 	}
 	p.PrefersFuture = p.PrefersFuture && words[0] != "since"
-	bound, wordCount := p.parseExpression(words[1:])
-	if wordCount == 0 {
+	bound, wordCount := p.parseBound(words[prefixCount:])
+	// "What am I up to this month?" is an idiom, and "starting friday" cannot end today.
+	if wordCount == 0 || (words[0] == "up" && !bound.EndsBefore(p.Today)) || (preposition == "since" && bound.From.After(p.Today)) {
 		return Period{}, 0
 	}
 	result := Period{To: bound.To}
-	switch words[0] {
+	switch preposition {
 	case "since":
 		result = Period{bound.From, p.Today}
 	case "after":
@@ -54,17 +72,23 @@ func (p Parser) parseOpenRange(words []string) (Period, int) {
 	if p.PrefersFuture && result.From.IsZero() && !result.EndsBefore(p.Today) {
 		result.From = p.Today
 	}
-	return result, wordCount + 1
+	return result, prefixCount + wordCount
 }
 
 // parseRange reads two bounds. Without "between", "and" joins only adjacent periods.
 func (p Parser) parseRange(words []string, followsBetween bool) (Period, int) {
-	start, startCount := p.parseExpression(words)
-	if startCount == 0 || startCount == len(words) || !slices.Contains([]string{"to", "through", "until", "and"}, words[startCount]) {
+	start, startCount := p.parseBound(words)
+	if startCount == 0 || startCount == len(words) {
+		return Period{}, 0
+	}
+	if suffix := sinceSuffixPattern.FindString(strings.Join(words[startCount:], " ")); suffix != "" && !start.From.After(p.Today) {
+		return Period{start.From, p.Today}, startCount + len(strings.Fields(suffix))
+	}
+	if !slices.Contains([]string{"to", "through", "until", "and"}, words[startCount]) {
 		return Period{}, 0
 	}
 	endWords := words[startCount+1:]
-	end, endCount := p.parseExpression(endWords)
+	end, endCount := p.parseBound(endWords)
 	if endCount == 0 {
 		return Period{}, 0
 	}
@@ -79,6 +103,21 @@ func (p Parser) parseRange(words []string, followsBetween bool) (Period, int) {
 		return Period{}, 0
 	}
 	return Period{start.From, end.To}, startCount + 1 + endCount
+}
+
+// parseBound also reads "the start of may" and "the end of may", which are exact only as a bound of a range.
+func (p Parser) parseBound(words []string) (Period, int) {
+	edge := edgePattern.FindString(strings.Join(words, " "))
+	edgeWordCount := strings.Count(edge, " ")
+	bound, wordCount := p.parseExpression(words[edgeWordCount:])
+	switch {
+	case edge == "" || wordCount == 0:
+		return p.parseExpression(words)
+	case strings.Contains(edge, "end"):
+		return Period{bound.To, bound.To}, edgeWordCount + wordCount
+	default:
+		return Period{bound.From, bound.From}, edgeWordCount + wordCount
+	}
 }
 
 // parseExpression applies the first expression that matches the start of words.

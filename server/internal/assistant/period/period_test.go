@@ -63,6 +63,14 @@ func TestRanges(t *testing.T) {
 		"before december":              "through Nov 30, 2026",
 		"october to december 2025":     "in Q4 2025",
 		"between november and january": "from Nov 1, 2026 to Jan 31, 2027",
+		"november on":                  "from Nov 1, 2026 to Jan 20, 2027",
+		"starting in november":         "from Nov 1, 2026 to Jan 20, 2027",
+		"between december 1 and now":   "from Dec 1, 2026 to Jan 20, 2027",
+		"up to december 15":            "through Dec 15, 2026",
+		"since the start of december":  "from Dec 1, 2026 to Jan 20, 2027",
+		"through the end of november":  "through Nov 30, 2026",
+		"the last week of december":    "from Dec 25 to Dec 31, 2026",
+		"2nd half of december":         "from Dec 16 to Dec 31, 2026",
 		"december 1 through 15":        "from Dec 1 to Dec 15, 2026",
 	})
 }
