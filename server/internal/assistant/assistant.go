@@ -53,7 +53,7 @@ func (a *Assistant) AnswerQuestion(ctx context.Context, ownerID uuid.UUID, reque
 	if excessCount := len(result.CitedIDs) - maxCitedCount; excessCount > 0 {
 		result.CitedIDs = result.CitedIDs[excessCount:]
 	}
-	parsed.Query.NamedCompany = result.Company
+	parsed.Query.NamedCompany, parsed.Query.NamedRecord = result.Company, result.Record
 	encodedQuery, err := convertThroughJSON[api.AssistantQuery](parsed.Query)
 	if err != nil {
 		return api.AssistantAnswer{}, fmt.Errorf("encode query: %w", err)

@@ -132,6 +132,18 @@ func TestListOfLongNamesStaysWithinTheTextLimit(t *testing.T) {
 	assert.Len(t, []rune(askQuestion(t, client, "List the signings I did").Text), 5000)
 }
 
+func TestPronounInFollowUpRefersToTheDescribedRecord(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	oldestID := addSentInvoice(t, client, "Lone Oak Title")
+	addSentInvoice(t, client, "Summit Signing")
+	previous := askQuestion(t, client, "What’s my oldest unpaid invoice?")
+
+	answer := sendRequest(t, client, api.AssistantRequest{Question: "When is it due?", PreviousQuery: previous.Query})
+
+	assert.Equal(t, []uuid.UUID{oldestID}, answer.CitedIds)
+}
+
 func TestInvalidPreviousQueryIsIgnored(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)

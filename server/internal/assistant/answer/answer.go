@@ -24,6 +24,8 @@ type Answer struct {
 	CitedIDs []uuid.UUID
 	// Company is the name of the company that all of those rows share, or "".
 	Company string
+	// Record identifies the only cited invoice or order, or is nil.
+	Record query.Filters
 }
 
 // composer words the answer to one query.
@@ -146,6 +148,9 @@ func newAnswer(text string, cited []records.Record) Answer {
 	}
 	if sharesCompany {
 		result.Company = cited[0].Company.Name
+	}
+	if len(cited) == 1 {
+		result.Record = cited[0].GetIdentity()
 	}
 	return result
 }

@@ -99,10 +99,3 @@ func (s *sentence) mayReferToUnknownName(aside *sentence) bool {
 	isAnchored := s.isPersonal() || s.periodCount > 0 || s.has(next) || s.hasWord("total") || s.asksForAllTime()
 	return aside.hasUnknownName() || (s.has(pronoun) && len(s.filters) == 0) || !isAnchored
 }
-
-// refersBack reports whether the question has a word that stands for something named before.
-func (s *sentence) refersBack() bool {
-	lastWord := s.getWord(len(s.tokens) - 1)
-	return s.has(pronoun) || strings.Contains(s.joinWords(), " on it ") || strings.Contains(s.joinWords(), " spent there ") ||
-		lastWord == "that" || lastWord == "it" || (lastWord == "there" && !s.has(owed))
-}

@@ -3,40 +3,11 @@ package parser
 import (
 	"slices"
 
-	"inkroute.app/server/internal/assistant/period"
 	"inkroute.app/server/internal/assistant/query"
 )
 
 // currentStateTopics take no period from an earlier question or clause.
 var currentStateTopics = []query.Topic{query.Owed, query.Overdue, query.Uninvoiced, query.DaysToPay}
-
-// resolveReferences replaces "they" and "the month before" with the company and the period that they refer to.
-func (s *sentence) resolveReferences(previous query.Query) {
-	if previous.NamedCompany != "" && s.hasWord("they", "them", "their") && !s.filters.Has(query.Company) && !s.has(who, company) {
-		s.filters.Add(query.Company, previous.NamedCompany)
-	}
-	unit := previous.Period.GetUnit()
-	var referenced period.Period
-	switch {
-	case s.has(samePeriod):
-		referenced = previous.Period
-	case s.has(earlierPeriod) && s.hasWord(string(unit)):
-		referenced = period.GetEnclosing(unit, previous.Period.From.AddDate(0, 0, -1))
-	case s.has(laterPeriod) && s.hasWord(string(unit)):
-		referenced = period.GetEnclosing(unit, previous.Period.To.AddDate(0, 0, 1))
-	}
-	if !referenced.IsZero() {
-		s.setPeriod(referenced, referenced)
-		s.concepts = append(s.concepts, followUp)
-	}
-}
-
-// setPeriod replaces a reference such as "that month" with the two readings of its period.
-func (s *sentence) setPeriod(pastPeriod, futurePeriod period.Period) {
-	s.pastPeriod, s.futurePeriod = pastPeriod, futurePeriod
-	s.periodCount++
-	s.removeConcepts(earlierPeriod, laterPeriod, samePeriod)
-}
 
 func (s *sentence) isFollowUp() bool {
 	return s.has(followUp, pronoun) || s.startsWith("and")
@@ -50,11 +21,24 @@ func (s *sentence) resolveQuery(topic query.Topic, previous *query.Query) query.
 	if topic == "" {
 		topic = s.inferTopic()
 	}
+	if previous != nil && s.asksForPartOf(*previous, topic) {
+		s.unsupportedWords = append(s.unsupportedWords, "that")
+	}
 	result := s.buildQuery(topic)
 	if previous != nil && s.isFollowUp() {
 		inheritScope(&result, *previous)
+		if result.Period.IsZero() && result.Topic == query.Uninvoiced && partPattern.MatchString(s.joinWords()) {
+			result.Period = previous.Period
+		}
 	}
 	return result
+}
+
+// asksForPartOf matches "how much of that was paid?" after a question about the work of a period.
+// Payments and invoices have their own dates, so no query selects that part.
+func (s *sentence) asksForPartOf(previous query.Query, topic query.Topic) bool {
+	isAboutWork := (previous.Topic == query.Income || previous.Topic == query.Signings) && !previous.Period.IsZero()
+	return isAboutWork && partPattern.MatchString(s.joinWords()) && (topic == query.Payments || slices.Contains(balanceTopics, topic))
 }
 
 // continuesTopic reports whether the sentence only changes the scope or the form of a question about previousTopic.
@@ -66,13 +50,25 @@ func (s *sentence) continuesTopic(topic, previousTopic query.Topic) bool {
 	}
 	hasScope := s.periodCount > 0 || len(s.filters) > 0 || !s.amount.IsZero()
 	if !hasScope {
-		return topic == "" && (len(s.concepts) > 0 || s.asksForAllTime()) && !s.has(next, future)
+		return (topic == "" || s.namesOnlyRecordsOf(previousTopic)) && (len(s.concepts) > 0 || s.asksForAllTime()) && !s.has(next, future)
 	}
-	isOnlyScope := !slices.ContainsFunc(s.concepts, func(item concept) bool { return item != followUp && item != each })
+	isOnlyScope := s.hasOnly(followUp, each)
 	if s.isFollowUp() {
 		return topic == "" || isOnlyScope
 	}
 	return isOnlyScope && !s.filters.IdentifiesRecord() && !s.hasWord("i", "anything", "any", "what")
+}
+
+// namesOnlyRecordsOf matches "how many invoices is that?" after a question about the invoices of topic.
+func (s *sentence) namesOnlyRecordsOf(topic query.Topic) bool {
+	neutralConcepts := []concept{followUp, pronoun, howMany, howMuch, which, first, last, highest, lowest}
+	switch topic {
+	case query.Owed, query.Overdue, query.Due, query.DaysToPay:
+		neutralConcepts = append(neutralConcepts, invoice)
+	case query.Uninvoiced, query.Schedule:
+		neutralConcepts = append(neutralConcepts, signing, appointment)
+	}
+	return s.isFollowUp() && s.hasOnly(neutralConcepts...)
 }
 
 func (s *sentence) asksForAllTime() bool {
@@ -80,10 +76,13 @@ func (s *sentence) asksForAllTime() bool {
 }
 
 func (s *sentence) continueQuery(previous query.Query) query.Query {
-	if previous.Topic == query.Schedule && s.futurePeriod.EndsBefore(s.today) {
+	switch {
+	case previous.Topic == query.Schedule && s.futurePeriod.EndsBefore(s.today):
 		previous.Topic = query.Signings
-	} else if previous.Topic == query.Signings && s.pastPeriod.From.After(s.today) {
+	case previous.Topic == query.Signings && s.pastPeriod.From.After(s.today):
 		previous.Topic = query.Schedule
+	case previous.Topic == query.Miles && (s.has(money) || s.hasWord("worth")):
+		previous.Topic = query.Deduction
 	}
 	result := s.buildQuery(previous.Topic)
 	changesForm := result.GroupBy != "" || s.has(howMany, howMuch, which, average, first, last) || s.hasSuperlative()

@@ -129,6 +129,11 @@ func (s *sentence) has(concepts ...concept) bool {
 	return slices.ContainsFunc(s.concepts, func(item concept) bool { return slices.Contains(concepts, item) })
 }
 
+// hasOnly reports whether every concept of the sentence is one of concepts.
+func (s *sentence) hasOnly(concepts ...concept) bool {
+	return !slices.ContainsFunc(s.concepts, func(item concept) bool { return !slices.Contains(concepts, item) })
+}
+
 func (s *sentence) removeConcepts(concepts ...concept) {
 	s.concepts = slices.DeleteFunc(s.concepts, func(item concept) bool { return slices.Contains(concepts, item) })
 }

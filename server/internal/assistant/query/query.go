@@ -110,6 +110,8 @@ type Query struct {
 	DaysLate Bounds `json:"daysLate,omitzero"`
 	// NamedCompany is the one company that the answer was about, to which "they" in a follow-up refers.
 	NamedCompany string `json:"namedCompany,omitempty"`
+	// NamedRecord identifies the one record that the answer described, to which "it" in a follow-up refers.
+	NamedRecord Filters `json:"namedRecord,omitempty"`
 }
 
 // IsValid reports whether the topic exists and supports every other part of the query.

@@ -60,6 +60,16 @@ func (r Record) GetValues(attribute query.Attribute) []string {
 	return slices.Compact(values)
 }
 
+// GetIdentity returns the filter that best singles out the invoice or the order of the record, or nil when it has neither.
+func (r Record) GetIdentity() query.Filters {
+	for _, attribute := range []query.Attribute{query.InvoiceNumber, query.FileNumber, query.Signer} {
+		if values := r.GetValues(attribute); len(values) > 0 && values[0] != "" {
+			return query.Filters{attribute: values}
+		}
+	}
+	return nil
+}
+
 func (r Record) getCompanyValues(attribute query.Attribute) []string {
 	switch {
 	case r.Company == nil:
