@@ -29,19 +29,19 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 	if mainIndex < 0 {
 		mainIndex = slices.IndexFunc(clauses, func(clause *sentence) bool { return len(clause.unknownWords) == 0 && clause.findTopic() != "" })
 	}
-	var questionTexts, asideTexts []string
-	for index, clause := range clauses {
-		if index != mainIndex && clause.isStatement() {
-			asideTexts = append(asideTexts, clauseTexts[index])
-		} else {
-			questionTexts = append(questionTexts, clauseTexts[index])
+	separate := func(isAside func(*sentence) bool) (question, aside *sentence) {
+		textsByIsAside := map[bool][]string{}
+		for index, clause := range clauses {
+			key := index != mainIndex && isAside(clause)
+			textsByIsAside[key] = append(textsByIsAside[key], clauseTexts[index])
 		}
+		return scanSentence(strings.Join(textsByIsAside[false], ", "), context), scanSentence(strings.Join(textsByIsAside[true], ", "), context)
 	}
-	if len(asideTexts) == 0 {
-		return nil, nil
-	}
-	question, aside = scanSentence(strings.Join(questionTexts, ", "), context), scanSentence(strings.Join(asideTexts, ", "), context)
+	question, aside = separate((*sentence).isStatement)
 	if !question.standsWithout(aside) {
+		question, aside = separate(func(clause *sentence) bool { return clause.isStatement() && !clause.has(topicConcepts...) })
+	}
+	if len(aside.tokens) == 0 {
 		return nil, nil
 	}
 	question.isApproximate = true
@@ -72,7 +72,7 @@ func (s *sentence) takeFiltersFrom(aside *sentence, topic query.Topic) (isClear 
 		case s.filters.Has(attribute), attribute == query.DayPart, attribute == query.ClockTime, topic != "" && !topic.Supports(attribute):
 		case s.refersBack(), !s.isPersonal() && !isAboutAll:
 			s.filters[attribute], s.ambiguousNames = values, append(s.ambiguousNames, aside.ambiguousNames...)
-		case !isAboutAll:
+		case !isAboutAll && (len(s.filters) == 0 || attribute == query.Company):
 			return false
 		}
 	}

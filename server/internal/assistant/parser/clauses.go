@@ -9,7 +9,8 @@ import (
 // minStatementWordCount keeps a short fragment, such as "Acme only", from passing for a statement.
 const minStatementWordCount = 3
 
-const questionStart = `(?:how|what|which|who|when|where)(?:['’]?[sd])?|(?:tell|show|give) me|(?:can|could) you|(?:do|did|have|am) i|(?:is|are) there`
+const questionStart = `(?:how|what|which|who|when|where)(?:['’]?[sd])?|(?:tell|show|give) me|(?:can|could) you|(?:do|did|have|am) i|(?:is|are) there|` +
+	`(?:i|it|he|she|they) (?:want|need)s?`
 
 var (
 	clauseSeparator = regexp.MustCompile(`[,;.!?:…] | - |[—…]|\.\.+`)

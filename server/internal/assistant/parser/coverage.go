@@ -1,12 +1,15 @@
 package parser
 
 import (
+	"regexp"
 	"slices"
 
 	"inkroute.app/server/internal/assistant/query"
 )
 
 var balanceTopics = []query.Topic{query.Owed, query.Overdue, query.Due, query.Invoices}
+
+var paidUpPattern = regexp.MustCompile(` (?:(?:paid|caught|settled) up|all paid|squared?|up to date) `)
 
 // topicsByConcept lists the topics that account for a concept. Under any other topic, the answer would ignore it.
 var topicsByConcept = map[concept][]query.Topic{
@@ -29,6 +32,7 @@ var topicsByConcept = map[concept][]query.Topic{
 	deduction:  {query.Deduction},
 	offTopic:   {},
 	fast:       {query.DaysToPay},
+	howLong:    append([]query.Topic{query.DaysToPay, query.Signings, query.Schedule, query.Payments, query.Documents}, balanceTopics...),
 }
 
 // isExpressedBy reports whether result accounts for every condition in the sentence.
@@ -41,7 +45,7 @@ func (s *sentence) isExpressedBy(result query.Query) bool {
 	case s.isAmountInMiles && result.Topic != query.Miles, !s.amount.IsZero() && result.GroupBy != "":
 		return false
 	default:
-		return result.IsValid() && s.fitsTopic(result) && s.usesNegation(result) && s.usesTimeWords(result)
+		return result.IsValid() && s.fitsTopic(result) && s.fitsCurrentBalance(result) && s.usesNegation(result) && s.usesTimeWords(result)
 	}
 }
 
@@ -50,12 +54,29 @@ func (s *sentence) fitsTopic(result query.Query) bool {
 	if result.Topic == query.Signings && result.Filters.IdentifiesRecord() {
 		return true
 	}
+	countsAllInvoices := result.Topic == query.Invoices && !result.Filters.IdentifiesRecord() && !result.Filters.Has(query.InvoiceStatus)
+	hasNoSignings := slices.Contains([]query.Topic{query.Miles, query.Deduction, query.Expenses}, result.Topic)
+	if (countsAllInvoices && s.has(owed, overdue, uninvoiced)) || (hasNoSignings && s.hasSequence(howMany, signing) && s.hasWord("and")) {
+		return false
+	}
 	return !slices.ContainsFunc(s.concepts, func(item concept) bool {
 		topics, isRestricted := topicsByConcept[item]
 		// One also makes a payment or a trip, and asks how far behind a company is.
 		isIdiom := (item == earn && s.hasWord("make", "made") && !s.hasWord("and")) || (item == miles && s.hasSequence(miles, overdue))
 		return isRestricted && !isIdiom && !slices.Contains(topics, result.Topic)
 	})
+}
+
+// fitsCurrentBalance is false for a question about balances that today's unpaid invoices do not answer.
+func (s *sentence) fitsCurrentBalance(result query.Query) bool {
+	if result.Topic != query.Owed && result.Topic != query.Overdue {
+		return true
+	}
+	asksForPastBalance := s.periodCount > 0 && s.hasWord("was", "were") && !s.has(billed, sent) && !s.hasWord("still", "not", "never")
+	asksForLatePayments := result.Topic == query.Overdue && (s.hasSequence(paid, overdue) || s.hasTyped("times", "often", "usually", "ever"))
+	asksForAverageAge := s.has(average) && s.has(dayUnit, howLong)
+	asksWhoOwesNothing := s.hasWord("which", "who") && !s.has(negation) && paidUpPattern.MatchString(s.joinWords())
+	return !asksForPastBalance && !asksForLatePayments && !asksForAverageAge && !asksWhoOwesNothing
 }
 
 func (s *sentence) usesNegation(result query.Query) bool {

@@ -63,6 +63,11 @@ func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 		"my signings that were not refinances",
 		"how many hospital signings did I do",
 		"my printing miles",
+		"how many signings and how many miles in December",
+		"how many invoices were paid late",
+		"how much was overdue last month",
+		"my average days late",
+		"which companies are all paid up",
 		"what did I spend on lunch",
 		"how much did I write off in December",
 		"my average monthly income",
@@ -87,12 +92,17 @@ func TestUnknownCompanyOfKnownWordsGetsNoQuery(t *testing.T) {
 
 func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 	for question, expected := range map[string]parser.Outcome{
-		"Can I deduct my mileage?":        parser.AdviceRequest,
-		"Should I drop Lone Oak?":         parser.AdviceRequest,
-		"Delete invoice 12":               parser.ActionRequest,
-		"How many miles is a marathon?":   parser.OffTopic,
-		"What's the weather in Austin?":   parser.OffTopic,
-		"Which orders do I need to bill?": parser.Understood,
+		"Can I deduct my mileage?":             parser.AdviceRequest,
+		"Should I drop Lone Oak?":              parser.AdviceRequest,
+		"Can she sign with a passport?":        parser.AdviceRequest,
+		"What do I put in the journal?":        parser.AdviceRequest,
+		"How much do people charge for refis?": parser.AdviceRequest,
+		"Is a passport OK?":                    parser.AdviceRequest,
+		"What have my expenses totaled?":       parser.Understood,
+		"Delete invoice 12":                    parser.ActionRequest,
+		"How many miles is a marathon?":        parser.OffTopic,
+		"What's the weather in Austin?":        parser.OffTopic,
+		"Which orders do I need to bill?":      parser.Understood,
 	} {
 		assert.Equal(t, expected, parser.Parse(question, buildContext()).Outcome, question)
 	}

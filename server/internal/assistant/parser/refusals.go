@@ -1,6 +1,18 @@
 package parser
 
-import "inkroute.app/server/internal/assistant/query"
+import (
+	"regexp"
+
+	"inkroute.app/server/internal/assistant/query"
+)
+
+// These patterns match the forms of a question about rules or custom. Its words can all be those of a question about records.
+var (
+	thirdPartyModalPattern = regexp.MustCompile(` (?:(?:can|may|should|must) (?:he|she|they|someone|anyone|signer|borrower|people)|(?:he|she|they|signer|borrower) (?:can|should|must)|i (?:can|may) (?:charge|deduct|claim|notarize)|(?:her|his|their) right) `)
+	genericSubjectPattern  = regexp.MustCompile(` do (?:most )?(?:people|(?:loan )?signing agent|mobile notary|notary|signer|borrower) `)
+	procedurePattern       = regexp.MustCompile(` do i (?:put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) | (?:what goes|who signs) `)
+	judgmentPattern        = regexp.MustCompile(`^ (?:is|are|am) .*\b(?:ok|okay|good|alright)(?: money| fee| rate)? $`)
+)
 
 // asksForAdvice matches legal and tax words, "what is a jurat?", "is parking a write-off?" and requests for permission.
 func (s *sentence) asksForAdvice(topic query.Topic) bool {
@@ -8,13 +20,23 @@ func (s *sentence) asksForAdvice(topic query.Topic) bool {
 		!s.hasWord("i", "me", "my") && !s.filters.Has(query.Company) && !s.has(pay)
 	asksWhatIsDeductible := s.has(deduction) && topic != query.Deduction && !s.isPastTense() && !s.hasWord("written")
 	switch {
-	case s.has(advice), asksForDefinition, asksWhatIsDeductible:
+	case s.has(advice), asksForDefinition, asksWhatIsDeductible, s.asksAboutPractice():
 		return true
 	case s.has(permission):
 		return !s.asksWhatIsPending(topic)
 	default:
 		return s.asksGeneralQuestion(topic)
 	}
+}
+
+// asksAboutPractice matches "can she sign with a passport?", "what do people charge?" and "what do I put in the journal?".
+func (s *sentence) asksAboutPractice() bool {
+	text := s.joinWords()
+	if thirdPartyModalPattern.MatchString(text) || genericSubjectPattern.MatchString(text) {
+		return true
+	}
+	isSpecific := s.periodCount > 0 || len(s.names) > 0 || s.has(howMany, average, next) || s.hasSuperlative()
+	return !isSpecific && (procedurePattern.MatchString(" "+joinTyped(s.tokens)+" ") || judgmentPattern.MatchString(text))
 }
 
 // asksWhatIsPending tells "who do I need to invoice?" and "where should I be at 3?" from "should I charge more?".

@@ -15,6 +15,9 @@ const (
 	minLengthForTwoEdits = 9
 )
 
+// minStemLength keeps a name such as "Allied" from passing for an inflection.
+const minStemLength = 4
+
 // countEdits returns the edit distance from typed to expected, or 0 when typed is not a plausible misspelling.
 // In a short word only a swapped, dropped, doubled or adjacent letter is plausible: other edits turn names into keywords.
 func countEdits(typed, expected string) int {
@@ -64,11 +67,26 @@ func correctSpelling(typed string) (correction string, editCount int) {
 	return correction, editCount
 }
 
+// findStem returns the word of the lexicon that typed is an inflection of, such as "total" for "totaled", or "".
+func findStem(typed string) string {
+	for _, ending := range [][2]string{{"ed", ""}, {"ed", "e"}, {"ied", "y"}, {"ing", ""}, {"ing", "e"}} {
+		base, hasEnding := strings.CutSuffix(typed, ending[0])
+		if found, exists := meanings[base+ending[1]]; hasEnding && exists && found.attribute == "" && len(base) >= minStemLength {
+			return base + ending[1]
+		}
+	}
+	return ""
+}
+
 // correctTokens respells unknown words. Where a name can stand, a correction could hide an unknown company,
 // so only a long keyword or a word of a period is accepted there.
 func (s *sentence) correctTokens() {
 	for index, item := range s.tokens {
 		if item.isKnown || item.isConsumed {
+			continue
+		}
+		if stem := findStem(item.typed); stem != "" && !s.isNamePosition(index) {
+			s.tokens[index].word, s.isApproximate = stem, true
 			continue
 		}
 		correction, editCount := correctSpelling(item.typed)

@@ -30,8 +30,8 @@ const fillerWords = `
 	butt alone itself themselves ourselves yourself own whatever whichever whoever wherever somewhere anywhere everywhere
 	anymore anytime always sometime sometimes though although because cause cuz while whether nah nope yup gosh geez omg wow
 	oops hm mm huh eh dude ma mam sir hun honey okey kay k cool thankyou appreciate asap respect basis purpose case sake matter
-	fact position rest standpoint perspective meant involved attached tied linked assign giving- offered throwing threw toss
-	steer refer referred exist existing brief hand road add added
+	fact position rest standpoint perspective meant involved attached tied linked assign offered throwing threw toss steer refer
+	referred exist existing brief hand road add added original initial checking
 `
 
 // abbreviations maps a short or variant form, without its apostrophe, to the words that it stands for.
