@@ -41,18 +41,23 @@ func Compose(ctx context.Context, account *records.Account, q query.Query) (Answ
 	if q.Topic == query.Settings {
 		return describeSettings(ctx, account)
 	}
+	c := composer{q, account, topicWordings[q.Topic]}
+	if !q.ComparedPeriod.IsZero() {
+		return c.comparePeriods(ctx)
+	}
 	found, err := account.FindRecords(ctx, q)
 	if err != nil {
 		return Answer{}, err
 	}
-	c := composer{q, account, topicWordings[q.Topic]}
 	switch {
 	case len(found) == 0:
-		return Answer{Text: c.fillTemplate(c.wording.none, nil)}, nil
+		return Answer{Text: c.stateFigure(found)}, nil
 	case q.GroupBy != "":
 		return c.describeGroups(found), nil
 	}
 	switch found = c.mergeByID(found); {
+	case q.AverageUnit != "":
+		return c.describeAveragePerUnit(found), nil
 	case q.Operation != query.Total && q.Operation != query.List:
 		return c.describeSelection(ctx, found)
 	case q.Filters.IdentifiesRecord() && c.wording.isLookUp, q.Topic == query.Companies && q.Filters.Has(query.Company):

@@ -65,12 +65,16 @@ func (c composer) describeLeaders(leaders []group) Answer {
 	figure := c.fillTemplate(template, leaders[0].members)
 	text := fmt.Sprintf("%s %s the %s%s: %s.", capitalize(JoinNames(names, "and")), verb, c.describeRanking(), c.describeScope(), figure)
 	// A record can be in several of the tied groups, as an order is under each of its signers.
-	isCited := map[uuid.UUID]bool{}
-	return newAnswer(text, slices.DeleteFunc(slices.Concat(memberLists...), func(record records.Record) bool {
-		isRepeat := isCited[record.ID]
-		isCited[record.ID] = true
+	return newAnswer(text, removeRepeatedIDs(slices.Concat(memberLists...)))
+}
+
+func removeRepeatedIDs(found []records.Record) []records.Record {
+	isSeen := make(map[uuid.UUID]bool, len(found))
+	return slices.DeleteFunc(found, func(record records.Record) bool {
+		isRepeat := isSeen[record.ID]
+		isSeen[record.ID] = true
 		return isRepeat
-	}))
+	})
 }
 
 // describeRanking returns what the leader has, such as "highest income" or "most signings".

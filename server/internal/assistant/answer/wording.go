@@ -40,10 +40,14 @@ func getLabel(value string) string {
 }
 
 func (c composer) stateFigure(found []records.Record) string {
-	if c.Measure == query.Average && c.Topic != query.DaysToPay {
+	switch {
+	case len(found) == 0:
+		return c.fillTemplate(c.wording.none, found)
+	case c.Measure == query.Average && c.Topic != query.DaysToPay:
 		return c.fillTemplate("Your average is {average}, over {count}{scope}.", found)
+	default:
+		return c.fillTemplate(c.wording.total, found)
 	}
-	return c.fillTemplate(c.wording.total, found)
 }
 
 // fillTemplate expects at most one record for each cited row.
@@ -98,7 +102,17 @@ func (c composer) describeScope() string {
 	phrases = append(phrases,
 		formatIfPresent("of %s", describeBounds(c.Amount, records.GetUnit(c.Topic))),
 		formatIfPresent("%s late", describeBounds(c.DaysLate, records.Days)))
-	return " " + joinPresent(" ", append(phrases, c.describePeriod())...)
+	return " " + joinPresent(" ", append(phrases, c.describePeriod(), c.describeExclusions())...)
+}
+
+func (c composer) describeExclusions() string {
+	var valueLabels []string
+	for _, attribute := range query.ExcludableAttributes {
+		for _, value := range c.Exclusions[attribute] {
+			valueLabels = append(valueLabels, getLabel(value))
+		}
+	}
+	return formatIfPresent("(not counting %s)", JoinNames(valueLabels, "or"))
 }
 
 func (c composer) describePeriod() string {

@@ -15,7 +15,10 @@ var signerTopics = []query.Topic{query.Signings, query.Schedule, query.Journal, 
 func (s *sentence) buildQuery(topic query.Topic) query.Query {
 	result := query.Query{
 		Topic: topic, Period: s.findPeriod(topic), Filters: s.findFilters(topic),
-		Amount: s.amount, DaysLate: s.dayCount, Detail: s.findDetail(),
+		Amount: s.amount, DaysLate: s.dayCount, Detail: s.findDetail(), Exclusions: maps.Clone(s.exclusions), AverageUnit: s.averageUnit,
+	}
+	if s.isComparison {
+		result.ComparedPeriod = s.findSecondPeriod(topic)
 	}
 	result.Operation = s.findOperation(topic)
 	result.GroupBy = s.findGroup(result)
@@ -41,6 +44,13 @@ func (s *sentence) findPeriod(topic query.Topic) period.Period {
 	default:
 		return s.pastPeriod
 	}
+}
+
+func (s *sentence) findSecondPeriod(topic query.Topic) period.Period {
+	if topic.IsUpcoming() && !s.isPastTense() {
+		return s.secondFuturePeriod
+	}
+	return s.secondPastPeriod
 }
 
 // findFilters adds the filters whose words mean something else under another topic, such as "fees" and "paid".
@@ -98,6 +108,8 @@ func (s *sentence) findOperation(topic query.Topic) query.Operation {
 		return query.First
 	case s.has(last) && !s.filters.Has(query.DayPart):
 		return query.Last
+	case s.isComparison, s.averageUnit != "":
+		return query.Total
 	case s.has(which, who, when, where) || (s.hasWord("what") && s.has(invoice, signing, documents) && !s.has(howMuch, average)):
 		return query.List
 	default:
@@ -187,7 +199,7 @@ func (s *sentence) findMeasure(partial query.Query) query.Measure {
 		return query.Average
 	case slices.Contains(signerTopics, partial.Topic) && !s.has(money, earn, fee, pay) && !s.hasWord("much", "worth", "value"):
 		return query.Count
-	case s.hasSequence(most, countNouns...), s.hasSequence(least, countNouns...), s.hasWord("often", "common", "frequent"):
+	case s.hasSequence(howMany, countNouns...), s.hasSequence(most, countNouns...), s.hasSequence(least, countNouns...), s.hasWord("often", "common", "frequent"):
 		return query.Count
 	default:
 		return query.Sum

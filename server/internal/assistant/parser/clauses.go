@@ -45,13 +45,13 @@ func (s *sentence) isStatement() bool {
 		return false
 	}
 	isCondition := s.startsWith(conditionOpeners...) || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
-	shapesAnswer := s.has(howMany, average, each) || s.hasWord(narrowingWords...) || s.hasTyped("ones") || !s.amount.IsZero() || !s.dayCount.IsZero()
+	shapesAnswer := s.has(howMany, average, each) || len(s.exclusions) > 0 || s.averageUnit != "" || s.hasWord(narrowingWords...) || s.hasTyped("ones") || !s.amount.IsZero() || !s.dayCount.IsZero()
 	return (s.hasWord(statementWords...) || s.hasParticiple()) && !isCondition && !shapesAnswer
 }
 
 func (s *sentence) hasParticiple() bool {
 	return slices.ContainsFunc(s.tokens, func(item token) bool {
-		isNoun := item.isName || slices.Contains([]string{"signing", "closing", "lending", "printing", "morning", "evening"}, item.word)
+		isNoun := item.name != nil || slices.Contains([]string{"signing", "closing", "lending", "printing", "morning", "evening"}, item.word)
 		return !isNoun && (strings.HasSuffix(item.typed, "ing") || strings.HasSuffix(item.typed, "ed"))
 	})
 }

@@ -17,6 +17,7 @@ const (
 	which
 	average
 	each
+	comparison
 	highest
 	lowest
 	most

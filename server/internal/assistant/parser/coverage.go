@@ -38,9 +38,11 @@ var topicsByConcept = map[concept][]query.Topic{
 // isExpressedBy reports whether result accounts for every condition in the sentence.
 func (s *sentence) isExpressedBy(result query.Query) bool {
 	switch {
-	case len(s.unsupportedWords) > 0, len(s.ambiguousNames) > 0, s.periodCount > 1:
+	case len(s.unsupportedWords) > 0, len(s.ambiguousNames) > 0, s.periodCount > 1 && !s.isComparison:
 		return false
-	case s.has(companySuffix) && !result.Filters.Has(query.Company, query.Vendor, query.DocType):
+	case s.has(comparison) && len(result.Filters[result.GroupBy]) < 2:
+		return false
+	case s.has(companySuffix) && !result.Filters.Has(query.Company, query.Vendor, query.DocType) && !result.Exclusions.Has(query.Company):
 		return false
 	case s.isAmountInMiles && result.Topic != query.Miles, !s.amount.IsZero() && result.GroupBy != "":
 		return false
@@ -88,6 +90,8 @@ func (s *sentence) usesNegation(result query.Query) bool {
 func (s *sentence) usesTimeWords(result query.Query) bool {
 	switch {
 	case s.has(earlierPeriod, laterPeriod), s.has(samePeriod) && s.periodCount == 0:
+		return false
+	case result.Topic.IsActivity() && s.isComparison && (result.Period.From.After(s.today) || result.ComparedPeriod.From.After(s.today)):
 		return false
 	case s.has(sequence):
 		isNeighbor := (result.Operation == query.Next || result.Operation == query.Last) && !result.Filters.IdentifiesRecord() && !s.hasWord("that")

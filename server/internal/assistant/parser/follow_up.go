@@ -26,12 +26,21 @@ func (s *sentence) resolveQuery(topic query.Topic, previous *query.Query) query.
 	}
 	result := s.buildQuery(topic)
 	if previous != nil && s.isFollowUp() {
-		inheritScope(&result, *previous)
-		if result.Period.IsZero() && result.Topic == query.Uninvoiced && partPattern.MatchString(s.joinWords()) {
-			result.Period = previous.Period
-		}
+		s.inheritAcrossTopics(&result, *previous)
 	}
 	return result
+}
+
+// inheritAcrossTopics completes a follow-up that names its own topic, such as "and miles?".
+func (s *sentence) inheritAcrossTopics(result *query.Query, previous query.Query) {
+	inheritScope(result, previous)
+	namesOnlyTopic := s.startsWith("and") && !s.has(howMany, howMuch, average) && result.Operation == query.Total
+	if result.AverageUnit == "" && namesOnlyTopic && result.Topic.IsActivity() {
+		result.AverageUnit = previous.AverageUnit
+	}
+	if result.Period.IsZero() && result.Topic == query.Uninvoiced && partPattern.MatchString(s.joinWords()) {
+		result.Period = previous.Period
+	}
 }
 
 // asksForPartOf matches "how much of that was paid?" after a question about the work of a period.
@@ -48,7 +57,7 @@ func (s *sentence) continuesTopic(topic, previousTopic query.Topic) bool {
 			return false
 		}
 	}
-	hasScope := s.periodCount > 0 || len(s.filters) > 0 || !s.amount.IsZero()
+	hasScope := s.periodCount > 0 || len(s.filters)+len(s.exclusions) > 0 || !s.amount.IsZero() || s.averageUnit != ""
 	if !hasScope {
 		return (topic == "" || s.namesOnlyRecordsOf(previousTopic)) && (len(s.concepts) > 0 || s.asksForAllTime()) && !s.has(next, future)
 	}
@@ -96,7 +105,11 @@ func (s *sentence) continueQuery(previous query.Query) query.Query {
 	if result.Amount.IsZero() && result.DaysLate.IsZero() {
 		result.Amount, result.DaysLate = previous.Amount, previous.DaysLate
 	}
+	if !changesForm && result.AverageUnit == "" && !s.isComparison {
+		result.AverageUnit = previous.AverageUnit
+	}
 	if s.asksForAllTime() {
+		previous.ComparedPeriod = result.ComparedPeriod
 		previous.Period = result.Period
 	}
 	inheritScope(&result, previous)
@@ -111,11 +124,20 @@ func inheritScope(result *query.Query, previous query.Query) {
 	isCurrentState := slices.Contains(currentStateTopics, result.Topic)
 	sharesPeriod := result.Topic == previous.Topic || (!isCurrentState && result.Topic.IsUpcoming() == previous.Topic.IsUpcoming())
 	if result.Period.IsZero() && sharesPeriod && result.Topic.Supports(query.Day) {
-		result.Period = previous.Period
+		result.Period, result.ComparedPeriod = previous.Period, previous.ComparedPeriod
 	}
 	for attribute, values := range previous.Filters {
-		if !result.Filters.Has(attribute) && result.Topic.Supports(attribute) {
+		if canInherit(*result, attribute) {
 			result.Filters[attribute] = values
 		}
 	}
+	for attribute, values := range previous.Exclusions {
+		if canInherit(*result, attribute) {
+			result.Exclusions[attribute] = values
+		}
+	}
+}
+
+func canInherit(result query.Query, attribute query.Attribute) bool {
+	return result.Topic.Supports(attribute) && !result.Filters.Has(attribute) && !result.Exclusions.Has(attribute)
 }

@@ -30,7 +30,14 @@ type nameMatch struct {
 	cost int
 }
 
-// scanNames turns the names of companies, signers, vendors and cities into filters.
+// mention is a run of tokens that stands for values of attribute.
+type mention struct {
+	attribute  query.Attribute
+	values     []string
+	tokenCount int
+}
+
+// scanNames marks the tokens that name a company, a signer, a vendor or a city.
 func (s *sentence) scanNames(names []query.Name) {
 	matchesByStart := make([][]nameMatch, len(s.tokens))
 	for _, name := range names {
@@ -91,9 +98,9 @@ func (s *sentence) acceptBestMatches(start int, matches []nameMatch) {
 		s.ambiguousNames = values
 	}
 	s.isApproximate = s.isApproximate || best.cost > 1 || preferredAttribute != ""
-	s.filters.Add(best.name.Attribute, values...)
+	name := &mention{best.name.Attribute, values, best.tokenCount}
 	for index := start; index < start+best.tokenCount; index++ {
-		s.tokens[index].isConsumed, s.tokens[index].isName = true, true
+		s.tokens[index].isConsumed, s.tokens[index].name = true, name
 	}
 }
 

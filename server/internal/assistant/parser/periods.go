@@ -1,6 +1,7 @@
 package parser
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -8,7 +9,14 @@ import (
 	"inkroute.app/server/internal/assistant/period"
 )
 
-var vagueModifierPattern = regexp.MustCompile(`^(?:around|toward|towards|this (?:time|point|day)|as of|(?:start|beginning|end|rest) of) `)
+var (
+	vagueModifierPattern = regexp.MustCompile(`^(?:around|toward|towards|this (?:time|point|day)|as of|(?:start|beginning|end|rest) of) `)
+	comparativePattern   = regexp.MustCompile(`^(?:versus|compared?|comparison|against|difference(?: between)?|than|up or down|stack up|` +
+		`which(?: week| month| quarter| year)?|more|less|fewer|better|worse|higher|lower|bigger|busier) `)
+	averageUnitPattern = regexp.MustCompile(`^(?:(?:per|a|each|every) (day|week|month|quarter|year)|` +
+		`(?:average|typical|normal) (week|month|quarter|year)|(daily|weekly|monthly|quarterly|yearly|annual)) `)
+	habitPattern = regexp.MustCompile(` (?:averag\w+|typical(?:ly)?|usual(?:ly)?|normal(?:ly)?|do i) `)
+)
 
 // readPeriod reports a period with a modifier that no date range expresses, such as "around christmas", as unsupported.
 func (s *sentence) readPeriod(words []string) int {
@@ -27,8 +35,9 @@ func (s *sentence) readPeriod(words []string) int {
 }
 
 func (s *sentence) readExactPeriod(words []string) int {
-	pastPeriod, wordCount := period.Parser{Today: s.today}.Parse(words)
-	futurePeriod, futureWordCount := period.Parser{Today: s.today, PrefersFuture: true}.Parse(words)
+	skipsRanges := s.hasWord("compare", "comparison", "difference")
+	pastPeriod, wordCount := period.Parser{Today: s.today, SkipsRanges: skipsRanges}.Parse(words)
+	futurePeriod, futureWordCount := period.Parser{Today: s.today, SkipsRanges: skipsRanges, PrefersFuture: true}.Parse(words)
 	if futureWordCount > wordCount {
 		pastPeriod, wordCount = futurePeriod, futureWordCount
 	} else if futureWordCount < wordCount {
@@ -37,10 +46,33 @@ func (s *sentence) readExactPeriod(words []string) int {
 	if wordCount == 0 || isFalsePeriod(words, wordCount) {
 		return 0
 	}
-	if s.periodCount == 0 || s.pastPeriod != pastPeriod {
+	switch {
+	case s.periodCount == 0:
+		s.setPeriod(pastPeriod, futurePeriod)
+	case s.pastPeriod != pastPeriod:
+		s.secondPastPeriod, s.secondFuturePeriod = pastPeriod, futurePeriod
 		s.periodCount++
 	}
-	s.pastPeriod, s.futurePeriod = pastPeriod, futurePeriod
+	return wordCount
+}
+
+// readComparison reads "versus", "more" and their like in a sentence with two periods.
+func (s *sentence) readComparison(words []string) int {
+	if s.periodCount != 2 {
+		return 0
+	}
+	_, wordCount := matchStart(comparativePattern, words)
+	s.isComparison = s.isComparison || wordCount > 0
+	return wordCount
+}
+
+// readAverageUnit reads "a month" in "what do I make a month?". Without "average", "per month" asks for a breakdown.
+func (s *sentence) readAverageUnit(words []string) int {
+	groups, wordCount := matchStart(averageUnitPattern, words)
+	if wordCount == 0 || !habitPattern.MatchString(s.joinWords()) || s.hasTyped("most", "best", "least", "worst", "fee") {
+		return 0
+	}
+	s.averageUnit = groupByConcept[meanings[cmp.Or(groups...)].concept]
 	return wordCount
 }
 

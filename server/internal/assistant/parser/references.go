@@ -9,7 +9,7 @@ import (
 )
 
 var (
-	referencePattern = regexp.MustCompile(` (?:its?|(?:is|was|does|did|has|on|for|of|from) that) | that $`)
+	referencePattern = regexp.MustCompile(` (?:its?|(?:what|is|was|does|did|has|on|for|of|from) that) | that $`)
 	partPattern      = regexp.MustCompile(` of (?:that|it|those|them) `)
 	// emptySubjectPattern matches an "it" that refers to nothing.
 	emptySubjectPattern = regexp.MustCompile(` it (?:take|look|looking|going|all) `)
@@ -51,6 +51,12 @@ func findDescribedRecord(previous query.Query) query.Filters {
 }
 
 func (s *sentence) resolvePeriodReference(previous query.Query) {
+	if s.has(comparison) && s.periodCount == 1 && !previous.Period.IsZero() {
+		// "How does that compare to last month?" names only the second period.
+		s.secondPastPeriod, s.secondFuturePeriod, s.isComparison = s.pastPeriod, s.futurePeriod, true
+		s.removeConcepts(comparison)
+		s.concepts = append(s.concepts, samePeriod)
+	}
 	unit := previous.Period.GetUnit()
 	var referenced period.Period
 	switch {

@@ -11,18 +11,23 @@ import (
 
 // sentence is what the words of a question mean, before any rule combines them.
 type sentence struct {
-	tokens   []token
-	today    time.Time
-	concepts []concept
-	filters  query.Filters
+	tokens     []token
+	today      time.Time
+	concepts   []concept
+	filters    query.Filters
+	exclusions query.Filters
 	// names are the names of the context that the sentence mentions.
 	names []query.Name
 	// pastPeriod and futurePeriod are the two readings of the period. They differ for "friday" or "march".
 	pastPeriod, futurePeriod period.Period
 	periodCount              int
-	amount, dayCount         query.Bounds
-	isAmountInMiles          bool
-	ambiguousNames           []string
+	// secondPastPeriod and secondFuturePeriod are the readings of a second period, which only a comparison can use.
+	secondPastPeriod, secondFuturePeriod period.Period
+	isComparison                         bool
+	averageUnit                          query.Attribute
+	amount, dayCount                     query.Bounds
+	isAmountInMiles                      bool
+	ambiguousNames                       []string
 	// isApproximate is true when a word was respelled or dropped, or could also be another kind of name.
 	isApproximate bool
 	// unknownWords are outside the vocabulary. unsupportedWords are conditions that no query can express.
@@ -31,18 +36,24 @@ type sentence struct {
 
 // scanSentence assigns every word of text to a name, a number, a period or a concept, or else reports it.
 func scanSentence(text string, context Context) *sentence {
-	s := &sentence{tokens: tokenize(text), today: context.Today, filters: query.Filters{}}
+	s := &sentence{tokens: tokenize(text), today: context.Today, filters: query.Filters{}, exclusions: query.Filters{}}
 	s.scanNames(context.Names)
 	s.correctTokens()
+	s.scanExclusions()
 	s.scanWith(readIdiom)
 	s.scanWith(s.readRecordNumber)
 	s.scanWith(s.readBounds)
 	s.scanWith(s.readPeriod)
+	s.scanWith(s.readComparison)
+	s.scanWith(s.readAverageUnit)
 	s.scanWith(s.readClockTime)
 	s.scanWith(func(words []string) int { return s.readFileNumber(words, context.FileNumbers) })
 	s.reportCapitalizedNames(text)
 	s.scanPhrases()
 	s.reportNamesOfKnownWords()
+	if s.averageUnit != "" {
+		s.removeConcepts(average)
+	}
 	for _, item := range s.tokens {
 		switch {
 		case item.isConsumed:

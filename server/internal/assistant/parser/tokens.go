@@ -19,8 +19,8 @@ type token struct {
 	// isKnown is true for a number and for a word of the vocabulary.
 	isKnown    bool
 	isConsumed bool
-	// isName is true for a word of a name in the account.
-	isName bool
+	// name is the name in the account that the word belongs to, or nil.
+	name *mention
 	// phrase is the phrase of the lexicon that the word belongs to, or "".
 	phrase string
 }
@@ -32,6 +32,8 @@ var (
 	shortYearPattern = regexp.MustCompile(` ['’‘](\d\d)\b`)
 	dateRangePattern = regexp.MustCompile(`( \d\d?(?:/\d+)*) ?[-–] ?(\d\d?(?:[/ ,?]|$))`)
 	couplePattern    = regexp.MustCompile(`(?i)\b(last|past|next) couple (?:of )?`)
+	// omittedUnitPattern matches "this month than last", which stands for "this month than last month".
+	omittedUnitPattern = regexp.MustCompile(`(?i)\b(this (week|month|quarter|year),? (?:than|or|vs\.?|versus|compared? (?:to|with)) last)\W*$`)
 
 	cardinalWords = strings.Fields("zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen")
 	ordinalWords  = strings.Fields("zeroth first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth")
@@ -57,6 +59,7 @@ func splitWords(text string) []string {
 func tokenize(text string) []token {
 	text = dateRangePattern.ReplaceAllString(shortYearPattern.ReplaceAllString(text, " 20$1"), "$1 to $2")
 	text = couplePattern.ReplaceAllString(text, "$1 2 ")
+	text = omittedUnitPattern.ReplaceAllString(text, "$1 $2")
 	var tokens []token
 	for words := wordPattern.FindAllString(foldText(text), -1); len(words) > 0; {
 		digits, wordCount := readSpelledNumber(words)

@@ -51,9 +51,11 @@ func (s *sentence) findTopic() query.Topic {
 // inferTopic returns the topic of a question that names none and follows no other, such as "anything on friday?".
 func (s *sentence) inferTopic() query.Topic {
 	hasScope := s.periodCount > 0 || s.filters.Has(query.Company, query.City, query.DayPart, query.ClockTime)
-	asksForAmount := hasScope && s.has(howMuch, money, number)
+	asksForAmount := (hasScope && s.has(howMuch, money, number)) || ((s.isComparison || s.averageUnit != "") && !s.has(howMany))
 	switch {
 	case s.filters.IdentifiesRecord(), s.has(average):
+		return query.Signings
+	case s.isComparison && s.hasWord("busier"):
 		return query.Signings
 	case asksForAmount && s.hasLightVerb():
 		return ""

@@ -75,11 +75,11 @@ func (s *sentence) isUpcoming() bool {
 	isPresentTense := s.hasWord("have", "got", "am", "look", "looking")
 	suggestsPresent := s.hasWord("anything", "any") || s.has(appointment)
 	switch {
-	case s.isPastTense(), s.futurePeriod.EndsBefore(s.today):
+	case s.isPastTense(), s.futurePeriod.EndsBefore(s.today), s.secondFuturePeriod.EndsBefore(s.today):
 		return false
 	case s.has(schedule, next, future, remaining), asksForMore, s.filters.Has(query.ClockTime):
 		return true
-	case s.has(average), s.isPerfectTense():
+	case s.has(average), s.averageUnit != "", s.isPerfectTense():
 		return false
 	case s.periodCount == 0:
 		return (isPresentTense || suggestsPresent || s.has(when, where) || s.hasWord("this")) && !s.hasSuperlative() && !s.has(first, last, howMuch)

@@ -94,7 +94,7 @@ func (s *sentence) findUnknownBrand() string {
 		case s.startsCompanyPosition(index):
 			return joinTyped(s.tokens[index:min(index+2, len(s.tokens))])
 		case index == 0:
-		case s.tokens[index-1].isName && s.filters.Has(query.Company) && isFiller(item.word),
+		case s.tokens[index-1].name != nil && s.filters.Has(query.Company) && isFiller(item.word),
 			s.startsCompanyPosition(index-1) && s.tokens[index-1].phrase != "" && !isFiller(s.tokens[index-1].phrase):
 			return joinTyped(s.tokens[index-1 : index+1])
 		}

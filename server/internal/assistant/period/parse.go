@@ -12,6 +12,8 @@ type Parser struct {
 	Today time.Time
 	// PrefersFuture resolves "friday" or "march" to the next one instead of the latest one.
 	PrefersFuture bool
+	// SkipsRanges reads "may to june" as two periods, as "compare" requires.
+	SkipsRanges bool
 }
 
 var (
@@ -32,6 +34,9 @@ func (p Parser) Parse(words []string) (result Period, wordCount int) {
 	}
 	if result, wordCount = p.parseOpenRange(words); wordCount > 0 {
 		return result, wordCount
+	}
+	if p.SkipsRanges {
+		return p.parseExpression(words)
 	}
 	if words[0] == "between" {
 		if result, wordCount = p.parseRange(words[1:], true); wordCount > 0 {

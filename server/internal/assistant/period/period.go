@@ -82,6 +82,28 @@ func (p Period) EndsBefore(date time.Time) bool {
 	return !p.To.IsZero() && p.To.Before(date)
 }
 
+// CountUnits returns the length of a closed period in calendar units. A unit that it covers in part counts by its share of days.
+func (p Period) CountUnits(unit Unit) (count float64) {
+	for start := p.From; !start.After(p.To); {
+		enclosing := GetEnclosing(unit, start)
+		coveredDayCount := 1 + min(CountDays(start, enclosing.To), CountDays(start, p.To))
+		count += float64(coveredDayCount) / float64(1+CountDays(enclosing.From, enclosing.To))
+		start = enclosing.To.AddDate(0, 0, 1)
+	}
+	return count
+}
+
+// GetSpan returns the shortest period that contains both p and other.
+func (p Period) GetSpan(other Period) Period {
+	if other.From.Before(p.From) {
+		p.From = other.From
+	}
+	if other.To.IsZero() || p.EndsBefore(other.To) {
+		p.To = other.To
+	}
+	return p
+}
+
 // GetName returns a closed period as "December 2026", "Q4 2026" or "Jan 17 to Jan 23, 2027".
 func (p Period) GetName() string {
 	switch unit := p.GetUnit(); {

@@ -86,3 +86,9 @@ func TestDateThatDoesNotExistIsNoPeriod(t *testing.T) {
 		assert.Zero(t, wordCount, text)
 	}
 }
+
+func TestCountUnitsCountsAPartialMonthByItsDays(t *testing.T) {
+	sinceNovember := period.Period{From: time.Date(2026, time.November, 1, 0, 0, 0, 0, time.UTC), To: wednesday}
+
+	assert.InDelta(t, 2+20.0/31, sinceNovember.CountUnits("month"), 1e-9)
+}

@@ -46,6 +46,9 @@ const (
 // OrderAttributes are the attributes that a record takes from its order.
 var OrderAttributes = []Attribute{Signer, FileNumber, DocType, City}
 
+// ExcludableAttributes are the attributes that Query.Exclusions can hold.
+var ExcludableAttributes = []Attribute{Company, CompanyKind, DocType, Category, Vendor, Method}
+
 var (
 	dateAttributes    = []Attribute{Day, Weekday, Week, Month, Quarter, Year}
 	commonAttributes  = slices.Concat(dateAttributes, OrderAttributes, []Attribute{Company, CompanyKind})

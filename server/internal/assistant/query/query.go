@@ -105,6 +105,12 @@ type Query struct {
 	Detail    Detail        `json:"detail,omitempty"`
 	Period    period.Period `json:"period,omitzero"`
 	Filters   Filters       `json:"filters,omitempty"`
+	// Exclusions drops the records that have one of its values.
+	Exclusions Filters `json:"exclusions,omitempty"`
+	// ComparedPeriod is a second period, whose figure is stated beside that of Period.
+	ComparedPeriod period.Period `json:"comparedPeriod,omitzero"`
+	// AverageUnit is the calendar unit by which the total is divided, as in "per month".
+	AverageUnit Attribute `json:"averageUnit,omitempty"`
 	// Amount bounds the amount of each record, in dollars or miles.
 	Amount   Bounds `json:"amount,omitzero"`
 	DaysLate Bounds `json:"daysLate,omitzero"`
@@ -119,17 +125,11 @@ func (q Query) IsValid() bool {
 	if _, exists := topicAttributes[q.Topic]; !exists {
 		return false
 	}
-	for attribute, values := range q.Filters {
-		// PostgreSQL refuses U+0000 in a parameter.
-		if !q.Topic.Supports(attribute) || len(values) == 0 || strings.ContainsRune(strings.Join(values, ""), 0) {
-			return false
-		}
-	}
 	hasAmount := !slices.Contains([]Topic{Journal, Companies, Settings, Documents}, q.Topic)
 	isExtreme := q.Operation == Highest || q.Operation == Lowest
 	usesRecordAmounts := !q.Amount.IsZero() || q.Measure == Average || (isExtreme && q.GroupBy == "")
 	usesDates := !q.Period.IsZero() || q.Operation == First || q.Operation == Last || q.Operation == Next
-	return slices.Contains(Operations, q.Operation) && slices.Contains(Measures, q.Measure) &&
+	return q.hasValidFilters() && q.hasValidDerivedFigure() && slices.Contains(Operations, q.Operation) && slices.Contains(Measures, q.Measure) &&
 		(q.GroupBy == "" || q.Topic.Supports(q.GroupBy)) &&
 		(!usesDates || q.Topic.Supports(Day)) &&
 		(!usesRecordAmounts || (hasAmount && q.Topic != Profit)) &&
@@ -137,12 +137,45 @@ func (q Query) IsValid() bool {
 		(q.DaysLate.IsZero() || q.Topic == Overdue)
 }
 
-// Uses reports whether the query filters or groups by one of attributes.
+func (q Query) hasValidFilters() bool {
+	for attribute, values := range q.Filters {
+		// PostgreSQL refuses U+0000 in a parameter.
+		if !q.Topic.Supports(attribute) || len(values) == 0 || strings.ContainsRune(strings.Join(values, ""), 0) {
+			return false
+		}
+	}
+	for attribute := range q.Exclusions {
+		if !q.Topic.Supports(attribute) || !slices.Contains(ExcludableAttributes, attribute) {
+			return false
+		}
+	}
+	return true
+}
+
+// hasValidDerivedFigure reports whether a comparison or an average per unit, if there is one, is taken of a single total.
+func (q Query) hasValidDerivedFigure() bool {
+	isTotal := q.Operation == Total && q.GroupBy == "" && !q.Filters.IdentifiesRecord()
+	switch {
+	case q.AverageUnit != "":
+		return isTotal && q.Topic.IsActivity() && q.AverageUnit.IsCalendarUnit() && q.Measure != Average && q.ComparedPeriod.IsZero()
+	case !q.ComparedPeriod.IsZero():
+		return isTotal && !q.Period.IsZero() && (q.Topic.IsActivity() || q.Topic == Schedule || q.Topic == DaysToPay)
+	default:
+		return true
+	}
+}
+
+// Uses reports whether the query filters, excludes or groups by one of attributes.
 func (q Query) Uses(attributes ...Attribute) bool {
-	return q.Filters.Has(attributes...) || slices.Contains(attributes, q.GroupBy)
+	return q.Filters.Has(attributes...) || q.Exclusions.Has(attributes...) || slices.Contains(attributes, q.GroupBy)
 }
 
 // IsUpcoming reports whether the dates of the topic normally lie ahead.
 func (t Topic) IsUpcoming() bool {
 	return t == Schedule || t == Due || t == Documents
+}
+
+// IsActivity reports whether the topic adds up what happened in a period, as opposed to a balance or a plan.
+func (t Topic) IsActivity() bool {
+	return slices.Contains([]Topic{Invoices, Income, Profit, Payments, Signings, Miles, Deduction, Expenses, Journal, NotarialFees}, t)
 }

@@ -27,7 +27,7 @@ var (
 
 // IsMoney reports whether the unit is a fraction of a dollar.
 func (u Unit) IsMoney() bool {
-	return u != Miles && u != Days
+	return u.Name == "dollar"
 }
 
 // GetUnit returns the unit of the records of topic.
