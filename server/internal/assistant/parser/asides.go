@@ -16,7 +16,7 @@ var topicConcepts = []concept{
 // splitAside separates a question from the clauses that only explain why the user asks, as in "my CPA is bugging me,
 // what did I spend?". Both results are nil when there is no such clause.
 func splitAside(text string, whole *sentence, context Context) (question, aside *sentence) {
-	clauseTexts := splitClauses(text, len(whole.unknownWords)+len(whole.unsupportedWords) > 0 || whole.has(advice, offTopic))
+	clauseTexts := splitClauses(text)
 	if len(clauseTexts) == 1 {
 		return nil, nil
 	}
@@ -37,7 +37,11 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 		}
 		return scanSentence(strings.Join(textsByIsAside[false], ", "), context), scanSentence(strings.Join(textsByIsAside[true], ", "), context)
 	}
-	question, aside = separate((*sentence).isStatement)
+	// No condition can narrow a look-up of one record.
+	isLookUp := mainIndex >= 0 && clauses[mainIndex].filters.IdentifiesRecord() && !whole.has(advice, permission)
+	question, aside = separate(func(clause *sentence) bool {
+		return clause.isStatement() || (isLookUp && len(clause.unknownWords) > 0 && !clause.hasUnknownName())
+	})
 	if !question.standsWithout(aside) {
 		question, aside = separate(func(clause *sentence) bool { return clause.isStatement() && !clause.has(topicConcepts...) })
 	}
@@ -50,9 +54,14 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 
 // standsWithout is false for "I have some late invoices, how many are there?", whose topic is in the aside.
 func (s *sentence) standsWithout(aside *sentence) bool {
+	if !aside.has(topicConcepts...) || s.filters.IdentifiesRecord() || aside.filters.IdentifiesRecord() {
+		return true
+	}
+	namesTopic := s.has(topicConcepts...) || s.has(done, howLong) || s.hasSequence(average, fee) || s.hasSequence(howMany, dayUnit)
+	// Without a verb, "how many invoices" can be the end of "I am owed on how many invoices".
+	hasVerb := s.hasWord(auxiliaryVerbs...) || !s.has(howMany, howMuch) || s.has(owed, overdue, need, earn, receive, spend, miles)
 	refersToRecords := s.has(pronoun) && len(aside.names) == 0
-	namesRecord := s.filters.IdentifiesRecord() || aside.filters.IdentifiesRecord()
-	return !aside.has(topicConcepts...) || namesRecord || ((s.has(topicConcepts...) || s.hasSequence(average, fee)) && !refersToRecords)
+	return namesTopic && hasVerb && !refersToRecords
 }
 
 // takeScopeFrom copies the names and the period of aside that the question refers to.
@@ -80,14 +89,17 @@ func (s *sentence) takeFiltersFrom(aside *sentence, topic query.Topic) (isClear 
 }
 
 func (s *sentence) takePeriodFrom(aside *sentence, topic query.Topic) (isClear bool) {
+	isAsideAboutPast := aside.futurePeriod.EndsBefore(s.today) || aside.isPastTense()
 	switch {
 	case aside.periodCount == 0, s.periodCount > 0, s.has(next), s.asksForAllTime(), s.filters.IdentifiesRecord():
 		return true
-	case s.has(samePeriod), s.hasWord("then"), topic == query.Schedule, topic == "":
+	case slices.Contains(currentStateTopics, topic):
+		return !s.has(samePeriod)
+	case s.has(samePeriod), s.hasWord("then"), topic == query.Schedule, topic == "", isAsideAboutPast && s.hasWord("did", "was", "were"):
 		s.setPeriod(aside.pastPeriod, aside.futurePeriod)
 		return aside.periodCount == 1
 	default:
-		return slices.Contains(currentStateTopics, topic)
+		return false
 	}
 }
 

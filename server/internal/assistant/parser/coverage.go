@@ -44,11 +44,19 @@ func (s *sentence) isExpressedBy(result query.Query) bool {
 		return false
 	case s.has(companySuffix) && !result.Filters.Has(query.Company, query.Vendor, query.DocType) && !result.Exclusions.Has(query.Company):
 		return false
+	case s.has(slow) && result.GroupBy == "" && !slices.Contains(currentStateTopics, result.Topic):
+		return false
 	case s.isAmountInMiles && result.Topic != query.Miles, !s.amount.IsZero() && result.GroupBy != "":
 		return false
 	default:
 		return result.IsValid() && s.fitsTopic(result) && s.fitsCurrentBalance(result) && s.usesNegation(result) && s.usesTimeWords(result)
 	}
+}
+
+// asksForFieldOfNumberedRecord matches "who is the recipient of INV-0009?". The answer holds every field, so one unknown word is harmless.
+func (s *sentence) asksForFieldOfNumberedRecord(result query.Query) bool {
+	isLookUp := (result.Topic == query.Invoices && s.filters.Has(query.InvoiceNumber)) || s.filters.Has(query.EntryNumber)
+	return isLookUp && s.startsWith(questionWords...) && len(s.unknownWords) == 1 && !s.hasUnknownName()
 }
 
 // fitsTopic accepts any look-up of a signing, because its answer holds every field.

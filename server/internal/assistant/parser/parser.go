@@ -52,6 +52,7 @@ func Parse(question string, context Context) Result {
 	if len(tokenize(question)) > maxWordCount {
 		return Result{Outcome: Unsure}
 	}
+	question = contrastPattern.ReplaceAllString(question, "")
 	whole := scanSentence(question, context)
 	core, aside := splitAside(question, whole, context)
 	if core == nil {
@@ -82,8 +83,8 @@ func (s *sentence) interpret(context Context) Result {
 		return Result{Outcome: AdviceRequest}
 	case s.asksForAction():
 		return Result{Outcome: ActionRequest}
-	case len(s.unknownWords) == 0 && s.isExpressedBy(result):
-		return Result{Outcome: Understood, Query: result, IsExact: !s.isApproximate}
+	case (len(s.unknownWords) == 0 || s.asksForFieldOfNumberedRecord(result)) && s.isExpressedBy(result):
+		return Result{Outcome: Understood, Query: result, IsExact: !s.isApproximate && len(s.unknownWords) == 0}
 	case s.isAboutBusiness(namedTopic), context.Previous != nil && s.isFollowUp():
 		unknownText := strings.Join(slices.Concat(s.unknownWords, s.unsupportedWords), " ")
 		return Result{Outcome: Unsure, Query: query.Query{Topic: result.Topic}, UnknownText: unknownText, AmbiguousNames: s.ambiguousNames}

@@ -70,6 +70,8 @@ func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 		"how many invoices were paid late",
 		"how much was overdue last month",
 		"my average days late",
+		"what does Lone Oak I mean Brightline owe",
+		"how many invoices am I waiving",
 		"which companies are all paid up",
 		"what did I spend on lunch",
 		"how much did I write off in December",
@@ -119,6 +121,8 @@ func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
 		"Lone Oak keeps lowballing me. what's my average fee with them":    "my average fee with Lone Oak",
 		"My daughter has a game Saturday, do I have anything booked then?": "do I have anything booked Saturday",
 		"Running late to O'Brien, what's the address?":                     "address for O'Brien",
+		"How much was I paid this year, not just billed?":                  "how much was I paid this year",
+		"reconciling my statement, need total payments for March":          "total payments for March",
 		"I need my mileage for 2026 because my CPA is bugging me":          "my mileage for 2026",
 	} {
 		expected := parser.Parse(plainQuestion, buildContext())

@@ -85,6 +85,6 @@ func (s *sentence) isAboutBusiness(topic query.Topic) bool {
 	usesTradeWord := s.has(owed, overdue, invoice, billed, uninvoiced, appointment, payment, payer, journal, fileNumber) ||
 		s.hasWord("signing", "closing", "fee", "expense", "paying")
 	namesRecord := s.filters.Has(query.Company, query.Signer, query.Vendor, query.InvoiceNumber, query.DocTitle)
-	isFragment := len(s.unknownWords) == 1 && !s.hasWord("is", "are", "does", "do", "did", "was", "what", "who", "how")
+	isFragment := len(s.unknownWords) == 1 && !s.hasWord("is", "are", "does", "do", "did", "was", "what", "who", "how", "a", "an")
 	return usesTradeWord || namesRecord || (topic != "" && (isPersonal || isFragment)) || (s.hasWord("address") && isFragment)
 }

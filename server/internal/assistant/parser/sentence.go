@@ -41,6 +41,7 @@ func scanSentence(text string, context Context) *sentence {
 	s.correctTokens()
 	s.scanExclusions()
 	s.scanWith(readIdiom)
+	s.skipRequestVerbs()
 	s.scanWith(s.readRecordNumber)
 	s.scanWith(s.readBounds)
 	s.scanWith(s.readPeriod)
@@ -51,9 +52,7 @@ func scanSentence(text string, context Context) *sentence {
 	s.reportCapitalizedNames(text)
 	s.scanPhrases()
 	s.reportNamesOfKnownWords()
-	if s.averageUnit != "" {
-		s.removeConcepts(average)
-	}
+	s.resolveWordSenses()
 	for _, item := range s.tokens {
 		switch {
 		case item.isConsumed:
@@ -92,12 +91,6 @@ func (s *sentence) consumeTokens(start, count int) {
 	for index := range count {
 		s.tokens[start+index].isConsumed = true
 	}
-}
-
-// readIdiom reads "run me through", whose last word would otherwise start a period.
-func readIdiom(words []string) int {
-	_, wordCount := matchStart(idiomPattern, words)
-	return wordCount
 }
 
 // scanPhrases reads the longest phrase of the lexicon at each unconsumed token.
@@ -157,6 +150,12 @@ func (s *sentence) hasSequence(leader concept, followers ...concept) bool {
 		}
 	}
 	return false
+}
+
+// precedes reports whether one of followers comes anywhere after leader.
+func (s *sentence) precedes(leader concept, followers ...concept) bool {
+	index := slices.Index(s.concepts, leader)
+	return index >= 0 && slices.ContainsFunc(s.concepts[index+1:], func(item concept) bool { return slices.Contains(followers, item) })
 }
 
 // hasWord reports whether the sentence contains one of words, also inside a phrase.

@@ -18,6 +18,8 @@ const (
 // minStemLength keeps a name such as "Allied" from passing for an inflection.
 const minStemLength = 4
 
+var soundAlikeReplacer = strings.NewReplacer("e", "a", "i", "a", "o", "a", "u", "a", "y", "a", "c", "s", "k", "s", "z", "s", "j", "g")
+
 // countEdits returns the edit distance from typed to expected, or 0 when typed is not a plausible misspelling.
 // In a short word only a swapped, dropped, doubled or adjacent letter is plausible: other edits turn names into keywords.
 func countEdits(typed, expected string) int {
@@ -58,13 +60,28 @@ func listLetters(word string) []rune {
 // correctSpelling returns the word of the vocabulary that is nearest to typed. editCount is 0 when there is none.
 func correctSpelling(typed string) (correction string, editCount int) {
 	for _, word := range vocabularyByPriority {
-		for _, form := range []string{word, word + "s"} {
-			if count := countEdits(typed, form); count > 0 && (editCount == 0 || count < editCount) {
+		for _, form := range []string{word, toPlural(word)} {
+			if count := countEdits(typed, form); count > 0 && (editCount == 0 || count < editCount) && !isOtherWord(typed, form) {
 				correction, editCount = word, count
 			}
 		}
 	}
 	return correction, editCount
+}
+
+// isOtherWord reports whether one letter differs that is neither an adjacent key nor sounds alike, as in "wasting" and "waiting".
+func isOtherWord(typed, expected string) bool {
+	if distance, err := edlib.HammingDistance(typed, expected); err != nil || distance != 1 || len(typed) != len(expected) {
+		return false
+	}
+	return !differsByAdjacentKey(typed, expected) && soundAlikeReplacer.Replace(typed) != soundAlikeReplacer.Replace(expected)
+}
+
+func toPlural(word string) string {
+	if stem, endsInY := strings.CutSuffix(word, "y"); endsInY && !strings.HasSuffix(stem, "a") {
+		return stem + "ies"
+	}
+	return word + "s"
 }
 
 // findStem returns the word of the lexicon that typed is an inflection of, such as "total" for "totaled", or "".

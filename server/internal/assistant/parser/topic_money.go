@@ -63,7 +63,8 @@ func (s *sentence) asksForComingDue() bool {
 
 // asksForUnpaid matches "what am I owed?", "who hasn't paid?" and "what's left on my invoices?".
 func (s *sentence) asksForUnpaid() bool {
-	negatesPayment := s.has(negation, need) && s.has(paid, pay, payment, receive)
+	negatesPayment := s.precedes(negation, paid, pay, payment, receive) || s.precedes(need, paid, pay, payment, receive) ||
+		(s.has(payment) && s.hasWord("missing"))
 	asksForRemainder := s.has(remaining) && s.hasWord("left", "remaining") && !s.has(sent) &&
 		(s.has(invoice, pay) || s.filters.Has(query.InvoiceStatus))
 	return s.has(owed) || s.hasWord("stalest") || (s.has(due) && !s.asksForDueBack()) || negatesPayment || asksForRemainder

@@ -31,7 +31,13 @@ const fillerWords = `
 	anymore anytime always sometime sometimes though although because cause cuz while whether nah nope yup gosh geez omg wow
 	oops hm mm huh eh dude ma mam sir hun honey okey kay k cool thankyou appreciate asap respect basis purpose case sake matter
 	fact position rest standpoint perspective meant involved attached tied linked assign offered throwing threw toss steer refer
-	referred exist existing brief hand road add added original initial checking
+	referred exist existing brief hand road add added original initial checking carry carrying aggregate fulfill fulfilled
+	attend agreed behalf indicate operating incurred incur windshield convert converted bruh bro period accrue contribute
+	contributed comma haha lmao tho ya yall fam pal cmon geeze jeez yikes whew phew alrighty anyhow anyways fyi tbh idk
+	precisely precise accurate combine amounted reflect represent measured based according regard re arranged culprit loyal
+	steady grabbing documented reported captured inform disclose determine refresh memory blanking dying approx outright thus
+	hereby therefore truly genuinely honest frankly darned stinking whopping measly eyeball shout holler spit punch crunch
+	tallied solid
 `
 
 // abbreviations maps a short or variant form, without its apostrophe, to the words that it stands for.
@@ -46,6 +52,7 @@ var abbreviations = map[string]string{
 	"ytd": "year to date", "mtd": "month to date", "qtd": "quarter to date", "wtd": "week to date", "wknd": "weekend",
 	"tmrw": "tomorrow", "tmr": "tomorrow", "tmw": "tomorrow", "tmrow": "tomorrow", "2day": "today", "yday": "yesterday",
 	"tonight": "today evening", "tonite": "today evening", "thru": "through", "til": "until", "till": "until", "thirtieth": "30th",
+	"preceding": "previous", "prev": "previous", "lst": "last", "nxt": "next",
 
 	"appt": "appointment", "appts": "appointment", "apt": "appointment", "apts": "appointment", "sched": "schedule",
 	"inv": "invoice", "invs": "invoice", "pmt": "payment", "pmts": "payment", "pymt": "payment", "pymts": "payment", "pd": "paid",
@@ -64,5 +71,5 @@ var abbreviations = map[string]string{
 	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not",
 	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
 	"u": "you", "ur": "your", "pls": "please", "plz": "please", "thx": "thanks", "rn": "now", "atm": "now", "w": "with",
-	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "abt": "about", "btw": "by the way",
+	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "wuts": "what", "abt": "about", "btw": "by the way",
 }

@@ -164,7 +164,7 @@ var expressions = []expression{
 	newExpression(`(?:this |month of )?(?:(last|past|next|coming) )?{month}{year?}`, func(p Parser, groups []string) Period {
 		return p.skipCurrent(month, groups[0]).findMonths(parseMonth(groups[1]), 1, groups[2])
 	}),
-	newExpression(`(?:(?:tax |calendar )?year (?:of )?)?((?:19|20)\d\d)(?: tax year)?`, func(p Parser, groups []string) Period {
+	newExpression(`(?:(?:tax |calendar )?year (?:of |ending )?)?((?:19|20)\d\d)(?: tax year)?`, func(p Parser, groups []string) Period {
 		return p.findMonths(1, 12, groups[0])
 	}),
 	newExpression(`(?:for the|on the|my) {unit}`, func(p Parser, groups []string) Period {

@@ -1,0 +1,41 @@
+package parser
+
+import (
+	"regexp"
+	"slices"
+
+	"inkroute.app/server/internal/assistant/query"
+)
+
+var selfCorrectionPattern = regexp.MustCompile(` (?:i meant?|no wait|sorry) `)
+
+// readIdiom reads "run me through", whose last word would otherwise start a period.
+func readIdiom(words []string) int {
+	_, wordCount := matchStart(idiomPattern, words)
+	return wordCount
+}
+
+// skipRequestVerbs consumes the "need" of "I need total payments", which does not mean that anything is pending.
+func (s *sentence) skipRequestVerbs() {
+	for index, item := range s.tokens {
+		isOwnNeed := index == 0 || (slices.Contains([]string{"i", "just"}, s.getWord(index-1)) && s.getWord(index-2) != "do")
+		if item.word == "need" && isOwnNeed && s.getWord(index+1) != "to" && meanings[s.getWord(index+1)].concept != billed {
+			s.consumeTokens(index, 1)
+		}
+	}
+}
+
+// resolveWordSenses replaces the concepts whose words mean something else beside the rest of the sentence.
+func (s *sentence) resolveWordSenses() {
+	if s.averageUnit != "" {
+		s.removeConcepts(average)
+	}
+	// "Is friday open?" and "is my day clear?" are about the schedule.
+	if s.periodCount > 0 && len(s.concepts) == 1 && s.hasWord("open", "clear") && s.startsWith("is", "am") && !s.filters.Has(query.Company) {
+		s.concepts = []concept{schedule}
+	}
+	// "Lone Oak, I mean Summit" is not a list of two companies.
+	if selfCorrectionPattern.MatchString(s.joinWords()) && len(s.filters[query.Company]) > 1 {
+		s.ambiguousNames = s.filters[query.Company]
+	}
+}
