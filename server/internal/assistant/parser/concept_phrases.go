@@ -106,7 +106,7 @@ var conceptPhrases = map[concept]string{
 		blew, buy, bought, purchased, receipt, money go, money going, money went, drop on, dropped on, expensive purchase,
 		business purchase, purchase i made, purchase did i make, eat, eating, draining, sunk, burned through, i go through,
 		i went through, ate, dropped at, drop at, i dropped, i drop, invest, invested, wasting, wasted, waste, lay out,
-		laid out, paid out, pay out for, burn on, burned on`,
+		laid out, burn on, burned on`,
 	category: `category, bucket`,
 	vendor:   `vendor, store, merchant, supplier, shop`,
 	deduction: `deduction, deduct, deducted, tax deduction, writeoff, write off, tax write off, written off, wrote off, claim,
@@ -194,5 +194,5 @@ var conceptPhrases = map[concept]string{
 		on my car, behind the wheel, in the door, sort by, the deal with, for my 1099, for the 1099, for a 1099, for 1099,
 		under my belt, for schedule c, for my schedule c, i should know, should i know, i should be aware of, i should worry,
 		to check, just checking, check something, check for me, translate to, translate into, please advise on, question mark,
-		on behalf of`,
+		on behalf of, they want to know, they need to know, he want to know, she want to know, they are asking, they asked`,
 }

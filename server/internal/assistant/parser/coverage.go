@@ -9,7 +9,10 @@ import (
 
 var balanceTopics = []query.Topic{query.Owed, query.Overdue, query.Due, query.Invoices}
 
-var paidUpPattern = regexp.MustCompile(` (?:(?:paid|caught|settled) up|all paid|squared?|up to date) `)
+var (
+	paidUpPattern         = regexp.MustCompile(` (?:(?:paid|caught|settled) up|all paid|squared?|up to date) `)
+	paymentToOwnerPattern = regexp.MustCompile(` (?:to|pay|paid) me `)
+)
 
 // topicsByConcept lists the topics that account for a concept. Under any other topic, the answer would ignore it.
 var topicsByConcept = map[concept][]query.Topic{
@@ -35,6 +38,16 @@ var topicsByConcept = map[concept][]query.Topic{
 	howLong:    append([]query.Topic{query.DaysToPay, query.Signings, query.Schedule, query.Payments, query.Documents}, balanceTopics...),
 }
 
+// topicsByCountedNoun lists the topics whose answers state a count of each noun.
+var topicsByCountedNoun = map[concept][]query.Topic{
+	signing:     {query.Signings, query.Schedule, query.Uninvoiced, query.Income, query.Documents},
+	appointment: {query.Signings, query.Schedule, query.Uninvoiced, query.Income, query.Documents},
+	invoice:     append([]query.Topic{query.Uninvoiced, query.DaysToPay}, balanceTopics...),
+	payment:     {query.Payments, query.Owed, query.Overdue, query.Due},
+	trip:        {query.Miles, query.Deduction},
+	journal:     {query.Journal},
+}
+
 // isExpressedBy reports whether result accounts for every condition in the sentence.
 func (s *sentence) isExpressedBy(result query.Query) bool {
 	switch {
@@ -49,7 +62,7 @@ func (s *sentence) isExpressedBy(result query.Query) bool {
 	case s.isAmountInMiles && result.Topic != query.Miles, !s.amount.IsZero() && result.GroupBy != "":
 		return false
 	default:
-		return result.IsValid() && s.fitsTopic(result) && s.fitsCurrentBalance(result) && s.usesNegation(result) && s.usesTimeWords(result)
+		return result.IsValid() && s.fitsTopic(result) && s.fitsCountedNoun(result) && s.fitsCurrentBalance(result) && s.usesNegation(result) && s.usesTimeWords(result)
 	}
 }
 
@@ -65,8 +78,8 @@ func (s *sentence) fitsTopic(result query.Query) bool {
 		return true
 	}
 	countsAllInvoices := result.Topic == query.Invoices && !result.Filters.IdentifiesRecord() && !result.Filters.Has(query.InvoiceStatus)
-	hasNoSignings := slices.Contains([]query.Topic{query.Miles, query.Deduction, query.Expenses}, result.Topic)
-	if (countsAllInvoices && s.has(owed, overdue, uninvoiced)) || (hasNoSignings && s.hasSequence(howMany, signing) && s.hasWord("and")) {
+	reversesPayment := result.Topic == query.Expenses && paymentToOwnerPattern.MatchString(s.joinWords())
+	if (countsAllInvoices && s.has(owed, overdue, uninvoiced)) || reversesPayment {
 		return false
 	}
 	return !slices.ContainsFunc(s.concepts, func(item concept) bool {
@@ -75,6 +88,16 @@ func (s *sentence) fitsTopic(result query.Query) bool {
 		isIdiom := (item == earn && s.hasWord("make", "made") && !s.hasWord("and")) || (item == miles && s.hasSequence(miles, overdue))
 		return isRestricted && !isIdiom && !slices.Contains(topics, result.Topic)
 	})
+}
+
+// fitsCountedNoun reports whether the answer counts the kind of record that follows "how many".
+func (s *sentence) fitsCountedNoun(result query.Query) bool {
+	for noun, topics := range topicsByCountedNoun {
+		if s.hasSequence(howMany, noun) && !slices.Contains(topics, result.Topic) && !s.hasSequence(noun, miles, journal, invoice) {
+			return false
+		}
+	}
+	return true
 }
 
 // fitsCurrentBalance is false for a question about balances that today's unpaid invoices do not answer.
@@ -91,7 +114,7 @@ func (s *sentence) fitsCurrentBalance(result query.Query) bool {
 
 func (s *sentence) usesNegation(result query.Query) bool {
 	return !s.has(negation) || result.Topic == query.Uninvoiced || result.Topic == query.Documents || s.asksForUnsentInvoices() ||
-		(s.asksForUnpaid() && (s.has(paid, pay, payment, receive) || s.hasWord("paid", "settled", "caught")))
+		((s.asksForUnpaid() || s.hasWord("should")) && (s.has(paid, pay, payment, receive) || s.hasWord("paid", "settled", "caught")))
 }
 
 // usesTimeWords detects the remains of a rate or of a period that was not understood, as in "the last week of May".

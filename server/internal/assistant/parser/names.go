@@ -118,6 +118,9 @@ func matchName(tokens []token, name query.Name, nameWords []string) (nameMatch, 
 			start++
 		}
 		tokenCount, wordCount, editCount := matchWords(tokens[start:], nameWords[wordIndex:], isCompany, start > 0)
+		if tokenCount == 0 && start > 0 && isMisheardMiddleWord(tokens[start:], nameWords[wordIndex:]) {
+			tokenCount, wordCount, editCount = 1, 1, 1
+		}
 		if tokenCount == 0 {
 			continue
 		}
@@ -167,6 +170,13 @@ func matchWords(tokens []token, nameWords []string, isCompany, continuesName boo
 		return 0, 0, 0
 	}
 	return 1, 1, editCount
+}
+
+// isMisheardMiddleWord matches "herring" in "blue herring closings": it starts like the expected word, and the next word is exact.
+func isMisheardMiddleWord(tokens []token, nameWords []string) bool {
+	const sharedLength = 3
+	return len(tokens) > 1 && len(nameWords) > 1 && !tokens[0].isKnown && len(nameWords[0]) > sharedLength &&
+		strings.HasPrefix(tokens[0].typed, nameWords[0][:sharedLength]) && isSameWord(tokens[1].typed, nameWords[1])
 }
 
 // isSameWord also accepts the possessive and the plural, as in "the Ortegas".

@@ -8,10 +8,12 @@ import (
 
 // These patterns match the forms of a question about rules or custom. Its words can all be those of a question about records.
 var (
-	thirdPartyModalPattern = regexp.MustCompile(` (?:(?:can|may|should|must) (?:he|she|they|someone|anyone|signer|borrower|people)|(?:he|she|they|signer|borrower) (?:can|should|must)|i (?:can|may) (?:charge|deduct|claim|notarize)|(?:her|his|their) right) `)
-	genericSubjectPattern  = regexp.MustCompile(` do (?:most )?(?:people|(?:loan )?signing agent|mobile notary|notary|signer|borrower) `)
-	procedurePattern       = regexp.MustCompile(` do i (?:put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) | (?:what goes|who signs) `)
-	judgmentPattern        = regexp.MustCompile(`^ (?:is|are|am) .*\b(?:ok|okay|good|alright)(?: money| fee| rate)? $`)
+	thirdPartyModalPattern = regexp.MustCompile(` (?:(?:can|may|should|must) (?:he|she|they|someone|anyone|signer|borrower|people)|` +
+		`(?:he|she|they|signer|borrower) (?:can|must)|i (?:can|may) (?:charge|notarize)|(?:her|his|their) right|` +
+		`(?:signer|borrower|client) (?:want to know|asked|is asking) (?:if|whether)) `)
+	genericSubjectPattern = regexp.MustCompile(` do (?:most )?(?:people|(?:loan )?signing agent|mobile notary|notary|signer|borrower) `)
+	procedurePattern      = regexp.MustCompile(` do i (?:put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) | (?:what goes|who signs) `)
+	judgmentPattern       = regexp.MustCompile(`^ (?:is|are|am) .*\b(?:ok|okay|good|alright)(?: money| fee| rate)? $`)
 )
 
 // asksForAdvice matches legal and tax words, "what is a jurat?", "is parking a write-off?" and requests for permission.
@@ -82,7 +84,8 @@ func (s *sentence) isAboutBusiness(topic query.Topic) bool {
 		// The income of someone else.
 		return false
 	}
-	usesTradeWord := s.has(owed, overdue, invoice, billed, uninvoiced, appointment, payment, payer, journal, fileNumber) ||
+	asksForOpeningHours := s.getWord(len(s.tokens)-1) == "open" && !s.has(howMany, howMuch)
+	usesTradeWord := (s.has(owed, overdue) && !asksForOpeningHours) || s.has(invoice, billed, uninvoiced, appointment, payment, payer, journal, fileNumber) ||
 		s.hasWord("signing", "closing", "fee", "expense", "paying")
 	namesRecord := s.filters.Has(query.Company, query.Signer, query.Vendor, query.InvoiceNumber, query.DocTitle)
 	isFragment := len(s.unknownWords) == 1 && !s.hasWord("is", "are", "does", "do", "did", "was", "what", "who", "how", "a", "an")

@@ -86,7 +86,7 @@ func toPlural(word string) string {
 
 // findStem returns the word of the lexicon that typed is an inflection of, such as "total" for "totaled", or "".
 func findStem(typed string) string {
-	for _, ending := range [][2]string{{"ed", ""}, {"ed", "e"}, {"ied", "y"}, {"ing", ""}, {"ing", "e"}} {
+	for _, ending := range [][2]string{{"ed", ""}, {"ed", "e"}, {"ied", "y"}, {"ing", ""}, {"ing", "e"}, {"wise", ""}} {
 		base, hasEnding := strings.CutSuffix(typed, ending[0])
 		if found, exists := meanings[base+ending[1]]; hasEnding && exists && found.attribute == "" && len(base) >= minStemLength {
 			return base + ending[1]

@@ -30,6 +30,10 @@ func (s *sentence) resolveWordSenses() {
 	if s.averageUnit != "" {
 		s.removeConcepts(average)
 	}
+	// One also makes an entry, a payment or a trip.
+	if s.hasSequence(howMany, journal, payment, trip, invoice, spend, appointment) && s.hasWord("make", "made") && !s.hasWord("and") {
+		s.removeConcepts(earn)
+	}
 	// "Is friday open?" and "is my day clear?" are about the schedule.
 	if s.periodCount > 0 && len(s.concepts) == 1 && s.hasWord("open", "clear") && s.startsWith("is", "am") && !s.filters.Has(query.Company) {
 		s.concepts = []concept{schedule}

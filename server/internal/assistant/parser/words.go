@@ -61,7 +61,7 @@ var abbreviations = map[string]string{
 	"num": "number", "#": "number", "co": "company", "cos": "company", "biz": "business", "ar": "receivable", "vs": "versus", "&": "and",
 
 	// Misspellings and dictation errors that are too short or too far off to correct by edit distance.
-	"payed": "paid", "overdo": "overdue", "ode": "owed", "oweing": "owing", "weak": "week", "mouth": "month", "maid": "made",
+	"payed": "paid", "earnt": "earned", "overdo": "overdue", "ode": "owed", "oweing": "owing", "weak": "week", "mouth": "month", "maid": "made",
 	"singing": "signing", "singings": "signing", "reefy": "refi", "reefies": "refi", "refies": "refi", "spended": "spent",
 	"unpayed": "unpaid", "teh": "the", "hte": "the",
 
