@@ -124,6 +124,9 @@ func (s *sentence) usesTimeWords(result query.Query) bool {
 		return false
 	case result.Topic.IsActivity() && s.isComparison && (result.Period.From.After(s.today) || result.ComparedPeriod.From.After(s.today)):
 		return false
+	case result.Topic == query.Invoices && s.periodCount > 0 && s.hasSequence(invoice, paid, pay) && s.hasWord("got", "were", "was", "did") && !s.hasWord("from", "of"):
+		// In "invoices that got paid in May", May is not the issue date.
+		return false
 	case s.has(sequence):
 		isNeighbor := (result.Operation == query.Next || result.Operation == query.Last) && !result.Filters.IdentifiesRecord() && !s.hasWord("that")
 		return isNeighbor || result.Topic == query.DaysToPay || len(result.Filters[query.Company]) > 1

@@ -46,7 +46,7 @@ var filterPhrases = map[query.Attribute]map[string]string{
 		"printing": "printing, print, toner, ink",
 		"phone":    "phone bill, cell phone, cellphone, cell bill, cell phone bill, phone service, phone plan, cell service",
 		"fees":     "dues, fee category, membership, subscription, on fee",
-		"other":    "miscellaneous, misc, other category",
+		"other":    "miscellaneous, misc, other category, other expense",
 	},
 	query.ActType: {
 		"acknowledgment": "acknowledgment, acknowledgement, ack",

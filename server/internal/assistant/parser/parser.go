@@ -77,7 +77,7 @@ func (s *sentence) interpret(context Context) Result {
 	namedTopic := s.findTopic()
 	result := s.resolveQuery(namedTopic, context.Previous)
 	switch {
-	case s.has(offTopic) && !s.hasWord("spend", "spent"):
+	case s.has(offTopic) && !s.hasWord("spend", "spent"), s.asksAboutWorld():
 		return Result{Outcome: OffTopic}
 	case s.asksForAdvice(namedTopic):
 		return Result{Outcome: AdviceRequest}

@@ -70,6 +70,7 @@ func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 		"how many invoices were paid late",
 		"how much was overdue last month",
 		"my average days late",
+		"how many invoices got paid in December",
 		"what does Lone Oak I mean Brightline owe",
 		"how many invoices am I waiving",
 		"which companies are all paid up",
@@ -102,6 +103,8 @@ func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 		"Can she sign with a passport?":        parser.AdviceRequest,
 		"What do I put in the journal?":        parser.AdviceRequest,
 		"How much do people charge for refis?": parser.AdviceRequest,
+		"How much is a jurat?":                 parser.AdviceRequest,
+		"How far is it to Austin?":             parser.OffTopic,
 		"Is a passport OK?":                    parser.AdviceRequest,
 		"What have my expenses totaled?":       parser.Understood,
 		"Delete invoice 12":                    parser.ActionRequest,
@@ -110,6 +113,22 @@ func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 		"Which orders do I need to bill?":      parser.Understood,
 	} {
 		assert.Equal(t, expected, parser.Parse(question, buildContext()).Outcome, question)
+	}
+}
+
+func TestWordSenseFollowsTheRestOfTheQuestion(t *testing.T) {
+	for question, expected := range map[string]query.Topic{
+		"is friday open":                          query.Schedule,
+		"what is open":                            query.Owed,
+		"how many entries did I make":             query.Journal,
+		"what did I get from Lone Oak in May":     query.Payments,
+		"how much do I have coming from Lone Oak": query.Owed,
+		"what did I purchase last month":          query.Expenses,
+	} {
+		result := parser.Parse(question, buildContext())
+
+		assert.Equal(t, parser.Understood, result.Outcome, question)
+		assert.Equal(t, expected, result.Query.Topic, question)
 	}
 }
 

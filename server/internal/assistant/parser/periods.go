@@ -76,13 +76,13 @@ func (s *sentence) readAverageUnit(words []string) int {
 	return wordCount
 }
 
-// isFalsePeriod detects the verb in "may I" and the ordinal in "my 2nd signing".
+// isFalsePeriod detects the verb in "may I", the noun in "next day off" and the ordinal in "my 2nd signing".
 func isFalsePeriod(words []string, wordCount int) bool {
 	if wordCount == len(words) {
 		return false
 	}
 	lastWord, nextWord := words[wordCount-1], words[wordCount]
 	isBareOrdinal := ordinalPattern.MatchString(strings.Join(words[:wordCount], " "))
-	return (lastWord == "may" && nextWord == "i") ||
+	return (lastWord == "may" && nextWord == "i") || (lastWord == "day" && nextWord == "off") ||
 		(isBareOrdinal && slices.Contains([]concept{signing, appointment, invoice, payment, highest, lowest, most, slow, fast}, meanings[nextWord].concept))
 }

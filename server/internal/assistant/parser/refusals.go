@@ -2,6 +2,7 @@ package parser
 
 import (
 	"regexp"
+	"slices"
 
 	"inkroute.app/server/internal/assistant/query"
 )
@@ -12,9 +13,12 @@ var (
 		`(?:he|she|they|signer|borrower) (?:can|must)|i (?:can|may) (?:charge|notarize)|(?:her|his|their) right|` +
 		`(?:signer|borrower|client) (?:want to know|asked|is asking) (?:if|whether)) `)
 	genericSubjectPattern = regexp.MustCompile(` do (?:most )?(?:people|(?:loan )?signing agent|mobile notary|notary|signer|borrower) `)
-	procedurePattern      = regexp.MustCompile(` do i (?:put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) | (?:what goes|who signs) `)
+	procedurePattern      = regexp.MustCompile(` do i (?:put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) |^ do i (?:charge|get paid) | (?:what goes|what happens|who signs) `)
+	worldFactPattern      = regexp.MustCompile(`^ what (?:is )?(?:the date today|today date) $|^ how far (?:away )?is |^ what time does .* (?:open|close) `)
 	judgmentPattern       = regexp.MustCompile(`^ (?:is|are|am) .*\b(?:ok|okay|good|alright)(?: money| fee| rate)? $`)
 )
+
+var kindAttributes = []query.Attribute{query.DocType, query.ActType, query.IDType, query.DocTitle, query.OrderStatus, query.FeeKind}
 
 // asksForAdvice matches legal and tax words, "what is a jurat?", "is parking a write-off?" and requests for permission.
 func (s *sentence) asksForAdvice(topic query.Topic) bool {
@@ -38,7 +42,25 @@ func (s *sentence) asksAboutPractice() bool {
 		return true
 	}
 	isSpecific := s.periodCount > 0 || len(s.names) > 0 || s.has(howMany, average, next) || s.hasSuperlative()
-	return !isSpecific && (procedurePattern.MatchString(" "+joinTyped(s.tokens)+" ") || judgmentPattern.MatchString(text))
+	return !isSpecific && (procedurePattern.MatchString(" "+joinTyped(s.tokens)+" ") || judgmentPattern.MatchString(text) || s.asksAboutKind())
+}
+
+// asksAboutKind matches "how much is a jurat?", in which the indefinite article stands for any jurat.
+func (s *sentence) asksAboutKind() bool {
+	if s.hasWord("i", "me", "my", "we", "there", "any", "anyone", "ever") || s.isPastTense() || s.has(who, which) || s.filters.IdentifiesRecord() {
+		return false
+	}
+	for index, item := range s.tokens {
+		if article := s.getWord(index - 1); (article == "a" || article == "an") && slices.Contains(kindAttributes, meanings[item.phrase].attribute) {
+			return len(s.unknownWords) == 0 || s.findTopic() == query.Journal
+		}
+	}
+	return false
+}
+
+// asksAboutWorld matches "what's the date today?" and "how far is Plano?", which name a period or a city but no record.
+func (s *sentence) asksAboutWorld() bool {
+	return worldFactPattern.MatchString(s.joinWords()) && !s.mentionsSigning() && !s.filters.IdentifiesRecord() && !s.has(overdue)
 }
 
 // asksWhatIsPending tells "who do I need to invoice?" and "where should I be at 3?" from "should I charge more?".

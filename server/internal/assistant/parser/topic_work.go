@@ -77,7 +77,7 @@ func (s *sentence) isUpcoming() bool {
 	switch {
 	case s.isPastTense(), s.futurePeriod.EndsBefore(s.today), s.secondFuturePeriod.EndsBefore(s.today):
 		return false
-	case s.has(schedule, next, future, remaining), asksForMore, s.filters.Has(query.ClockTime):
+	case s.has(schedule, next, future, remaining), asksForMore, s.filters.Has(query.ClockTime), s.hasSequence(first, appointment) && !s.hasWord("ever"):
 		return true
 	case s.has(average), s.averageUnit != "", s.isPerfectTense():
 		return false

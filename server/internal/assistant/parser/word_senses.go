@@ -34,6 +34,14 @@ func (s *sentence) resolveWordSenses() {
 	if s.hasSequence(howMany, journal, payment, trip, invoice, spend, appointment) && s.hasWord("make", "made") && !s.hasWord("and") {
 		s.removeConcepts(earn)
 	}
+	// The people who owe or pay are companies.
+	if s.hasWord("people") && s.has(owed, overdue, paid, pay) {
+		s.replaceConcept(signer, company)
+	}
+	// "What did I get from Lone Oak?" asks for an amount.
+	if len(s.concepts) == 0 && s.startsWith("what") && s.hasWord("get", "gotten") && s.hasWord("from") {
+		s.concepts = []concept{howMuch}
+	}
 	// "Is friday open?" and "is my day clear?" are about the schedule.
 	if s.periodCount > 0 && len(s.concepts) == 1 && s.hasWord("open", "clear") && s.startsWith("is", "am") && !s.filters.Has(query.Company) {
 		s.concepts = []concept{schedule}
@@ -41,5 +49,11 @@ func (s *sentence) resolveWordSenses() {
 	// "Lone Oak, I mean Summit" is not a list of two companies.
 	if selfCorrectionPattern.MatchString(s.joinWords()) && len(s.filters[query.Company]) > 1 {
 		s.ambiguousNames = s.filters[query.Company]
+	}
+}
+
+func (s *sentence) replaceConcept(old, replacement concept) {
+	if index := slices.Index(s.concepts, old); index >= 0 {
+		s.concepts[index] = replacement
 	}
 }
