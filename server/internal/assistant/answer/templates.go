@@ -58,7 +58,7 @@ var topicWordings = map[query.Topic]topicWording{
 		defaultPeriod: asOfToday,
 	},
 	query.Miles:     {noun: "trip", total: "You drove {sum} on {count}{scope}.", none: "You logged no miles{scope}.", figureName: "mileage"},
-	query.Deduction: {noun: "trip", total: "Your mileage deduction is {sum} for {count}{scope}.", none: "You have no mileage deduction{scope}."},
+	query.Deduction: {noun: "trip", total: "Your mileage deduction is {sum} for {miles} on {count}{scope}.", none: "You have no mileage deduction{scope}."},
 	query.Expenses:  {noun: "expense", total: "You spent {sum} on {count}{scope}.", none: "You have no {nouns}{scope}.", figureName: "spending"},
 	query.Journal:   {noun: "journal entry", total: "You recorded {count}{scope}.", none: "You recorded no {nouns}{scope}.", isLookUp: true},
 	query.NotarialFees: {

@@ -8,6 +8,7 @@ import (
 
 	"inkroute.app/server/internal/assistant/query"
 	"inkroute.app/server/internal/assistant/records"
+	"inkroute.app/server/internal/postgres/db"
 )
 
 // adjectiveAttributes are worded before the noun, as in "cancelled refinance signing".
@@ -56,11 +57,21 @@ func (c composer) fillTemplate(template string, found []records.Record) string {
 	return strings.NewReplacer(
 		"{sum}", formatQuotient(sum, 1, unit),
 		"{average}", formatQuotient(sum, max(1, len(found)), unit),
+		"{miles}", formatQuotient(sumMileTenths(found), 1, records.Miles),
 		"{count}", c.describeCount(found),
 		"{number}", strconv.Itoa(len(found)),
 		"{nouns}", c.getNoun(0),
 		"{scope}", c.describeScope(),
 	).Replace(template)
+}
+
+func sumMileTenths(found []records.Record) (sum int64) {
+	for _, record := range found {
+		if trip, isTrip := record.Row.(*db.ListAssistantTripsRow); isTrip {
+			sum += trip.MileTenths
+		}
+	}
+	return sum
 }
 
 func (c composer) describeCount(found []records.Record) string {

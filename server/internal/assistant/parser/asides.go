@@ -27,7 +27,7 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 	}
 	mainIndex := slices.IndexFunc(clauses, (*sentence).isQuestion)
 	if mainIndex < 0 {
-		mainIndex = slices.IndexFunc(clauses, func(clause *sentence) bool { return len(clause.unknownWords) == 0 && clause.findTopic() != "" })
+		mainIndex = slices.IndexFunc(clauses, func(clause *sentence) bool { return len(clause.unknownWords) == 0 && clause.has(topicConcepts...) })
 	}
 	separate := func(isAside func(*sentence) bool) (question, aside *sentence) {
 		textsByIsAside := map[bool][]string{}
@@ -45,7 +45,8 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 	if !question.standsWithout(aside) {
 		question, aside = separate(func(clause *sentence) bool { return clause.isStatement() && !clause.has(topicConcepts...) })
 	}
-	if len(aside.tokens) == 0 {
+	asksForNothing := question.hasOnly(pronoun, samePeriod) && len(question.filters)+question.periodCount == 0 && !question.hasWord("anything", "have")
+	if len(aside.tokens) == 0 || asksForNothing {
 		return nil, nil
 	}
 	question.isApproximate = true
@@ -54,10 +55,11 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 
 // standsWithout is false for "I have some late invoices, how many are there?", whose topic is in the aside.
 func (s *sentence) standsWithout(aside *sentence) bool {
-	if !aside.has(topicConcepts...) || s.filters.IdentifiesRecord() || aside.filters.IdentifiesRecord() {
+	asideHasTopic := aside.has(topicConcepts...) || (s.has(average) && aside.has(dayUnit, howLong, slow, fast, longest))
+	if !asideHasTopic || s.filters.IdentifiesRecord() || aside.filters.IdentifiesRecord() {
 		return true
 	}
-	namesTopic := s.has(topicConcepts...) || s.has(done, howLong) || s.hasSequence(average, fee) || s.hasSequence(howMany, dayUnit)
+	namesTopic := s.has(topicConcepts...) || s.has(done, howLong, next) || s.hasSequence(average, fee) || s.hasSequence(howMany, dayUnit)
 	// Without a verb, "how many invoices" can be the end of "I am owed on how many invoices".
 	hasVerb := s.hasWord(auxiliaryVerbs...) || !s.has(howMany, howMuch) || s.has(owed, overdue, need, earn, receive, spend, miles)
 	refersToRecords := s.has(pronoun) && len(aside.names) == 0
@@ -79,6 +81,7 @@ func (s *sentence) takeFiltersFrom(aside *sentence, topic query.Topic) (isClear 
 		isAboutAll := s.asksForAllTime() || (attribute == query.Company && s.has(who, company))
 		switch {
 		case s.filters.Has(attribute), attribute == query.DayPart, attribute == query.ClockTime, topic != "" && !topic.Supports(attribute):
+		case attribute == query.CompanyKind && !s.refersBack():
 		case s.refersBack(), !s.isPersonal() && !isAboutAll:
 			s.filters[attribute], s.ambiguousNames = values, append(s.ambiguousNames, aside.ambiguousNames...)
 		case !isAboutAll && (len(s.filters) == 0 || attribute == query.Company):
@@ -108,6 +111,6 @@ func (s *sentence) mayReferToUnknownName(aside *sentence) bool {
 	if len(aside.unknownWords) == 0 || s.filters.Has(query.Company) || s.filters.IdentifiesRecord() || s.has(who, company) {
 		return false
 	}
-	isAnchored := s.isPersonal() || s.periodCount > 0 || s.has(next) || s.hasWord("total") || s.asksForAllTime()
+	isAnchored := s.isPersonal() || s.periodCount > 0 || s.has(next) || s.hasWord("total") || s.asksForAllTime() || !s.hasWord("the")
 	return aside.hasUnknownName() || (s.has(pronoun) && len(s.filters) == 0) || !isAnchored
 }

@@ -10,14 +10,28 @@ import (
 const minStatementWordCount = 3
 
 const questionStart = `(?:how|what|which|who|when|where)(?:['’]?[sd])?|(?:tell|show|give) me|(?:can|could) you|(?:do|did|have|am) i|(?:is|are) there|` +
-	`(?:i|it|he|she|they) (?:want|need)s?`
+	`(?:do|did|have|are) they|(?:i|it|he|she|they) (?:want|need)s?`
+
+// clauseBoundaries insert the comma that a sentence leaves out.
+var clauseBoundaries = []struct {
+	pattern     *regexp.Regexp
+	replacement string
+}{
+	// "I'm broke so what am I owed"
+	{regexp.MustCompile(`(?i) (?:so|and|but|anyway) (` + questionStart + `)\b`), ", $1"},
+	// "what am I owed because I'm broke"
+	{regexp.MustCompile(`(?i) (?:because|cause|cuz|bc|so (i can|i know|that i)|(before i))\b`), ", $1$2"},
+	// "I'm broke what am I owed". A bare "who" or "which" can start a relative clause instead.
+	{regexp.MustCompile(`(?i) (how (?:much|many|long|far|fast)|(?:what|who|when|where)(?:['’]?s| is| was| did| do| does| am| have| time| owes))\b`), ", $1"},
+	// "who pays fastest I need money"
+	{regexp.MustCompile(`(?i)(est|\bme|\bnow|\bmost|\d|day|week|month|year) (i need|i want|i['’]?m)\b`), "$1, $2"},
+	// "my lender needs my income"
+	{regexp.MustCompile(`(?i)^((?:\S+ ){1,4}(?:needs|wants|(?:asks|asked|is asking) for)) (my|the|total|to know|mileage)\b`), "$1, $2"},
+}
 
 var (
-	clauseSeparator = regexp.MustCompile(`[,;.!?:…] | - |[—…]|\.\.+`)
-	// conjunctionPattern matches where a question follows a remark, or a reason follows a question, without punctuation.
-	conjunctionPattern = regexp.MustCompile(`(?i) (?:(?:so|and|but|anyway) (` + questionStart + `)|because|cause|cuz|bc|so (i can|i know|that i))\b`)
-	// runOnPattern matches where a question follows other words directly. "Who" and "which" can start a relative clause instead.
-	runOnPattern = regexp.MustCompile(`(?i) (how (?:much|many|long|far|fast)|(?:what|who|when|where)(?:['’]?s| is| was| did| do| does| am| have| time| owes))\b`)
+	clauseSeparator    = regexp.MustCompile(`[,;.!?:…] | - |[—…]|\.\.+`)
+	recentEventPattern = regexp.MustCompile(` just (?:sent|paid|gave|came|left) `)
 	// contrastPattern matches an ending that says what the question is not about, as in "what was I paid, not just billed?".
 	contrastPattern = regexp.MustCompile(`(?i),? (?:not (?:just|only|what)|as opposed to|rather than) [^,.?!]*[.?!]*$`)
 
@@ -31,28 +45,43 @@ var (
 
 // splitClauses splits at punctuation, and where a sentence runs on without it.
 func splitClauses(question string) []string {
-	question = runOnPattern.ReplaceAllString(conjunctionPattern.ReplaceAllString(question, ", $1$2"), ", $1")
+	for _, boundary := range clauseBoundaries {
+		question = boundary.pattern.ReplaceAllString(question, boundary.replacement)
+	}
 	return clauseSeparator.Split(question, -1)
 }
 
 func (s *sentence) isQuestion() bool {
-	return s.hasWord(questionWords...) || s.startsWith(questionOpeners...) || s.has(permission)
+	return s.hasWord(questionWords...) || (s.startsWith(questionOpeners...) && s.getWord(1) != "not") || s.has(permission)
 }
 
 // isStatement reports whether the clause is a remark of its own, as opposed to a part of the question beside it.
 func (s *sentence) isStatement() bool {
-	if len(s.tokens) < minStatementWordCount || s.isQuestion() {
+	if (len(s.tokens) < minStatementWordCount && !s.isShortRemark()) || s.isQuestion() {
 		return false
 	}
 	isCondition := s.startsWith(conditionOpeners...) || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
 	leadsIntoQuestion := slices.Contains([]string{"of", "for", "from", "with", "than"}, s.getWord(len(s.tokens)-1))
-	shapesAnswer := s.has(howMany, average, each) || len(s.exclusions) > 0 || s.averageUnit != "" || s.hasWord(narrowingWords...) || s.hasTyped("ones") || !s.amount.IsZero() || !s.dayCount.IsZero()
-	return (s.hasWord(statementWords...) || s.hasParticiple()) && !isCondition && !leadsIntoQuestion && !shapesAnswer
+	hasVerb := s.hasWord(statementWords...) || recentEventPattern.MatchString(s.joinWords()) ||
+		slices.ContainsFunc(s.tokens, func(item token) bool { return item.isParticiple() })
+	return (hasVerb || s.isShortRemark()) && !isCondition && !leadsIntoQuestion && !s.shapesAnswer()
 }
 
-func (s *sentence) hasParticiple() bool {
-	return slices.ContainsFunc(s.tokens, func(item token) bool {
-		isNoun := item.name != nil || slices.Contains([]string{"signing", "closing", "lending", "printing", "morning", "evening"}, item.word)
-		return !isNoun && (strings.HasSuffix(item.typed, "ing") || strings.HasSuffix(item.typed, "ed"))
-	})
+// isShortRemark matches "grabbing lunch", "slow month" and "lender needs".
+func (s *sentence) isShortRemark() bool {
+	if len(s.tokens) != 2 || s.periodCount > 0 || s.has(topicConcepts...) || s.has(highest, lowest, worst, busiest, first, last, samePeriod) {
+		return false
+	}
+	return s.tokens[0].isParticiple() || slices.Contains([]string{"day", "week", "month", "need", "want"}, s.tokens[1].word)
+}
+
+// shapesAnswer reports whether the clause has a word that narrows the question or chooses its figure.
+func (s *sentence) shapesAnswer() bool {
+	isNarrowing := len(s.exclusions) > 0 || s.hasWord(narrowingWords...) || s.hasTyped("ones") || !s.amount.IsZero() || !s.dayCount.IsZero()
+	return isNarrowing || s.has(howMany, average, each) || s.averageUnit != ""
+}
+
+func (t *token) isParticiple() bool {
+	isNoun := t.name != nil || slices.Contains([]string{"signing", "closing", "lending", "printing", "morning", "evening"}, t.word)
+	return !isNoun && (strings.HasSuffix(t.typed, "ing") || strings.HasSuffix(t.typed, "ed"))
 }

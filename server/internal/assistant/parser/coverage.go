@@ -112,11 +112,6 @@ func (s *sentence) fitsCurrentBalance(result query.Query) bool {
 	return !asksForPastBalance && !asksForLatePayments && !asksForAverageAge && !asksWhoOwesNothing
 }
 
-func (s *sentence) usesNegation(result query.Query) bool {
-	return !s.has(negation) || result.Topic == query.Uninvoiced || result.Topic == query.Documents || s.asksForUnsentInvoices() ||
-		((s.asksForUnpaid() || s.hasWord("should")) && (s.has(paid, pay, payment, receive) || s.hasWord("paid", "settled", "caught")))
-}
-
 // usesTimeWords detects the remains of a rate or of a period that was not understood, as in "the last week of May".
 func (s *sentence) usesTimeWords(result query.Query) bool {
 	switch {

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/hbollon/go-edlib"
+
 	"inkroute.app/server/internal/assistant/query"
 )
 
@@ -172,11 +174,11 @@ func matchWords(tokens []token, nameWords []string, isCompany, continuesName boo
 	return 1, 1, editCount
 }
 
-// isMisheardMiddleWord matches "herring" in "blue herring closings": it starts like the expected word, and the next word is exact.
+// isMisheardMiddleWord matches "herring" in "blue herring closings": it resembles the expected word, and the next word is exact.
 func isMisheardMiddleWord(tokens []token, nameWords []string) bool {
-	const sharedLength = 3
-	return len(tokens) > 1 && len(nameWords) > 1 && !tokens[0].isKnown && len(nameWords[0]) > sharedLength &&
-		strings.HasPrefix(tokens[0].typed, nameWords[0][:sharedLength]) && isSameWord(tokens[1].typed, nameWords[1])
+	const minSimilarity = 0.85
+	return len(tokens) > 1 && len(nameWords) > 1 && !tokens[0].isKnown && isSameWord(tokens[1].typed, nameWords[1]) &&
+		edlib.JaroWinklerSimilarity(tokens[0].typed, nameWords[0]) >= minSimilarity
 }
 
 // isSameWord also accepts the possessive and the plural, as in "the Ortegas".

@@ -26,7 +26,7 @@ var (
 	invoiceNumberPattern = regexp.MustCompile(`^(?:invoice (?:number |no )?|inv-?)(?:0 )*(\d{1,9}) `)
 	entryNumberPattern   = regexp.MustCompile(`^(?:entry|journal) (?:number |no )?(\d{1,9}) `)
 	quantityPattern      = regexp.MustCompile(`^\w+ (?:20\d\d|\d+ (?:day|week|month|dollar|or|\+)) `)
-	clockTimePattern     = regexp.MustCompile(`^(?:(\d\d?):(\d\d)(?: ?[ap] ?m)?|(\d\d?) ?(?:[ap] ?m|oclock)|at (\d\d?)(?: [ap] ?m| oclock)?) `)
+	clockTimePattern     = regexp.MustCompile(`^(?:(\d\d?):(\d\d)(?: ?[ap] ?m)?|(\d\d?) ?(?:[ap] ?m|oclock)|at ([1-9]\d?)(?: [ap] ?m| oclock)?) `)
 	comparisonPattern    = regexp.MustCompile(`^(over|above|(?:more|greater|bigger|higher|longer) than|>|at least|under|below|(?:less|fewer|smaller|lower|shorter) than|<|at most) (?:a |` + numberPattern + `)` + unitPattern)
 	openEndedPattern     = regexp.MustCompile(`^` + numberPattern + unitPattern + `(or more|and up|\+|plus|or less) ` + unitPattern)
 	upperBoundPattern    = regexp.MustCompile(`under|below|less|fewer|smaller|lower|shorter|<|at most`)

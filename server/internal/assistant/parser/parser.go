@@ -52,7 +52,7 @@ func Parse(question string, context Context) Result {
 	if len(tokenize(question)) > maxWordCount {
 		return Result{Outcome: Unsure}
 	}
-	question = contrastPattern.ReplaceAllString(question, "")
+	question = contrastPattern.ReplaceAllString(monthRangePattern.ReplaceAllString(question, "$1 to $2"), "")
 	whole := scanSentence(question, context)
 	core, aside := splitAside(question, whole, context)
 	if core == nil {

@@ -105,6 +105,8 @@ func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 		"How much do people charge for refis?": parser.AdviceRequest,
 		"How much is a jurat?":                 parser.AdviceRequest,
 		"How far is it to Austin?":             parser.OffTopic,
+		"Should I stop working for Lone Oak?":  parser.AdviceRequest,
+		"Is my phone bill a business expense?": parser.AdviceRequest,
 		"Is a passport OK?":                    parser.AdviceRequest,
 		"What have my expenses totaled?":       parser.Understood,
 		"Delete invoice 12":                    parser.ActionRequest,
@@ -118,12 +120,19 @@ func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 
 func TestWordSenseFollowsTheRestOfTheQuestion(t *testing.T) {
 	for question, expected := range map[string]query.Topic{
-		"is friday open":                          query.Schedule,
-		"what is open":                            query.Owed,
-		"how many entries did I make":             query.Journal,
-		"what did I get from Lone Oak in May":     query.Payments,
-		"how much do I have coming from Lone Oak": query.Owed,
-		"what did I purchase last month":          query.Expenses,
+		"is friday open":                             query.Schedule,
+		"how many invoices need to be paid":          query.Owed,
+		"who pays in the least amount of time":       query.DaysToPay,
+		"how much has not been paid":                 query.Owed,
+		"what was paid toward my invoices last week": query.Payments,
+		"how much revenue did I collect":             query.Payments,
+		"did O'Brien show up":                        query.Signings,
+		"where do I stand with Lone Oak":             query.Owed,
+		"what is open":                               query.Owed,
+		"how many entries did I make":                query.Journal,
+		"what did I get from Lone Oak in May":        query.Payments,
+		"how much do I have coming from Lone Oak":    query.Owed,
+		"what did I purchase last month":             query.Expenses,
 	} {
 		result := parser.Parse(question, buildContext())
 
@@ -142,6 +151,8 @@ func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
 		"Running late to O'Brien, what's the address?":                     "address for O'Brien",
 		"How much was I paid this year, not just billed?":                  "how much was I paid this year",
 		"reconciling my statement, need total payments for March":          "total payments for March",
+		"lender needs my 2026 income":                                      "my 2026 income",
+		"slow month. what did I earn Dec 20 - Jan 5":                       "what did I earn from Dec 20 to Jan 5",
 		"I need my mileage for 2026 because my CPA is bugging me":          "my mileage for 2026",
 	} {
 		expected := parser.Parse(plainQuestion, buildContext())

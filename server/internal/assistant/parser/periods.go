@@ -9,7 +9,11 @@ import (
 	"inkroute.app/server/internal/assistant/period"
 )
 
+const monthPrefix = `(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`
+
 var (
+	// monthRangePattern matches the dash of "Dec 20 - Jan 5", which would otherwise separate clauses.
+	monthRangePattern    = regexp.MustCompile(`(?i)\b(` + monthPrefix + `[a-z]*(?: \d\d?(?:st|nd|rd|th)?)?) ?[-–] ?(` + monthPrefix + `)`)
 	vagueModifierPattern = regexp.MustCompile(`^(?:around|toward|towards|this (?:time|point|day)|as of|(?:start|beginning|end|rest) of) `)
 	comparativePattern   = regexp.MustCompile(`^(?:versus|compared?|comparison|against|difference(?: between)?|than|up or down|stack up|` +
 		`which(?: week| month| quarter| year)?|more|less|fewer|better|worse|higher|lower|bigger|busier) `)

@@ -3,6 +3,7 @@ package parser
 import (
 	"regexp"
 	"slices"
+	"strings"
 
 	"inkroute.app/server/internal/assistant/query"
 )
@@ -13,9 +14,9 @@ var (
 		`(?:he|she|they|signer|borrower) (?:can|must)|i (?:can|may) (?:charge|notarize)|(?:her|his|their) right|` +
 		`(?:signer|borrower|client) (?:want to know|asked|is asking) (?:if|whether)) `)
 	genericSubjectPattern = regexp.MustCompile(` do (?:most )?(?:people|(?:loan )?signing agent|mobile notary|notary|signer|borrower) `)
-	procedurePattern      = regexp.MustCompile(` do i (?:put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) |^ do i (?:charge|get paid) | (?:what goes|what happens|who signs) `)
+	procedurePattern      = regexp.MustCompile(` do i (?:tell|say|put|keep|record|log|notarize|sign|enter|accept|handle|send (?:the|an?)) |^ do i (?:charge|get paid) | (?:what goes|what happens|who signs|what \w+ means) `)
 	worldFactPattern      = regexp.MustCompile(`^ what (?:is )?(?:the date today|today date) $|^ how far (?:away )?is |^ what time does .* (?:open|close) `)
-	judgmentPattern       = regexp.MustCompile(`^ (?:is|are|am) .*\b(?:ok|okay|good|alright)(?: money| fee| rate)? $`)
+	judgmentPattern       = regexp.MustCompile(`^ (?:is|are|am) .*\b(?:(?:ok|okay|good|alright)(?: money| fee| rate)?|an?(?: business)? expense) $`)
 )
 
 var kindAttributes = []query.Attribute{query.DocType, query.ActType, query.IDType, query.DocTitle, query.OrderStatus, query.FeeKind}
@@ -41,7 +42,7 @@ func (s *sentence) asksAboutPractice() bool {
 	if thirdPartyModalPattern.MatchString(text) || genericSubjectPattern.MatchString(text) {
 		return true
 	}
-	isSpecific := s.periodCount > 0 || len(s.names) > 0 || s.has(howMany, average, next) || s.hasSuperlative()
+	isSpecific := s.periodCount > 0 || len(s.names) > 0 || s.has(howMany, average, next) || s.hasWord("there") || s.hasSuperlative()
 	return !isSpecific && (procedurePattern.MatchString(" "+joinTyped(s.tokens)+" ") || judgmentPattern.MatchString(text) || s.asksAboutKind())
 }
 
@@ -65,7 +66,8 @@ func (s *sentence) asksAboutWorld() bool {
 
 // asksWhatIsPending tells "who do I need to invoice?" and "where should I be at 3?" from "should I charge more?".
 func (s *sentence) asksWhatIsPending(topic query.Topic) bool {
-	if len(s.unknownWords) > 0 || s.has(fee, journal, spend) {
+	asksForDecision := s.startsWith("should") && s.getWord(2) != "be" && s.getWord(2) != "expect"
+	if len(s.unknownWords) > 0 || s.has(fee, journal, spend) || asksForDecision {
 		return false
 	}
 	isOpenQuestion := s.has(who, which, howMany, howMuch) || s.hasWord("what", "anything", "any")
@@ -89,7 +91,7 @@ func (s *sentence) asksGeneralQuestion(topic query.Topic) bool {
 		return false
 	}
 	isAboutRecords := s.periodCount > 0 || s.has(howMany, howMuch, owed, overdue, paid, pay, schedule) || s.hasWord("any", "anything", "there")
-	return topic != "" && !isAboutRecords && !s.filters.IdentifiesRecord()
+	return topic != "" && (!isAboutRecords || s.startsWith("can")) && !s.filters.IdentifiesRecord()
 }
 
 func (s *sentence) asksForAction() bool {
@@ -102,8 +104,7 @@ func (s *sentence) isAboutBusiness(topic query.Topic) bool {
 	if len(s.unknownWords) == 0 {
 		return topic != "" || isPersonal || s.periodCount+len(s.filters) > 0
 	}
-	if s.has(earn) && s.hasWord("did", "does") && !s.hasWord("i", "me", "my", "we") {
-		// The income of someone else.
+	if s.isAboutThirdPartyMoney() {
 		return false
 	}
 	asksForOpeningHours := s.getWord(len(s.tokens)-1) == "open" && !s.has(howMany, howMuch)
@@ -111,5 +112,11 @@ func (s *sentence) isAboutBusiness(topic query.Topic) bool {
 		s.hasWord("signing", "closing", "fee", "expense", "paying")
 	namesRecord := s.filters.Has(query.Company, query.Signer, query.Vendor, query.InvoiceNumber, query.DocTitle)
 	isFragment := len(s.unknownWords) == 1 && !s.hasWord("is", "are", "does", "do", "did", "was", "what", "who", "how", "a", "an")
-	return usesTradeWord || namesRecord || (topic != "" && (isPersonal || isFragment)) || (s.hasWord("address") && isFragment)
+	return usesTradeWord || namesRecord || (topic != "" && (isPersonal || isFragment) && !s.startsWith("why")) || (s.hasWord("address") && isFragment)
+}
+
+// isAboutThirdPartyMoney matches "how much did Taylor Swift earn?" and "what does the US owe China?".
+func (s *sentence) isAboutThirdPartyMoney() bool {
+	owesThirdParty := slices.ContainsFunc(s.unknownWords, func(word string) bool { return strings.Contains(s.joinWords(), " owe "+word+" ") })
+	return (s.has(earn) || owesThirdParty) && s.hasWord("did", "does") && !s.hasWord("i", "me", "my", "we")
 }

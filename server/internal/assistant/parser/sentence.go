@@ -152,12 +152,6 @@ func (s *sentence) hasSequence(leader concept, followers ...concept) bool {
 	return false
 }
 
-// precedes reports whether one of followers comes anywhere after leader.
-func (s *sentence) precedes(leader concept, followers ...concept) bool {
-	index := slices.Index(s.concepts, leader)
-	return index >= 0 && slices.ContainsFunc(s.concepts[index+1:], func(item concept) bool { return slices.Contains(followers, item) })
-}
-
 // hasWord reports whether the sentence contains one of words, also inside a phrase.
 func (s *sentence) hasWord(words ...string) bool {
 	return slices.ContainsFunc(s.tokens, func(item token) bool { return slices.Contains(words, item.word) })

@@ -1,6 +1,12 @@
 package parser
 
-import "inkroute.app/server/internal/assistant/query"
+import (
+	"regexp"
+
+	"inkroute.app/server/internal/assistant/query"
+)
+
+var sentInvoiceForPattern = regexp.MustCompile(` sen[dt] .*(?:invoice|bill) for `)
 
 // asksForPaymentSpeed matches "slowest payer" and "how many days does Acme take?".
 func (s *sentence) asksForPaymentSpeed() bool {
@@ -39,7 +45,7 @@ func (s *sentence) asksForUninvoiced() bool {
 	if s.has(uninvoiced) {
 		return true
 	}
-	if s.has(paid, pay, payment, receive, overdue, due) || s.filters.Has(query.InvoiceStatus) || s.asksForUnsentInvoices() {
+	if s.has(paid, pay, payment, receive, overdue, due) || s.isPending(owed) || s.filters.Has(query.InvoiceStatus) || s.asksForUnsentInvoices() {
 		return false
 	}
 	asksWhetherAll := s.hasWord("all", "everything", "everyone", "everybody") && s.startsWith("have", "has", "is", "are", "did")
@@ -49,7 +55,8 @@ func (s *sentence) asksForUninvoiced() bool {
 
 // asksForUnsentInvoices matches "invoices I haven't sent", but not "signings I haven't sent an invoice for".
 func (s *sentence) asksForUnsentInvoices() bool {
-	return s.has(invoice) && s.has(sent) && s.has(negation, need, permission) && !s.has(signing, appointment, who, paid, pay)
+	return s.has(invoice) && s.has(sent) && s.has(negation, need, permission) && !s.has(signing, appointment, who, paid, pay) &&
+		!sentInvoiceForPattern.MatchString(s.joinWords())
 }
 
 func (s *sentence) asksForOverdue() bool {
@@ -63,15 +70,16 @@ func (s *sentence) asksForComingDue() bool {
 
 // asksForUnpaid matches "what am I owed?", "who hasn't paid?" and "what's left on my invoices?".
 func (s *sentence) asksForUnpaid() bool {
-	negatesPayment := s.precedes(negation, paid, pay, payment, receive) || s.precedes(need, paid, pay, payment, receive) ||
-		(s.has(payment) && s.hasWord("missing"))
-	asksForRemainder := s.has(remaining) && s.hasWord("left", "remaining") && !s.has(sent) &&
-		(s.has(invoice, pay) || s.filters.Has(query.InvoiceStatus))
+	negatesPayment := s.isPending(paymentConcepts...) || (s.has(payment) && (s.hasWord("missing") || s.isPending(sent)))
+	asksForRemainder := s.has(remaining) && s.hasWord("left", "remaining", "remain") && !s.has(sent) &&
+		(s.has(invoice, pay) || (s.hasOnly(remaining, howMuch) && s.filters.Has(query.Company) && s.periodCount == 0) || s.filters.Has(query.InvoiceStatus))
 	return s.has(owed) || s.hasWord("stalest") || (s.has(due) && !s.asksForDueBack()) || negatesPayment || asksForRemainder
 }
 
 func (s *sentence) asksForInvoices() bool {
-	return (s.has(invoice, billed) && !s.has(receive, payment)) || s.filters.Has(query.InvoiceStatus)
+	// "What was paid on my invoices?" includes partial payments.
+	asksForAmountPaid := (s.hasSequence(paid, invoice, pronoun) || s.hasSequence(pay, invoice, pronoun)) && s.hasWord("on", "toward", "towards")
+	return (s.has(invoice, billed) && !s.has(receive, payment) && !asksForAmountPaid) || s.filters.Has(query.InvoiceStatus)
 }
 
 // asksWhatWorkPaid matches "what did my refis pay?" and "my best-paying client", which are about fees and not payments.
@@ -81,9 +89,9 @@ func (s *sentence) asksWhatWorkPaid() bool {
 }
 
 func (s *sentence) asksForPayments() bool {
-	mentionsMoney := s.has(money, cash) || (s.has(howMuch) && (s.hasWord("from") || s.periodCount > 0))
+	mentionsMoney := s.has(money, cash) || (s.has(howMuch) && (s.hasWord("from", "me") || s.periodCount > 0))
 	mentionsWork := s.has(earn, fee) || s.mentionsSigning() || s.hasWord("business")
-	asksForMoneyIn := mentionsMoney && !mentionsWork && s.hasWord("get", "got", "gotten", "sent", "seen")
+	asksForMoneyIn := mentionsMoney && !mentionsWork && s.hasWord("get", "got", "gotten", "sent", "send", "seen")
 	return s.has(receive, paid, pay, payer, payment, method) || s.filters.Has(query.Method) || asksForMoneyIn
 }
 

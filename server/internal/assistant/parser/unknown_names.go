@@ -21,13 +21,14 @@ var (
 		regexp.MustCompile(`(?:^| much| what| many \w+) has (.+?) (?:paid|sent|given|owed) `),
 		regexp.MustCompile(`^ is (.+?) (?:late|behind|overdue|past due|paid up|caught up|squared) `),
 	}
-	// commonSubjectPattern matches a subject with a pronoun or a determiner, and a bare noun for a kind of record.
-	commonSubjectPattern = regexp.MustCompile(`^(?:not |all (?:of )?)?(?:i|we|you|he|she|it|they|there|the|an?|my|our|their|this|that|these|those|each|` +
-		`(?:any|every|some|no)(?:one|body|thing)?|last|next)\b|^\w+$`)
+	// commonSubjectPattern matches a subject with a pronoun or a determiner, a bare noun, and the words of a passive verb.
+	commonSubjectPattern = regexp.MustCompile(`^(?:all (?:of )?)?(?:not|i|we|you|he|she|it|they|there|the|an?|my|our|their|this|that|these|those|each|` +
+		`(?:any|every|some|no)(?:one|body|thing)?|last|next)\b|^\w+$| (?:been|gotten)$`)
 
-	// brandWords are in the vocabulary, but begin the name of a business when no determiner precedes them.
-	brandWords = strings.Fields(`first best better top main primary leading quick fast prompt speedy ready clear complete final
-		great good nice real sure right simply happy family land door road point side way shape spot deep cool source`)
+	// brandWords are in the vocabulary, but begin the name of a business when no determiner precedes them. brandNouns also continue one.
+	brandNouns = strings.Fields("family land door road point side shape spot source")
+	brandWords = append(strings.Fields(`first best better top main primary leading quick fast prompt speedy ready clear complete final
+		great good nice real sure right simply happy deep cool`), brandNouns...)
 	nameBeforeBalancePattern = regexp.MustCompile(`^(?: \w+){2,4} (?:owe|balance) `)
 	wordsBeforeCompany       = strings.Fields("for from with at about bill billed invoice invoiced")
 	// commonNouns end no name of a business, so "top client" is a description.
@@ -93,8 +94,8 @@ func (s *sentence) findUnknownBrand() string {
 		case !item.isBrandWord(), slices.Contains(commonNouns, s.getWord(index+1)):
 		case s.startsCompanyPosition(index):
 			return joinTyped(s.tokens[index:min(index+2, len(s.tokens))])
-		case index == 0:
-		case s.tokens[index-1].name != nil && s.filters.Has(query.Company) && isFiller(item.word),
+		case index == 0 || !slices.Contains(brandNouns, item.word):
+		case s.tokens[index-1].name != nil && s.filters.Has(query.Company),
 			s.startsCompanyPosition(index-1) && s.tokens[index-1].phrase != "" && !isFiller(s.tokens[index-1].phrase):
 			return joinTyped(s.tokens[index-1 : index+1])
 		}

@@ -19,7 +19,8 @@ func readIdiom(words []string) int {
 func (s *sentence) skipRequestVerbs() {
 	for index, item := range s.tokens {
 		isOwnNeed := index == 0 || (slices.Contains([]string{"i", "just"}, s.getWord(index-1)) && s.getWord(index-2) != "do")
-		if item.word == "need" && isOwnNeed && s.getWord(index+1) != "to" && meanings[s.getWord(index+1)].concept != billed {
+		asksForFigure := slices.Contains([]string{"the", "my", "total"}, s.getWord(index+1)) || s.getWord(index+2) == "total"
+		if item.word == "need" && (isOwnNeed || asksForFigure) && s.getWord(index+1) != "to" && meanings[s.getWord(index+1)].concept != billed {
 			s.consumeTokens(index, 1)
 		}
 	}
@@ -34,6 +35,14 @@ func (s *sentence) resolveWordSenses() {
 	if s.hasSequence(howMany, journal, payment, trip, invoice, spend, appointment) && s.hasWord("make", "made") && !s.hasWord("and") {
 		s.removeConcepts(earn)
 	}
+	// "Income received" is payments.
+	if s.has(receive) && s.hasWord("income", "revenue", "earning") && !s.hasWord("and", "of", "or") {
+		s.removeConcepts(earn)
+	}
+	// A signer who shows up is not a payment.
+	if s.filters.Has(query.Signer) && s.hasOnly(receive) && s.hasWord("show", "showed", "arrive", "arrived") {
+		s.concepts = []concept{status}
+	}
 	// The people who owe or pay are companies.
 	if s.hasWord("people") && s.has(owed, overdue, paid, pay) {
 		s.replaceConcept(signer, company)
@@ -41,6 +50,14 @@ func (s *sentence) resolveWordSenses() {
 	// "What did I get from Lone Oak?" asks for an amount.
 	if len(s.concepts) == 0 && s.startsWith("what") && s.hasWord("get", "gotten") && s.hasWord("from") {
 		s.concepts = []concept{howMuch}
+	}
+	// Work that is not invoiced is also "outstanding" or "waiting".
+	if s.asksForUninvoiced() && !s.hasWord("owe", "owed", "unpaid", "and", "plus") {
+		s.removeConcepts(owed)
+	}
+	// These nouns name a topic and a company at once.
+	if s.hasWord("debtor", "deadbeat", "offender", "earner", "moneymaker", "maker") && !s.has(kind, signing, invoice, monthUnit) {
+		s.concepts = append(s.concepts, company)
 	}
 	// "Is friday open?" and "is my day clear?" are about the schedule.
 	if s.periodCount > 0 && len(s.concepts) == 1 && s.hasWord("open", "clear") && s.startsWith("is", "am") && !s.filters.Has(query.Company) {

@@ -37,7 +37,7 @@ const fillerWords = `
 	precisely precise accurate combine amounted reflect represent measured based according regard re arranged culprit loyal
 	steady grabbing documented reported captured inform disclose determine refresh memory blanking dying approx outright thus
 	hereby therefore truly genuinely honest frankly darned stinking whopping measly eyeball shout holler spit punch crunch
-	tallied solid
+	tallied solid administered administer
 `
 
 // abbreviations maps a short or variant form, without its apostrophe, to the words that it stands for.
@@ -71,5 +71,5 @@ var abbreviations = map[string]string{
 	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not",
 	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
 	"u": "you", "ur": "your", "pls": "please", "plz": "please", "thx": "thanks", "rn": "now", "atm": "now", "w": "with",
-	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "wuts": "what", "abt": "about", "btw": "by the way",
+	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "wuts": "what", "abt": "about", "bout": "about", "btw": "by the way",
 }
