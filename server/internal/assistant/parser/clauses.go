@@ -60,11 +60,17 @@ func (s *sentence) isStatement() bool {
 	if (len(s.tokens) < minStatementWordCount && !s.isShortRemark()) || s.isQuestion() {
 		return false
 	}
-	isCondition := s.startsWith(conditionOpeners...) || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
 	leadsIntoQuestion := slices.Contains([]string{"of", "for", "from", "with", "than"}, s.getWord(len(s.tokens)-1))
 	hasVerb := s.hasWord(statementWords...) || recentEventPattern.MatchString(s.joinWords()) ||
 		slices.ContainsFunc(s.tokens, func(item token) bool { return item.isParticiple() })
-	return (hasVerb || s.isShortRemark()) && !isCondition && !leadsIntoQuestion && !s.shapesAnswer()
+	return (hasVerb || s.isShortRemark()) && !s.isCondition() && !leadsIntoQuestion && !s.shapesAnswer()
+}
+
+// isCondition matches "for refis", "the ones I sent" and "looking at December".
+func (s *sentence) isCondition() bool {
+	hasScope := s.periodCount+len(s.filters) > 0 && len(s.unknownWords) == 0
+	isFraming := s.tokens[0].isParticiple() && hasScope && len(s.concepts) == 0 && !s.futurePeriod.From.Equal(s.today)
+	return s.startsWith(conditionOpeners...) || isFraming || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
 }
 
 // isShortRemark matches "grabbing lunch", "slow month" and "lender needs".

@@ -63,8 +63,8 @@ var conceptPhrases = map[concept]string{
 		not seen a check, need to send me, has to send me, am i short, is short, money coming, money coming in, be coming in,
 		have coming in, got coming in, pay me for everything, paid me for everything, pay everything, paid for everything,
 		holding, holding out, sitting on, into me for, am i paid up, square with, we square, all square, debtor,
-		should be coming, should be coming in, own me, still own, oh me, everyone paid, everybody paid, owe me what, 0 balance,
-		settled its account, settled their account, unremitted, due to me, due me, still due, have coming from, got coming from,
+		should be coming, should be coming in, own me, still own, oh me, owe me what, 0 balance, settled its account,
+		settled their account, unremitted, due to me, due me, still due, have coming from, got coming from,
 		much do i have coming, much am i expecting, much am i still expecting, money am i expecting, i stand with,
 		account stand, finish paying, finished paying`,
 	overdue: `overdue, over due, past due, pastdue, late, behind, delinquent, past the due date, past their due date,
@@ -204,5 +204,6 @@ var conceptPhrases = map[concept]string{
 		to check, just checking, check something, check for me, translate to, translate into, please advise on, question mark,
 		on behalf of, they want to know, they need to know, he want to know, she want to know, they are asking, they asked,
 		for turbotax, for quickbooks, for my return, for my spreadsheet, for my budget, made it, as of this morning,
-		paid or not, paid or unpaid, regardless of payment, across the board, tax prep, to show for`,
+		paid or not, paid or unpaid, regardless of payment, across the board, tax prep, to show for, can not remember,
+		do not remember, i forget what, i forgot what, i forget who, i forget how, i forgot how`,
 }

@@ -74,6 +74,9 @@ func (s *sentence) namesOnlyRecordsOf(topic query.Topic) bool {
 	switch topic {
 	case query.Owed, query.Overdue, query.Due, query.DaysToPay:
 		neutralConcepts = append(neutralConcepts, invoice)
+		if s.hasWord("it", "that", "those") && topic != query.DaysToPay {
+			neutralConcepts = append(neutralConcepts, who, owed)
+		}
 	case query.Uninvoiced, query.Schedule:
 		neutralConcepts = append(neutralConcepts, signing, appointment)
 	}

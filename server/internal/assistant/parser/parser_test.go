@@ -128,6 +128,11 @@ func TestWordSenseFollowsTheRestOfTheQuestion(t *testing.T) {
 		"how much revenue did I collect":             query.Payments,
 		"did O'Brien show up":                        query.Signings,
 		"where do I stand with Lone Oak":             query.Owed,
+		"has everyone paid me":                       query.Owed,
+		"what has everyone paid me this year":        query.Payments,
+		"how many jobs just need an invoice":         query.Uninvoiced,
+		"what do I have every day next week":         query.Schedule,
+		"how much do I keep after expenses":          query.Profit,
 		"what is open":                               query.Owed,
 		"how many entries did I make":                query.Journal,
 		"what did I get from Lone Oak in May":        query.Payments,
@@ -141,6 +146,10 @@ func TestWordSenseFollowsTheRestOfTheQuestion(t *testing.T) {
 	}
 }
 
+func TestStrandedPrepositionDoesNotOpenThePeriod(t *testing.T) {
+	assert.Equal(t, "in December 2026", parser.Parse("what did I spend last month on", buildContext()).Query.Period.Describe())
+}
+
 func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
 	for question, plainQuestion := range map[string]string{
 		"I got behind on paperwork, how many jobs still need an invoice":   "how many jobs still need an invoice",
@@ -151,6 +160,7 @@ func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
 		"Running late to O'Brien, what's the address?":                     "address for O'Brien",
 		"How much was I paid this year, not just billed?":                  "how much was I paid this year",
 		"reconciling my statement, need total payments for March":          "total payments for March",
+		"regarding Lone Oak, how much am I owed":                           "how much does Lone Oak owe",
 		"lender needs my 2026 income":                                      "my 2026 income",
 		"slow month. what did I earn Dec 20 - Jan 5":                       "what did I earn from Dec 20 to Jan 5",
 		"I need my mileage for 2026 because my CPA is bugging me":          "my mileage for 2026",
@@ -199,6 +209,13 @@ func TestFollowUpAboutTheRecordsOfABalanceKeepsItsTopic(t *testing.T) {
 	context.Previous = new(parser.Parse("what does Lone Oak owe", context).Query)
 
 	assert.Equal(t, query.Owed, parser.Parse("how many invoices is that", context).Query.Topic)
+}
+
+func TestFollowUpAboutAFieldKeepsTheSigner(t *testing.T) {
+	context := buildContext()
+	context.Previous = new(parser.Parse("address for O'Brien", context).Query)
+
+	assert.Equal(t, context.Previous.Filters, parser.Parse("what's the fee", context).Query.Filters)
 }
 
 func TestFollowUpAboutThePaidPartOfIncomeGetsNoQuery(t *testing.T) {

@@ -26,13 +26,20 @@ func (s *sentence) resolveReferences(previous query.Query) {
 	switch {
 	case previous.NamedCompany != "" && s.hasWord("they", "them", "their") && !s.filters.Has(query.Company) && !s.has(who, company):
 		s.filters.Add(query.Company, previous.NamedCompany)
-	case s.refersBack() && len(s.filters) == 0 && s.periodCount == 0:
+	case len(s.filters) > 0, s.periodCount > 0:
+	case s.refersBack(), s.asksOnlyForField() && findDescribedRecord(previous) != nil:
 		if s.findTopic() != "" && !s.has(next, sequence) {
 			maps.Copy(s.filters, findDescribedRecord(previous))
 		}
 		s.concepts = append(s.concepts, followUp)
 	}
 	s.resolvePeriodReference(previous)
+}
+
+// asksOnlyForField matches "what's the fee?" and "file number?".
+func (s *sentence) asksOnlyForField() bool {
+	fields := []concept{fee, fileNumber, status, phone, tracking, identification, dueBack}
+	return s.has(fields...) && s.hasOnly(append(fields, howMuch, when, followUp)...) && !s.isPersonal() && !s.hasTyped("fees", "total")
 }
 
 // findDescribedRecord returns nil for a total, even one of a single record.

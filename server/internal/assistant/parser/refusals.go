@@ -42,7 +42,7 @@ func (s *sentence) asksAboutPractice() bool {
 	if thirdPartyModalPattern.MatchString(text) || genericSubjectPattern.MatchString(text) {
 		return true
 	}
-	isSpecific := s.periodCount > 0 || len(s.names) > 0 || s.has(howMany, average, next) || s.hasWord("there") || s.hasSuperlative()
+	isSpecific := s.periodCount > 0 || len(s.names) > 0 || s.has(howMany, average, next, profit) || s.hasWord("there") || s.hasSuperlative()
 	return !isSpecific && (procedurePattern.MatchString(" "+joinTyped(s.tokens)+" ") || judgmentPattern.MatchString(text) || s.asksAboutKind())
 }
 

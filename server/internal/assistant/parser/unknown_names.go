@@ -23,7 +23,7 @@ var (
 	}
 	// commonSubjectPattern matches a subject with a pronoun or a determiner, a bare noun, and the words of a passive verb.
 	commonSubjectPattern = regexp.MustCompile(`^(?:all (?:of )?)?(?:not|i|we|you|he|she|it|they|there|the|an?|my|our|their|this|that|these|those|each|` +
-		`(?:any|every|some|no)(?:one|body|thing)?|last|next)\b|^\w+$| (?:been|gotten)$`)
+		`(?:any|every|some|no)(?:one|body|thing)?|last|next|much|more|most|people|client|company|customer)\b|^\w+$| (?:been|gotten)$`)
 
 	// brandWords are in the vocabulary, but begin the name of a business when no determiner precedes them. brandNouns also continue one.
 	brandNouns = strings.Fields("family land door road point side shape spot source")

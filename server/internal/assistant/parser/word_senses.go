@@ -2,12 +2,14 @@ package parser
 
 import (
 	"regexp"
-	"slices"
 
 	"inkroute.app/server/internal/assistant/query"
 )
 
-var selfCorrectionPattern = regexp.MustCompile(` (?:i meant?|no wait|sorry) `)
+var (
+	selfCorrectionPattern = regexp.MustCompile(` (?:i meant?|no wait|sorry) `)
+	figureRequestPattern  = regexp.MustCompile(`^need (?:my|(?:the |an? )?(?:total|number|amount|count|sum|list|average)) `)
+)
 
 // readIdiom reads "run me through", whose last word would otherwise start a period.
 func readIdiom(words []string) int {
@@ -18,59 +20,78 @@ func readIdiom(words []string) int {
 // skipRequestVerbs consumes the "need" of "I need total payments", which does not mean that anything is pending.
 func (s *sentence) skipRequestVerbs() {
 	for index, item := range s.tokens {
-		isOwnNeed := index == 0 || (slices.Contains([]string{"i", "just"}, s.getWord(index-1)) && s.getWord(index-2) != "do")
-		asksForFigure := slices.Contains([]string{"the", "my", "total"}, s.getWord(index+1)) || s.getWord(index+2) == "total"
-		if item.word == "need" && (isOwnNeed || asksForFigure) && s.getWord(index+1) != "to" && meanings[s.getWord(index+1)].concept != billed {
+		if item.word == "need" && s.isRequestVerb(index) {
 			s.consumeTokens(index, 1)
 		}
 	}
 }
 
-// resolveWordSenses replaces the concepts whose words mean something else beside the rest of the sentence.
+func (s *sentence) isRequestVerb(index int) bool {
+	if _, wordCount := matchStart(figureRequestPattern, s.listUnconsumedWords(index)); wordCount > 0 {
+		return true
+	}
+	subjectIndex, object := index-1, s.getWord(index+1)
+	if s.getWord(subjectIndex) == "just" {
+		subjectIndex--
+	}
+	isOwnNeed := subjectIndex < 0 || (s.getWord(subjectIndex) == "i" && s.getWord(subjectIndex-1) != "do")
+	return isOwnNeed && object != "to" && meanings[object].concept != billed
+}
+
+// senseRules apply in order. Each removes and adds concepts, where a word means something else beside the rest of the sentence.
+var senseRules = []struct {
+	applies        func(*sentence) bool
+	removed, added []concept
+}{
+	// "Average monthly income" is a sum divided by months.
+	{func(s *sentence) bool { return s.averageUnit != "" }, []concept{average}, nil},
+	// "How many entries did I make?"
+	{func(s *sentence) bool {
+		return s.hasSequence(howMany, journal, payment, trip, invoice, spend, appointment) && s.hasWord("make", "made") && !s.hasWord("and")
+	}, []concept{earn}, nil},
+	// "Income received"
+	{func(s *sentence) bool {
+		return s.has(receive) && s.hasWord("income", "revenue", "earning") && !s.hasWord("and", "of", "or")
+	}, []concept{earn}, nil},
+	// "Did Ortega show up?"
+	{func(s *sentence) bool {
+		return s.filters.Has(query.Signer) && s.has(receive) && s.hasOnly(receive) && s.hasWord("show", "showed", "arrive", "arrived")
+	}, []concept{receive}, []concept{status}},
+	// "How many people owe me?"
+	{func(s *sentence) bool {
+		return s.hasWord("people") && s.has(howMany, which) && s.has(owed, overdue, paid, pay)
+	}, []concept{signer}, []concept{company}},
+	// "What did I get from Lone Oak?"
+	{func(s *sentence) bool {
+		return len(s.concepts) == 0 && s.startsWith("what") && s.hasWord("get", "gotten") && s.hasWord("from")
+	}, nil, []concept{howMuch}},
+	// "Outstanding work that isn't invoiced"
+	{func(s *sentence) bool {
+		return s.asksForUninvoiced() && !s.hasWord("owe", "owed", "unpaid", "and", "plus")
+	}, []concept{owed}, nil},
+	// "Has everyone paid?"
+	{func(s *sentence) bool {
+		return s.startsWith("has", "did") && s.hasWord("everyone", "everybody") && s.has(paid, pay) && s.periodCount == 0
+	}, []concept{paid, pay}, []concept{owed}},
+	// "Biggest debtor"
+	{func(s *sentence) bool {
+		return s.hasWord("debtor", "deadbeat", "offender", "earner", "moneymaker", "maker") && !s.has(kind, signing, invoice, monthUnit)
+	}, nil, []concept{company}},
+	// "Is friday open?"
+	{func(s *sentence) bool {
+		return s.periodCount > 0 && len(s.concepts) == 1 && s.hasWord("open", "clear") && s.startsWith("is", "am") && !s.filters.Has(query.Company)
+	}, []concept{owed, earn}, []concept{schedule}},
+}
+
 func (s *sentence) resolveWordSenses() {
-	if s.averageUnit != "" {
-		s.removeConcepts(average)
-	}
-	// One also makes an entry, a payment or a trip.
-	if s.hasSequence(howMany, journal, payment, trip, invoice, spend, appointment) && s.hasWord("make", "made") && !s.hasWord("and") {
-		s.removeConcepts(earn)
-	}
-	// "Income received" is payments.
-	if s.has(receive) && s.hasWord("income", "revenue", "earning") && !s.hasWord("and", "of", "or") {
-		s.removeConcepts(earn)
-	}
-	// A signer who shows up is not a payment.
-	if s.filters.Has(query.Signer) && s.hasOnly(receive) && s.hasWord("show", "showed", "arrive", "arrived") {
-		s.concepts = []concept{status}
-	}
-	// The people who owe or pay are companies.
-	if s.hasWord("people") && s.has(owed, overdue, paid, pay) {
-		s.replaceConcept(signer, company)
-	}
-	// "What did I get from Lone Oak?" asks for an amount.
-	if len(s.concepts) == 0 && s.startsWith("what") && s.hasWord("get", "gotten") && s.hasWord("from") {
-		s.concepts = []concept{howMuch}
-	}
-	// Work that is not invoiced is also "outstanding" or "waiting".
-	if s.asksForUninvoiced() && !s.hasWord("owe", "owed", "unpaid", "and", "plus") {
-		s.removeConcepts(owed)
-	}
-	// These nouns name a topic and a company at once.
-	if s.hasWord("debtor", "deadbeat", "offender", "earner", "moneymaker", "maker") && !s.has(kind, signing, invoice, monthUnit) {
-		s.concepts = append(s.concepts, company)
-	}
-	// "Is friday open?" and "is my day clear?" are about the schedule.
-	if s.periodCount > 0 && len(s.concepts) == 1 && s.hasWord("open", "clear") && s.startsWith("is", "am") && !s.filters.Has(query.Company) {
-		s.concepts = []concept{schedule}
+	for _, rule := range senseRules {
+		if rule.applies(s) {
+			s.removeConcepts(rule.removed...)
+			s.concepts = append(s.concepts, rule.added...)
+		}
 	}
 	// "Lone Oak, I mean Summit" is not a list of two companies.
 	if selfCorrectionPattern.MatchString(s.joinWords()) && len(s.filters[query.Company]) > 1 {
 		s.ambiguousNames = s.filters[query.Company]
-	}
-}
-
-func (s *sentence) replaceConcept(old, replacement concept) {
-	if index := slices.Index(s.concepts, old); index >= 0 {
-		s.concepts[index] = replacement
 	}
 }

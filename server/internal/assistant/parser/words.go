@@ -68,7 +68,7 @@ var abbreviations = map[string]string{
 	"im": "i am", "ive": "i have", "ill": "i will", "weve": "we have", "theyve": "they have", "theyre": "they are",
 	"whatd": "what did", "whatve": "what have", "howd": "how did", "whod": "who did", "whered": "where did", "whend": "when did",
 	"havent": "have not", "hasnt": "has not", "hadnt": "had not", "didnt": "did not", "dont": "do not", "doesnt": "does not",
-	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not",
+	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not", "cant": "can not",
 	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
 	"u": "you", "ur": "your", "pls": "please", "plz": "please", "thx": "thanks", "rn": "now", "atm": "now", "w": "with",
 	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "wuts": "what", "abt": "about", "bout": "about", "btw": "by the way",

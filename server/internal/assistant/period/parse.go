@@ -20,11 +20,11 @@ var (
 	// openRangePrefixes maps the words before a bound to the preposition that they mean.
 	openRangePrefixes = map[string]string{
 		"since": "since", "starting": "since", "starting in": "since", "starting on": "since", "starting from": "since", "beginning in": "since",
-		"back to": "since", "after": "after", "before": "before", "prior to": "before",
+		"after": "after", "before": "before", "prior to": "before",
 		"by": "through", "until": "through", "through": "through", "up to": "through",
 	}
 	edgePattern        = regexp.MustCompile(`^(?:the )?(?:start|beginning|end) of `)
-	sinceSuffixPattern = regexp.MustCompile(`^(?:(?:to|until|through|and|up to|up until) (?:now|date|present)|onward|forward|on$)\b`)
+	sinceSuffixPattern = regexp.MustCompile(`^(?:(?:to|until|through|and|up to|up until) (?:now|date|present)|onward|forward)\b`)
 )
 
 // Parse reads the period at the start of words. wordCount is 0 when there is none.
@@ -57,18 +57,18 @@ func (p Parser) parseOpenRange(words []string) (Period, int) {
 		prefixCount, preposition = 1, openRangePrefixes[words[0]]
 	}
 	if preposition == "" {
-		return Period{}, 0
+		return p.parseFromOn(words)
 	}
 	p.PrefersFuture = p.PrefersFuture && words[0] != "since"
 	bound, wordCount := p.parseBound(words[prefixCount:])
-	// "What am I up to this month?" is an idiom, and "starting friday" cannot end today.
-	if wordCount == 0 || (words[0] == "up" && !bound.EndsBefore(p.Today)) || (preposition == "since" && bound.From.After(p.Today)) {
+	// "What am I up to this month?" is an idiom.
+	if wordCount == 0 || (words[0] == "up" && !bound.EndsBefore(p.Today)) {
 		return Period{}, 0
 	}
 	result := Period{To: bound.To}
 	switch preposition {
 	case "since":
-		result = Period{bound.From, p.Today}
+		result = p.getRangeFrom(bound.From)
 	case "after":
 		result = Period{From: bound.To.AddDate(0, 0, 1)}
 	case "before":
@@ -80,14 +80,34 @@ func (p Parser) parseOpenRange(words []string) (Period, int) {
 	return result, prefixCount + wordCount
 }
 
+// parseFromOn reads "from november on".
+func (p Parser) parseFromOn(words []string) (Period, int) {
+	if words[0] != "from" {
+		return Period{}, 0
+	}
+	bound, wordCount := p.parseBound(words[1:])
+	if wordCount == 0 || !slices.Equal(words[1+wordCount:], []string{"on"}) {
+		return Period{}, 0
+	}
+	return p.getRangeFrom(bound.From), len(words)
+}
+
+// getRangeFrom returns the period from start to today, or one without an end when start is after today.
+func (p Parser) getRangeFrom(start time.Time) Period {
+	if start.After(p.Today) {
+		return Period{From: start}
+	}
+	return Period{start, p.Today}
+}
+
 // parseRange reads two bounds. Without "between", "and" joins only adjacent periods.
 func (p Parser) parseRange(words []string, followsBetween bool) (Period, int) {
 	start, startCount := p.parseBound(words)
 	if startCount == 0 || startCount == len(words) {
 		return Period{}, 0
 	}
-	if suffix := sinceSuffixPattern.FindString(strings.Join(words[startCount:], " ")); suffix != "" && !start.From.After(p.Today) {
-		return Period{start.From, p.Today}, startCount + len(strings.Fields(suffix))
+	if suffix := sinceSuffixPattern.FindString(strings.Join(words[startCount:], " ")); suffix != "" {
+		return p.getRangeFrom(start.From), startCount + len(strings.Fields(suffix))
 	}
 	if !slices.Contains([]string{"to", "through", "until", "and"}, words[startCount]) {
 		return Period{}, 0

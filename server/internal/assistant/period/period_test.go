@@ -63,7 +63,7 @@ func TestRanges(t *testing.T) {
 		"before december":              "through Nov 30, 2026",
 		"october to december 2025":     "in Q4 2025",
 		"between november and january": "from Nov 1, 2026 to Jan 31, 2027",
-		"november on":                  "from Nov 1, 2026 to Jan 20, 2027",
+		"from november on":             "from Nov 1, 2026 to Jan 20, 2027",
 		"starting in november":         "from Nov 1, 2026 to Jan 20, 2027",
 		"between december 1 and now":   "from Dec 1, 2026 to Jan 20, 2027",
 		"up to december 15":            "through Dec 15, 2026",
