@@ -25,10 +25,7 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 	for index, clauseText := range clauseTexts {
 		clauses[index] = scanSentence(clauseText, context)
 	}
-	mainIndex := slices.IndexFunc(clauses, (*sentence).isQuestion)
-	if mainIndex < 0 {
-		mainIndex = slices.IndexFunc(clauses, func(clause *sentence) bool { return len(clause.unknownWords) == 0 && clause.has(topicConcepts...) })
-	}
+	mainIndex := findMainClause(clauses)
 	separate := func(isAside func(*sentence) bool) (question, aside *sentence) {
 		textsByIsAside := map[bool][]string{}
 		for index, clause := range clauses {
@@ -38,7 +35,7 @@ func splitAside(text string, whole *sentence, context Context) (question, aside 
 		return scanSentence(strings.Join(textsByIsAside[false], ", "), context), scanSentence(strings.Join(textsByIsAside[true], ", "), context)
 	}
 	// No condition can narrow a look-up of one record.
-	isLookUp := mainIndex >= 0 && clauses[mainIndex].filters.IdentifiesRecord() && !whole.has(advice, permission)
+	isLookUp := clauses[mainIndex].filters.IdentifiesRecord() && !whole.has(advice, permission)
 	question, aside = separate(func(clause *sentence) bool {
 		return clause.isStatement() || (isLookUp && len(clause.unknownWords) > 0 && !clause.hasUnknownName())
 	})
@@ -59,9 +56,10 @@ func (s *sentence) standsWithout(aside *sentence) bool {
 	if !asideHasTopic || s.filters.IdentifiesRecord() || aside.filters.IdentifiesRecord() {
 		return true
 	}
-	namesTopic := s.has(topicConcepts...) || s.has(done, howLong, next) || s.hasSequence(average, fee) || s.hasSequence(howMany, dayUnit)
+	namesTopic := s.has(topicConcepts...) || s.has(done, howLong, next) || s.hasSequence(average, fee) || s.hasSequence(howMany, dayUnit) ||
+		s.filters.Has(query.ActType, query.Category, query.OrderStatus)
 	// Without a verb, "how many invoices" can be the end of "I am owed on how many invoices".
-	hasVerb := s.hasWord(auxiliaryVerbs...) || !s.has(howMany, howMuch) || s.has(owed, overdue, need, earn, receive, spend, miles)
+	hasVerb := s.hasWord(auxiliaryVerbs...) || !s.startsWith("how") || s.has(owed, overdue, need, remaining, earn, receive, spend, miles)
 	refersToRecords := s.has(pronoun) && len(aside.names) == 0
 	return namesTopic && hasVerb && !refersToRecords
 }
@@ -78,11 +76,11 @@ func (s *sentence) takeScopeFrom(aside *sentence) (isClear bool) {
 
 func (s *sentence) takeFiltersFrom(aside *sentence, topic query.Topic) (isClear bool) {
 	for attribute, values := range aside.filters {
-		isAboutAll := s.asksForAllTime() || (attribute == query.Company && s.has(who, company))
+		isAboutAll := s.asksForAllTime() || (attribute == query.Company && s.has(who, company)) || s.findNamedGroup(topic) == attribute
 		switch {
 		case s.filters.Has(attribute), attribute == query.DayPart, attribute == query.ClockTime, topic != "" && !topic.Supports(attribute):
 		case attribute == query.CompanyKind && !s.refersBack():
-		case s.refersBack(), !s.isPersonal() && !isAboutAll:
+		case s.refersBack(), !s.isPersonal() && !isAboutAll && (slices.Contains(nameAttributes, attribute) || aside.filters.IdentifiesRecord()):
 			s.filters[attribute], s.ambiguousNames = values, append(s.ambiguousNames, aside.ambiguousNames...)
 		case !isAboutAll && (len(s.filters) == 0 || attribute == query.Company):
 			return false
@@ -102,7 +100,8 @@ func (s *sentence) takePeriodFrom(aside *sentence, topic query.Topic) (isClear b
 		s.setPeriod(aside.pastPeriod, aside.futurePeriod)
 		return aside.periodCount == 1
 	default:
-		return false
+		// Nothing has been earned or driven "tomorrow" or "tonight".
+		return aside.pastPeriod.From.After(s.today) || (aside.filters.Has(query.DayPart) && !isAsideAboutPast)
 	}
 }
 

@@ -17,21 +17,25 @@ var clauseBoundaries = []struct {
 	pattern     *regexp.Regexp
 	replacement string
 }{
-	// "I'm broke so what am I owed"
-	{regexp.MustCompile(`(?i) (?:so|and|but|anyway) (` + questionStart + `)\b`), ", $1"},
+	// "ugh long day"
+	{regexp.MustCompile(`(?i)^((?:(?:ugh|ok|okay|so|hey|hi|um|well|oh|wow|whew|man) )+)`), "$1, "},
+	// "I'm broke but what am I owed"
+	{regexp.MustCompile(`(?i) (?:and|but|anyway) (` + questionStart + `)\b`), ", $1"},
 	// "what am I owed because I'm broke"
-	{regexp.MustCompile(`(?i) (?:because|cause|cuz|bc|so (i can|i know|that i)|(before i))\b`), ", $1$2"},
+	{regexp.MustCompile(`(?i) (?:because|cause|cuz|bc|so (i can|i know|that i))\b`), ", $1"},
+	// "I'm broke so total owed", but not "so far", "so much" or "so many"
+	{regexp.MustCompile(`(?i) so ([^fm]|f[^a]|fa[^r]|m[^ua])`), ", $1"},
 	// "I'm broke what am I owed". A bare "who" or "which" can start a relative clause instead.
-	{regexp.MustCompile(`(?i) (how (?:much|many|long|far|fast)|(?:what|who|when|where)(?:['’]?s| is| was| did| do| does| am| have| time| owes))\b`), ", $1"},
+	{regexp.MustCompile(`(?i) ((?:can|could) you|how (?:much|many|long|far|fast)|(?:what|who|when|where)(?:['’]?s| is| was| did| do| does| am| have| time| owes))\b`), ", $1"},
 	// "who pays fastest I need money"
-	{regexp.MustCompile(`(?i)(est|\bme|\bnow|\bmost|\d|day|week|month|year) (i need|i want|i['’]?m)\b`), "$1, $2"},
+	{regexp.MustCompile(`(?i)(est|\bme|\bnow|\bmost|\d|day|week|month|year) (before i|i need|i want|i['’]?m)\b`), "$1, $2"},
 	// "my lender needs my income"
 	{regexp.MustCompile(`(?i)^((?:\S+ ){1,4}(?:needs|wants|(?:asks|asked|is asking) for)) (my|the|total|to know|mileage)\b`), "$1, $2"},
 }
 
 var (
 	clauseSeparator    = regexp.MustCompile(`[,;.!?:…] | - |[—…]|\.\.+`)
-	recentEventPattern = regexp.MustCompile(` just (?:sent|paid|gave|came|left) `)
+	recentEventPattern = regexp.MustCompile(` just (?:\w+ed|did|sent|paid|gave|came|left) (?:an?|the|me|my|another|up|in) `)
 	// contrastPattern matches an ending that says what the question is not about, as in "what was I paid, not just billed?".
 	contrastPattern = regexp.MustCompile(`(?i),? (?:not (?:just|only|what)|as opposed to|rather than) [^,.?!]*[.?!]*$`)
 
@@ -40,7 +44,7 @@ var (
 	questionOpeners  = append(strings.Fields("any anything tell show give list"), auxiliaryVerbs...)
 	conditionOpeners = strings.Fields("for from in at with on by of to among out as if when not no or")
 	narrowingWords   = strings.Fields("only count counting include including leave skip ignore mean meant specifically those")
-	statementWords   = strings.Fields("i me my we is are was has have keep need want got to asked say said told think feel felt seem")
+	statementWords   = strings.Fields("i me my we is are was has have keep need want got to asked say said told think feel felt seem its been")
 )
 
 // splitClauses splits at punctuation, and where a sentence runs on without it.
@@ -51,8 +55,40 @@ func splitClauses(question string) []string {
 	return clauseSeparator.Split(question, -1)
 }
 
+// findMainClause returns the index of the first question or, when there is none, of the last clause that reads most like a request.
+func findMainClause(clauses []*sentence) int {
+	if index := slices.IndexFunc(clauses, (*sentence).isQuestion); index >= 0 {
+		return index
+	}
+	mainIndex := 0
+	for index, clause := range clauses {
+		if clause.countRequestFeatures() >= clauses[mainIndex].countRequestFeatures() {
+			mainIndex = index
+		}
+	}
+	return mainIndex
+}
+
+func (s *sentence) countRequestFeatures() (count int) {
+	hasScope := s.periodCount+len(s.names) > 0
+	if s.findTopic() == "" && !hasScope {
+		return 0
+	}
+	for _, isPresent := range []bool{!s.isStatement(), len(s.unknownWords) == 0, s.has(topicConcepts...), s.has(howMuch, howMany, average), hasScope} {
+		if isPresent {
+			count++
+		}
+	}
+	return count
+}
+
 func (s *sentence) isQuestion() bool {
-	return s.hasWord(questionWords...) || (s.startsWith(questionOpeners...) && s.getWord(1) != "not") || s.has(permission)
+	return s.hasWord(questionWords...) || (s.startsWith(questionOpeners...) && s.getWord(1) != "not") || s.has(permission) || s.isCommand()
+}
+
+// isCommand matches "write a text", but not "writing a text" or "I want to write a text".
+func (s *sentence) isCommand() bool {
+	return len(s.tokens) > 0 && meanings[s.tokens[0].phrase].concept == action && !s.tokens[0].isParticiple()
 }
 
 // isStatement reports whether the clause is a remark of its own, as opposed to a part of the question beside it.
@@ -61,16 +97,21 @@ func (s *sentence) isStatement() bool {
 		return false
 	}
 	leadsIntoQuestion := slices.Contains([]string{"of", "for", "from", "with", "than"}, s.getWord(len(s.tokens)-1))
-	hasVerb := s.hasWord(statementWords...) || recentEventPattern.MatchString(s.joinWords()) ||
-		slices.ContainsFunc(s.tokens, func(item token) bool { return item.isParticiple() })
-	return (hasVerb || s.isShortRemark()) && !s.isCondition() && !leadsIntoQuestion && !s.shapesAnswer()
+	return (s.hasStatementVerb() || s.isShortRemark()) && !s.isCondition() && !leadsIntoQuestion && !s.shapesAnswer()
+}
+
+// hasStatementVerb is false for a terse request such as "payments received in May", whose participle is no verb of a statement.
+func (s *sentence) hasStatementVerb() bool {
+	startsWithGerund := s.tokens[0].isParticiple() && strings.HasSuffix(s.tokens[0].typed, "ing")
+	hasParticiple := slices.ContainsFunc(s.tokens, func(item token) bool { return item.isParticiple() })
+	return s.hasWord(statementWords...) || recentEventPattern.MatchString(s.joinWords()) || startsWithGerund || (hasParticiple && len(s.unknownWords)+len(s.unsupportedWords) > 0)
 }
 
 // isCondition matches "for refis", "the ones I sent" and "looking at December".
 func (s *sentence) isCondition() bool {
 	hasScope := s.periodCount+len(s.filters) > 0 && len(s.unknownWords) == 0
 	isFraming := s.tokens[0].isParticiple() && hasScope && len(s.concepts) == 0 && !s.futurePeriod.From.Equal(s.today)
-	return s.startsWith(conditionOpeners...) || isFraming || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
+	return (s.startsWith(conditionOpeners...) && s.getWord(1) != "sure") || isFraming || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
 }
 
 // isShortRemark matches "grabbing lunch", "slow month" and "lender needs".
@@ -78,7 +119,8 @@ func (s *sentence) isShortRemark() bool {
 	if len(s.tokens) != 2 || s.periodCount > 0 || s.has(topicConcepts...) || s.has(highest, lowest, worst, busiest, first, last, samePeriod) {
 		return false
 	}
-	return s.tokens[0].isParticiple() || slices.Contains([]string{"day", "week", "month", "need", "want"}, s.tokens[1].word)
+	return s.tokens[0].isParticiple() || slices.Contains([]string{"day", "week", "month", "need", "want"}, s.tokens[1].word) ||
+		s.startsWith("feel", "seem")
 }
 
 // shapesAnswer reports whether the clause has a word that narrows the question or chooses its figure.

@@ -205,5 +205,7 @@ var conceptPhrases = map[concept]string{
 		on behalf of, they want to know, they need to know, he want to know, she want to know, they are asking, they asked,
 		for turbotax, for quickbooks, for my return, for my spreadsheet, for my budget, made it, as of this morning,
 		paid or not, paid or unpaid, regardless of payment, across the board, tax prep, to show for, can not remember,
-		do not remember, i forget what, i forgot what, i forget who, i forget how, i forgot how`,
+		do not remember, i forget what, i forgot what, i forget who, i forget how, i forgot how, out of curiosity,
+		if you do not mind, when you get a chance, when you can, if you can, if possible, so much, one more thing,
+		one more question, another question, last question, for reference, before i forget`,
 }

@@ -61,9 +61,12 @@ func Parse(question string, context Context) Result {
 	isScopeClear := core.takeScopeFrom(aside)
 	coreResult, wholeResult := core.interpret(context), whole.interpret(context)
 	switch {
-	case coreResult.Outcome != Understood:
+	case coreResult.Outcome == Understood && isScopeClear:
+		return coreResult
+	case coreResult.Outcome != Understood && wholeResult.Outcome != Understood && wholeResult.Outcome != Unsure:
+		// The aside can show that a vague question asks for advice.
 		return wholeResult
-	case isScopeClear:
+	case coreResult.Outcome != Understood:
 		return coreResult
 	default:
 		return Result{Outcome: Unsure, Query: query.Query{Topic: coreResult.Query.Topic}, UnknownText: wholeResult.UnknownText}

@@ -19,7 +19,7 @@ var (
 		`which(?: week| month| quarter| year)?|more|less|fewer|better|worse|higher|lower|bigger|busier) `)
 	averageUnitPattern = regexp.MustCompile(`^(?:(?:per|a|each|every) (day|week|month|quarter|year)|` +
 		`(?:average|typical|normal) (week|month|quarter|year)|(daily|weekly|monthly|quarterly|yearly|annual)) `)
-	habitPattern = regexp.MustCompile(` (?:averag\w+|typical(?:ly)?|usual(?:ly)?|normal(?:ly)?|do i (?:\w+ )+(?:a|per)) `)
+	habitPattern = regexp.MustCompile(` (?:averag\w+|typical(?:ly)?|usual(?:ly)?|normal(?:ly)?|do i (?:\w+ )+(?:a|per)|(?:a|per) \w+ do i) `)
 )
 
 // readPeriod reports a period with a modifier that no date range expresses, such as "around christmas", as unsupported.

@@ -69,9 +69,10 @@ var senseRules = []struct {
 	{func(s *sentence) bool {
 		return s.asksForUninvoiced() && !s.hasWord("owe", "owed", "unpaid", "and", "plus")
 	}, []concept{owed}, nil},
-	// "Has everyone paid?"
+	// "Has everyone paid?" and "if everyone paid today"
 	{func(s *sentence) bool {
-		return s.startsWith("has", "did") && s.hasWord("everyone", "everybody") && s.has(paid, pay) && s.periodCount == 0
+		asksWhether := s.startsWith("if") || (s.startsWith("has", "did") && s.periodCount == 0)
+		return asksWhether && s.hasWord("everyone", "everybody") && s.has(paid, pay)
 	}, []concept{paid, pay}, []concept{owed}},
 	// "Biggest debtor"
 	{func(s *sentence) bool {
