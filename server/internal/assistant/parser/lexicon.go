@@ -11,7 +11,10 @@ import (
 	"inkroute.app/server/internal/assistant/query"
 )
 
-const maxPhraseWordCount = 5
+const (
+	maxPhraseWordCount = 5
+	frequentRank       = -1
+)
 
 // meaning is what a phrase stands for: a concept, or a value of an attribute.
 type meaning struct {
@@ -52,7 +55,7 @@ func indexPhrases() map[string]meaning {
 	return index
 }
 
-// rankWords ranks meaningful words first, then filler, then the words that prevent an answer.
+// rankWords ranks frequent words first, then other meaningful words, then filler, then the words that prevent an answer.
 func rankWords() map[string]int {
 	ranks := map[string]int{}
 	for phrase := range meanings {
@@ -69,6 +72,9 @@ func rankWords() map[string]int {
 	}
 	for _, word := range period.Keywords {
 		ranks[word] = 0
+	}
+	for word := range strings.FieldsSeq(frequentWords) {
+		ranks[word] = frequentRank
 	}
 	return ranks
 }

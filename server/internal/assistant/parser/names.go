@@ -159,6 +159,8 @@ func matchWords(tokens []token, nameWords []string, isCompany, continuesName boo
 		return 2, 1, 0
 	case len(nameWords) > 1 && strings.HasPrefix(typed, expected) && isSameWord(typed[len(expected):], nameWords[1]):
 		return 1, 2, 0
+	case isCompany && isSplitMisspelling(tokens, expected):
+		return 2, 1, 1
 	case tokens[0].isKnown && !continuesName:
 		return 0, 0, 0
 	case isCompany && len(typed) >= minPrefixLength && strings.HasPrefix(expected, typed):
@@ -172,6 +174,14 @@ func matchWords(tokens []token, nameWords []string, isCompany, continuesName boo
 		return 0, 0, 0
 	}
 	return 1, 1, editCount
+}
+
+// isSplitMisspelling matches "red fren" to "redfern".
+func isSplitMisspelling(tokens []token, expected string) bool {
+	if len(tokens) < 2 || (tokens[0].isKnown && tokens[1].isKnown) || min(len(tokens[0].typed), len(tokens[1].typed)) < 3 {
+		return false
+	}
+	return countEdits(tokens[0].typed+tokens[1].typed, expected) == 1
 }
 
 // isMisheardMiddleWord matches "herring" in "blue herring closings": it resembles the expected word, and the next word is exact.

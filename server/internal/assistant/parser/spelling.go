@@ -78,7 +78,7 @@ func isOtherWord(typed, expected string) bool {
 }
 
 func toPlural(word string) string {
-	if stem, endsInY := strings.CutSuffix(word, "y"); endsInY && !strings.HasSuffix(stem, "a") {
+	if stem, endsInY := strings.CutSuffix(word, "y"); endsInY && len(stem) > 2 && !strings.HasSuffix(stem, "a") {
 		return stem + "ies"
 	}
 	return word + "s"
@@ -109,7 +109,8 @@ func (s *sentence) correctTokens() {
 		correction, editCount := correctSpelling(item.typed)
 		isSafeAnywhere := slices.Contains(period.Keywords, correction) || (len(correction) >= minLengthForOneEdit && !isFiller(correction))
 		isSafeHere := editCount == 1 && correction[0] == item.typed[0] && !s.isNamePosition(index)
-		if isSafeAnywhere || isSafeHere {
+		isTransposed := wordRanks[correction] == frequentRank && slices.Equal(listLetters(item.typed), listLetters(correction))
+		if isSafeAnywhere || isSafeHere || isTransposed {
 			s.tokens[index].word, s.isApproximate = correction, true
 		}
 	}

@@ -40,6 +40,10 @@ const fillerWords = `
 	tallied solid administered administer
 `
 
+// frequentWords win a tie between corrections, so that "mils" is "miles" and not "mails".
+const frequentWords = `mile business does time slow paid open month week year last next make made owe owed late which what much many
+	their them been have this from file work cash cost past`
+
 // abbreviations maps a short or variant form, without its apostrophe, to the words that it stands for.
 //
 //nolint:misspell // Some keys are misspellings.
@@ -69,7 +73,7 @@ var abbreviations = map[string]string{
 	"whatd": "what did", "whatve": "what have", "howd": "how did", "whod": "who did", "whered": "where did", "whend": "when did",
 	"havent": "have not", "hasnt": "has not", "hadnt": "had not", "didnt": "did not", "dont": "do not", "doesnt": "does not",
 	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not", "cant": "can not",
-	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
+	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "gota": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
 	"u": "you", "ur": "your", "pls": "please", "plz": "please", "thx": "thanks", "rn": "now", "atm": "now", "w": "with",
 	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "wuts": "what", "abt": "about", "bout": "about", "btw": "by the way",
 }
