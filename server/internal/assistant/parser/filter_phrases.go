@@ -14,7 +14,7 @@ var filterPhrases = map[query.Attribute]map[string]string{
 		"general":           "general, general notary, general notary work, general notarization, gnw",
 	},
 	query.OrderStatus: {
-		"no_show":     "no show, noshow, no showed, not show, not show up, never showed, never showed up, stood me up, stood up, ghosted, flaked, not shown, not shown up, did not turn up, no one showed, nobody showed, no call no show",
+		"no_show":     "no show, noshow, no showed, not show, not show up, never showed, never showed up, stood me up, stood up, ghosted, ghost me, flaked, not shown, not shown up, did not turn up, no one showed, nobody showed, no call no show",
 		"cancelled":   "cancel, cancelled, canceled, cancellation, cancelation, called off, scrubbed, fell through, fall through, fell apart",
 		"rescheduled": "rescheduled, reschedule, postponed",
 		"accepted":    "accepted, unscheduled, not scheduled, not yet scheduled",

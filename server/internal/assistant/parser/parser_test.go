@@ -97,6 +97,15 @@ func TestUnknownCompanyOfKnownWordsGetsNoQuery(t *testing.T) {
 	}
 }
 
+func TestUnknownSignerOfKnownWordsGetsNoQuery(t *testing.T) {
+	for _, question := range []string{
+		"what time is the price signing", "how much was the miles closing", "where is the bill cash signing",
+		"what did I charge mr best", "what ID did mark price show me for my journal",
+	} {
+		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
+	}
+}
+
 func TestQuestionsOutsideTheRecordsAreClassified(t *testing.T) {
 	for question, expected := range map[string]parser.Outcome{
 		"Can I deduct my mileage?":             parser.AdviceRequest,
@@ -138,6 +147,9 @@ func TestWordSenseFollowsTheRestOfTheQuestion(t *testing.T) {
 		"how long before I see money from Lone Oak":       query.DaysToPay,
 		"mils last week":                                  query.Miles,
 		"what time des my next appointment start":         query.Schedule,
+		"is Lone Oak paid in full":                        query.Owed,
+		"when does Lone Oak usually pay":                  query.DaysToPay,
+		"earnings for the week of January 10":             query.Income,
 		"what is open":                                    query.Owed,
 		"how many entries did I make":                     query.Journal,
 		"what did I get from Lone Oak in May":             query.Payments,

@@ -86,6 +86,10 @@ func isFalsePeriod(words []string, wordCount int) bool {
 		return false
 	}
 	lastWord, nextWord := words[wordCount-1], words[wordCount]
+	if words[0] == "for" && nextWord == "of" {
+		// "For the week of May 3" is not this week.
+		return true
+	}
 	isBareOrdinal := ordinalPattern.MatchString(strings.Join(words[:wordCount], " "))
 	return (lastWord == "may" && nextWord == "i") || (lastWord == "day" && nextWord == "off") ||
 		(isBareOrdinal && slices.Contains([]concept{signing, appointment, invoice, payment, highest, lowest, most, slow, fast}, meanings[nextWord].concept))

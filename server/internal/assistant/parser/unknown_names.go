@@ -15,9 +15,9 @@ var (
 
 	capitalizedWordPattern = regexp.MustCompile(`\b[a-z]+ ([A-Z][a-z]{2,})`)
 
-	// subjectPatterns capture the subject of a verb that only a company is the subject of.
+	// subjectPatterns capture the subject of a verb that only a company or a signer is the subject of.
 	subjectPatterns = []*regexp.Regexp{
-		regexp.MustCompile(` (?:does|did) (.+?) (?:owe|pay|send me|give me|hire|take to) `),
+		regexp.MustCompile(` (?:does|did) (.+?) (?:owe|pay|send me|give me|hire|take to|show|use|present) `),
 		regexp.MustCompile(`(?:^| much| what| many \w+) has (.+?) (?:paid|sent|given|owed) `),
 		regexp.MustCompile(`^ is (.+?) (?:late|behind|overdue|past due|paid up|caught up|squared) `),
 	}
@@ -31,6 +31,9 @@ var (
 		great good nice real sure right simply happy deep cool`), brandNouns...)
 	nameBeforeBalancePattern = regexp.MustCompile(`^(?: \w+){2,4} (?:owe|balance) `)
 	wordsBeforeCompany       = strings.Fields("for from with at about bill billed invoice invoiced")
+	// surnameConcepts never describe a signing, so in "the X signing" their word is a surname.
+	surnameConcepts = []concept{filler, fee, invoice, cash, money, miles, dayUnit, weekUnit, where, action}
+	wordsBeforeNoun = strings.Fields("a an the my one of for on at to that this any single current only notary")
 	// commonNouns end no name of a business, so "top client" is a description.
 	commonNouns = strings.Fields("client customer payer paying invoice payment fee expense trip appointment entry day week month quarter year now")
 )
@@ -62,9 +65,9 @@ func (s *sentence) reportCapitalizedNames(text string) {
 	}
 }
 
-// reportNamesOfKnownWords finds, by their position, the unknown companies whose words are all in the vocabulary.
+// reportNamesOfKnownWords finds, by their position, the unknown companies and signers whose words are all in the vocabulary.
 func (s *sentence) reportNamesOfKnownWords() {
-	if name := cmp.Or(s.findUnknownSubject(), s.findUnknownBrand()); name != "" {
+	if name := cmp.Or(s.findUnknownSubject(), s.findUnknownBrand(), s.findUnknownSigner()); name != "" {
 		s.unknownWords = append(s.unknownWords, strings.Fields(name)...)
 	}
 }
@@ -101,6 +104,31 @@ func (s *sentence) findUnknownBrand() string {
 		}
 	}
 	return ""
+}
+
+// findUnknownSigner returns "price" for "the price signing" and "Mr Price".
+func (s *sentence) findUnknownSigner() string {
+	for index, item := range s.tokens {
+		found := meanings[item.word]
+		if item.phrase != item.word || found.attribute != "" {
+			continue
+		}
+		followsTitle := slices.Contains([]string{"mr", "mrs", "ms"}, s.getWord(index-1)) && !slices.Contains([]string{"and", "mrs"}, item.word)
+		followsArticle := (s.getWord(index-1) == "the" || s.getWord(index-2) == "the") && !slices.Contains(wordsBeforeNoun, item.typed)
+		if followsTitle || (followsArticle && slices.Contains(surnameConcepts, found.concept) && s.isLoneSigningNoun(index+1)) {
+			return item.typed
+		}
+	}
+	return ""
+}
+
+// isLoneSigningNoun reports whether the token at index is a singular such as "signing", outside a compound such as "signing count".
+func (s *sentence) isLoneSigningNoun(index int) bool {
+	if index >= len(s.tokens) || !slices.Contains([]string{"signing", "closing", "appointment", "appt", "job", "order"}, s.tokens[index].typed) {
+		return false
+	}
+	return s.tokens[index].phrase == s.tokens[index].word &&
+		!slices.Contains([]concept{howMany, howMuch, fee, earn, average, signing, schedule, kind, miles}, meanings[s.getWord(index+1)].concept)
 }
 
 // startsCompanyPosition reports whether the token at index begins X in "from X", "I billed X" or "X balance".

@@ -74,6 +74,12 @@ var senseRules = []struct {
 		asksWhether := s.startsWith("if") || (s.startsWith("has", "did") && s.periodCount == 0)
 		return asksWhether && s.hasWord("everyone", "everybody") && s.has(paid, pay)
 	}, []concept{paid, pay}, []concept{owed}},
+	// "Is Lone Oak paid in full?"
+	{func(s *sentence) bool {
+		return s.startsWith("is", "has") && s.filters.Has(query.Company) && s.has(paid) && s.hasOnly(paid) && s.hasWord("full", "fully", "off")
+	}, []concept{paid}, []concept{owed}},
+	// "When does Lone Oak usually pay?"
+	{func(s *sentence) bool { return s.startsWith("when") && s.has(average) && s.has(pay, paid) }, []concept{when}, []concept{howLong}},
 	// "Biggest debtor"
 	{func(s *sentence) bool {
 		return s.hasWord("debtor", "deadbeat", "offender", "earner", "moneymaker", "maker") && !s.has(kind, signing, invoice, monthUnit)
