@@ -96,7 +96,8 @@ func TestJournalAnswerReadsThePreviousVersionWhenTheLatestIsRemoved(t *testing.T
 func TestJournalPeriodFollowsTheTimezoneOfTheProfile(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewSignedInClient(t)
-	client.MustPush(t, apitest.BuildUpdate(api.Change{Type: api.RecordTypeProfiles, ID: client.Session.OwnerID}, apitest.Values{"timezone": "America/Los_Angeles"}))
+	profile := api.Change{Type: api.RecordTypeProfiles, ID: client.Session.OwnerID}
+	client.MustPush(t, apitest.BuildUpdate(profile, apitest.Values{"timezone": "America/Los_Angeles"}))
 	entryID := addJournalEntry(t, client, nil, "Mei Novak")
 
 	_, err := client.Server.Pool.Exec(t.Context(), `UPDATE journal_versions SET payload = payload::jsonb || '{"performedAt":"2026-01-01T07:59:00.000Z"}'`)

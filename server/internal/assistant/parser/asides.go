@@ -111,5 +111,6 @@ func (s *sentence) mayReferToUnknownName(aside *sentence) bool {
 		return false
 	}
 	isAnchored := s.isPersonal() || s.periodCount > 0 || s.has(next) || s.hasWord("total") || s.asksForAllTime() || !s.hasWord("the")
-	return aside.hasUnknownName() || (s.has(pronoun) && len(s.filters) == 0) || !isAnchored
+	statesPurpose := strings.Contains(aside.joinWords(), " need it for ")
+	return (aside.hasUnknownName() && !statesPurpose) || (s.has(pronoun) && len(s.filters) == 0) || !isAnchored
 }

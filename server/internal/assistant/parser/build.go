@@ -87,7 +87,8 @@ func (s *sentence) findFilters(topic query.Topic) query.Filters {
 func (s *sentence) findOperation(topic query.Topic) query.Operation {
 	isBalance := topic == query.Owed || topic == query.Overdue
 	// The invoice that is "most overdue" is the oldest. The company that is "most overdue" or "furthest behind" owes the most.
-	ranksByAge := (s.has(longest) && !s.hasWord("behind")) || ((s.has(longest) || s.hasSequence(most, overdue) || (s.has(dayUnit) && s.has(highest, most))) && !s.has(who, company))
+	mentionsAge := s.has(longest) || s.hasSequence(most, overdue) || (s.has(dayUnit) && s.has(highest, most))
+	ranksByAge := (s.has(longest) && !s.hasWord("behind")) || (mentionsAge && !s.has(who, company))
 	asksHowFast := s.hasWord("how") && s.has(slow, fast) && !s.has(who)
 	switch {
 	case asksHowFast, topic == query.DaysToPay && len(s.filters[query.Company]) == 1 && !s.has(invoice):

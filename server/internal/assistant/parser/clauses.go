@@ -26,7 +26,8 @@ var clauseBoundaries = []struct {
 	// "I'm broke so total owed", but not "so far", "so much" or "so many"
 	{regexp.MustCompile(`(?i) so ([^fm]|f[^a]|fa[^r]|m[^ua])`), ", $1"},
 	// "I'm broke what am I owed". A bare "who" or "which" can start a relative clause instead.
-	{regexp.MustCompile(`(?i) ((?:can|could) you|how (?:much|many|long|far|fast)|(?:what|who|when|where)(?:['’]?s| is| was| did| do| does| am| have| time| owes))\b`), ", $1"},
+	{regexp.MustCompile(`(?i) ((?:can|could) you|how (?:much|many|long|far|fast)|` +
+		`(?:what|who|when|where)(?:['’]?s| is| was| did| do| does| am| have| time| owes))\b`), ", $1"},
 	// "who pays fastest I need money"
 	{regexp.MustCompile(`(?i)(est|\bme|\bnow|\bmost|\d|day|week|month|year) (before i|i need|i want|i['’]?m)\b`), "$1, $2"},
 	// "my lender needs my income"
@@ -104,14 +105,16 @@ func (s *sentence) isStatement() bool {
 func (s *sentence) hasStatementVerb() bool {
 	startsWithGerund := s.tokens[0].isParticiple() && strings.HasSuffix(s.tokens[0].typed, "ing")
 	hasParticiple := slices.ContainsFunc(s.tokens, func(item token) bool { return item.isParticiple() })
-	return s.hasWord(statementWords...) || recentEventPattern.MatchString(s.joinWords()) || startsWithGerund || (hasParticiple && len(s.unknownWords)+len(s.unsupportedWords) > 0)
+	return s.hasWord(statementWords...) || recentEventPattern.MatchString(s.joinWords()) || startsWithGerund ||
+		(hasParticiple && len(s.unknownWords)+len(s.unsupportedWords) > 0)
 }
 
 // isCondition matches "for refis", "the ones I sent" and "looking at December".
 func (s *sentence) isCondition() bool {
 	hasScope := s.periodCount+len(s.filters) > 0 && len(s.unknownWords) == 0
 	isFraming := s.tokens[0].isParticiple() && hasScope && len(s.concepts) == 0 && !s.futurePeriod.From.Equal(s.today)
-	return (s.startsWith(conditionOpeners...) && s.getWord(1) != "sure") || isFraming || (s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep"))
+	isNounPhrase := s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep")
+	return (s.startsWith(conditionOpeners...) && s.getWord(1) != "sure") || isFraming || isNounPhrase
 }
 
 // isShortRemark matches "grabbing lunch", "slow month" and "lender needs".

@@ -62,7 +62,8 @@ func (s *sentence) isExpressedBy(result query.Query) bool {
 	case s.isAmountInMiles && result.Topic != query.Miles, !s.amount.IsZero() && result.GroupBy != "":
 		return false
 	default:
-		return result.IsValid() && s.fitsTopic(result) && s.fitsCountedNoun(result) && s.fitsCurrentBalance(result) && s.usesNegation(result) && s.usesTimeWords(result)
+		return result.IsValid() && s.fitsTopic(result) && s.fitsCountedNoun(result) && s.fitsCurrentBalance(result) &&
+			s.usesNegation(result) && s.usesTimeWords(result)
 	}
 }
 
@@ -119,7 +120,8 @@ func (s *sentence) usesTimeWords(result query.Query) bool {
 		return false
 	case result.Topic.IsActivity() && s.isComparison && (result.Period.From.After(s.today) || result.ComparedPeriod.From.After(s.today)):
 		return false
-	case result.Topic == query.Invoices && s.periodCount > 0 && s.hasSequence(invoice, paid, pay) && s.hasWord("got", "were", "was", "did") && !s.hasWord("from", "of"):
+	case result.Topic == query.Invoices && s.periodCount > 0 && s.hasSequence(invoice, paid, pay) &&
+		s.hasWord("got", "were", "was", "did") && !s.hasWord("from", "of"):
 		// In "invoices that got paid in May", May is not the issue date.
 		return false
 	case s.has(sequence):

@@ -112,8 +112,7 @@ func (s *sentence) continueQuery(previous query.Query) query.Query {
 		result.AverageUnit = previous.AverageUnit
 	}
 	if s.asksForAllTime() {
-		previous.ComparedPeriod = result.ComparedPeriod
-		previous.Period = result.Period
+		previous.Period, previous.ComparedPeriod = result.Period, result.ComparedPeriod
 	}
 	inheritScope(&result, previous)
 	return result

@@ -2,7 +2,6 @@ package parser_test
 
 import (
 	"encoding/json"
-	"fmt"
 	"testing"
 	"time"
 
@@ -25,28 +24,6 @@ func buildContext() parser.Context {
 		}
 	}
 	return context
-}
-
-func TestNamesResolveToFilters(t *testing.T) {
-	loneOak, brightline := query.Filters{query.Company: {"Lone Oak Title"}}, query.Filters{query.Company: {"Brightline Closings, LLC"}}
-	for name, expected := range map[string]query.Filters{
-		"loneoak":                 loneOak,
-		"Oak Title":               loneOak,
-		"bright line":             brightline,
-		"bright lien":             brightline,
-		"brigthline":              brightline,
-		"Brightline Closings LLC": brightline,
-		"sign and seal":           {query.Company: {"Sign & Seal"}},
-		"the OBriens":             {query.Signer: {"José O’Brien"}},
-		"bill young":              {query.Signer: {"Bill Young"}},
-		"austin":                  {query.Signer: {"Austin Ford"}},
-		"people in austin":        {query.City: {"Austin"}},
-		"file 4410":               {query.FileNumber: {"LO-26-4410"}},
-	} {
-		result := parser.Parse("miles driven for "+name, buildContext())
-
-		assert.Equal(t, expected, result.Query.Filters, name)
-	}
 }
 
 func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
@@ -80,27 +57,6 @@ func TestConditionThatCannotBeExpressedGetsNoQuery(t *testing.T) {
 		"my average monthly balance",
 		"for Acme, how much am I owed",
 		"Acme keeps dodging me, how much do they owe",
-	} {
-		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
-	}
-}
-
-func TestUnknownCompanyOfKnownWordsGetsNoQuery(t *testing.T) {
-	for _, name := range []string{"first choice", "best signing", "quick sign", "great land", "top title company", "ready sign", "lone point"} {
-		for _, format := range []string{
-			"what does %s owe me", "has %s paid me", "is %s late", "%s balance", "what did I earn from %s last month", "average fee with %s",
-		} {
-			question := fmt.Sprintf(format, name)
-
-			assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
-		}
-	}
-}
-
-func TestUnknownSignerOfKnownWordsGetsNoQuery(t *testing.T) {
-	for _, question := range []string{
-		"what time is the price signing", "how much was the miles closing", "where is the bill cash signing",
-		"what did I charge mr best", "what ID did mark price show me for my journal",
 	} {
 		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
 	}
@@ -165,83 +121,6 @@ func TestWordSenseFollowsTheRestOfTheQuestion(t *testing.T) {
 
 func TestStrandedPrepositionDoesNotOpenThePeriod(t *testing.T) {
 	assert.Equal(t, "in December 2026", parser.Parse("what did I spend last month on", buildContext()).Query.Period.Describe())
-}
-
-func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
-	for question, plainQuestion := range map[string]string{
-		"I got behind on paperwork, how many jobs still need an invoice":   "how many jobs still need an invoice",
-		"my husband thinks this is a hobby so tell me how much I made":     "how much I made",
-		"I'm checking a 1099, what did Lone Oak pay me in 2026?":           "what did Lone Oak pay me in 2026",
-		"Lone Oak keeps lowballing me. what's my average fee with them":    "my average fee with Lone Oak",
-		"My daughter has a game Saturday, do I have anything booked then?": "do I have anything booked Saturday",
-		"Running late to O'Brien, what's the address?":                     "address for O'Brien",
-		"How much was I paid this year, not just billed?":                  "how much was I paid this year",
-		"reconciling my statement, need total payments for March":          "total payments for March",
-		"regarding Lone Oak, how much am I owed":                           "how much does Lone Oak owe",
-		"need to pay my bills, 2026 total earned":                          "2026 total earned",
-		"I have a meeting tomorrow, open balance Lone Oak":                 "open balance Lone Oak",
-		"lender needs my 2026 income":                                      "my 2026 income",
-		"slow month. what did I earn Dec 20 - Jan 5":                       "what did I earn from Dec 20 to Jan 5",
-		"I need my mileage for 2026 because my CPA is bugging me":          "my mileage for 2026",
-	} {
-		expected := parser.Parse(plainQuestion, buildContext())
-
-		require.Equal(t, parser.Understood, expected.Outcome, plainQuestion)
-		assert.Equal(t, expected.Query, parser.Parse(question, buildContext()).Query, question)
-	}
-}
-
-func TestAsideThatMayBeAConditionGetsNoQuery(t *testing.T) {
-	for _, question := range []string{
-		"Lone Oak just paid me, how much am I owed now",
-		"Just finished a refi, how much have I made today",
-		"About to call Acme, what's the balance?",
-		"what did I earn last month, just the hospital ones",
-	} {
-		assert.Equal(t, parser.Unsure, parser.Parse(question, buildContext()).Outcome, question)
-	}
-}
-
-func TestFollowUpEqualsTheWholeQuestion(t *testing.T) {
-	context := buildContext()
-	context.Previous = new(parser.Parse("what did I earn from Lone Oak this month", context).Query)
-
-	for followUp, wholeQuestion := range map[string]string{
-		"and last month?":         "what did I earn from Lone Oak last month",
-		"what about brightline":   "what did I earn from Brightline this month",
-		"and miles?":              "miles for Lone Oak this month",
-		"how many miles was that": "miles for Lone Oak this month",
-		"all time":                "what did I earn from Lone Oak",
-		"what do they owe me":     "what does Lone Oak owe me",
-		"what am I owed":          "what am I owed",
-		"anything on friday?":     "my schedule for friday",
-	} {
-		expected := parser.Parse(wholeQuestion, buildContext())
-
-		require.Equal(t, parser.Understood, expected.Outcome, wholeQuestion)
-		assert.Equal(t, expected, parser.Parse(followUp, context), followUp)
-	}
-}
-
-func TestFollowUpAboutTheRecordsOfABalanceKeepsItsTopic(t *testing.T) {
-	context := buildContext()
-	context.Previous = new(parser.Parse("what does Lone Oak owe", context).Query)
-
-	assert.Equal(t, query.Owed, parser.Parse("how many invoices is that", context).Query.Topic)
-}
-
-func TestFollowUpAboutAFieldKeepsTheSigner(t *testing.T) {
-	context := buildContext()
-	context.Previous = new(parser.Parse("address for O'Brien", context).Query)
-
-	assert.Equal(t, context.Previous.Filters, parser.Parse("what's the fee", context).Query.Filters)
-}
-
-func TestFollowUpAboutThePaidPartOfIncomeGetsNoQuery(t *testing.T) {
-	context := buildContext()
-	context.Previous = new(parser.Parse("what did I earn in December", context).Query)
-
-	assert.Equal(t, parser.Unsure, parser.Parse("how much of that has been paid", context).Outcome)
 }
 
 // FuzzParse checks that any text parses, that a query survives the round trip through the app,

@@ -29,9 +29,10 @@ type token struct {
 var wordPattern = regexp.MustCompile(`(?:\pL+-?)?\d+(?:[-/:.,]\d+|-?\pL+\d*)*|\pL+|[$%&+<>#]`)
 
 var (
-	shortYearPattern = regexp.MustCompile(` ['’‘](\d\d)\b`)
-	dateRangePattern = regexp.MustCompile(`( \d\d?(?:/\d+)*) ?[-–] ?(\d\d?(?:[/ ,?]|$))`)
-	couplePattern    = regexp.MustCompile(`(?i)\b(last|past|next) couple (?:of )?`)
+	shortYearPattern    = regexp.MustCompile(` ['’‘](\d\d)\b`)
+	dateRangePattern    = regexp.MustCompile(`( \d\d?(?:/\d+)*) ?[-–] ?(\d\d?(?:[/ ,?]|$))`)
+	couplePattern       = regexp.MustCompile(`(?i)\b(last|past|next) couple (?:of )?`)
+	firstOfMonthPattern = regexp.MustCompile(`(?i)\b(?:on|since) the first[ .?!]*$`)
 	// omittedUnitPattern matches "this month than last", which stands for "this month than last month".
 	omittedUnitPattern = regexp.MustCompile(`(?i)\b(this (week|month|quarter|year),? (?:than|or|vs\.?|versus|compared? (?:to|with)) last)\W*$`)
 
@@ -81,7 +82,7 @@ func tokenize(text string) []token {
 		if item.word == "may" && index > 0 && tokens[index-1].word == "how" {
 			tokens[index].word = "many"
 		}
-		if item.word == "first" && index == len(tokens)-1 && index > 1 && tokens[index-1].word == "the" && slices.Contains([]string{"on", "since"}, tokens[index-2].word) {
+		if index == len(tokens)-1 && firstOfMonthPattern.MatchString(text) {
 			tokens[index].word = "1st"
 		}
 		tokens[index].isKnown = isInVocabulary(item.word) || hasDigit(item.word)

@@ -37,7 +37,7 @@ const fillerWords = `
 	precisely precise accurate combine amounted reflect represent measured based according regard re arranged culprit loyal
 	steady grabbing documented reported captured inform disclose determine refresh memory blanking dying approx outright thus
 	hereby therefore truly genuinely honest frankly darned stinking whopping measly eyeball shout holler spit punch crunch
-	tallied solid administered administer slipped chunk portion
+	tallied solid administered administer slipped chunk portion property
 `
 
 // frequentWords win a tie between corrections, so that "mils" is "miles" and not "mails".

@@ -20,7 +20,8 @@ var (
 
 // Keywords are the words that can be part of a period, for spelling correction.
 var Keywords = slices.Concat(monthNames, weekdayNames, strings.Fields(
-	"this last next week month year today tomorrow yesterday weekend since after before between until through ago previous prior past beginning christmas thanksgiving eve remainder onward forward halloween"))
+	`this last next week month year today tomorrow yesterday weekend since after before between until through ago previous prior past
+	beginning christmas thanksgiving eve remainder onward forward`))
 
 // expression is one way to name a period. resolve returns the zero Period for a date that does not exist.
 type expression struct {
