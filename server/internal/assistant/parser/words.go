@@ -33,11 +33,10 @@ const fillerWords = `
 	fact position rest standpoint perspective meant involved attached tied linked assign offered throwing threw toss steer refer
 	referred exist existing brief hand road add added original initial checking carry carrying aggregate fulfill fulfilled
 	attend agreed behalf indicate operating incurred incur windshield convert converted bruh bro period accrue contribute
-	contributed comma haha lmao tho ya yall fam pal cmon geeze jeez yikes whew phew alrighty anyhow anyways fyi tbh idk
-	precisely precise accurate combine amounted reflect represent measured based according regard re arranged culprit loyal
-	steady grabbing documented reported captured inform disclose determine refresh memory blanking dying approx outright thus
-	hereby therefore truly genuinely honest frankly darned stinking whopping measly eyeball shout holler spit punch crunch
-	tallied solid administered administer slipped chunk portion property
+	contributed comma haha lmao tho ya yall cmon geeze jeez yikes whew phew alrighty anyhow anyways fyi tbh idk precisely
+	combine amounted reflect represent measured based according regard re arranged culprit grabbing documented reported captured
+	inform disclose determine blanking dying approx outright thus hereby therefore truly genuinely frankly darned stinking
+	whopping measly eyeball shout holler spit crunch tallied administered administer slipped chunk portion property
 `
 
 // frequentWords win a tie between corrections, so that "mils" is "miles" and not "mails".
@@ -65,15 +64,18 @@ var abbreviations = map[string]string{
 	"num": "number", "#": "number", "co": "company", "cos": "company", "biz": "business", "ar": "receivable", "vs": "versus", "&": "and",
 
 	// Misspellings and dictation errors that are too short or too far off to correct by edit distance.
-	"payed": "paid", "earnt": "earned", "overdo": "overdue", "ode": "owed", "oweing": "owing", "weak": "week", "mouth": "month", "maid": "made",
+	"payed": "paid", "earnt": "earned", "overdo": "overdue", "ode": "owed", "oweing": "owing",
+	"weak": "week", "mouth": "month", "maid": "made",
 	"singing": "signing", "singings": "signing", "reefy": "refi", "reefies": "refi", "refies": "refi", "spended": "spent",
 	"unpayed": "unpaid", "teh": "the", "hte": "the",
 
 	"im": "i am", "ive": "i have", "ill": "i will", "weve": "we have", "theyve": "they have", "theyre": "they are",
 	"whatd": "what did", "whatve": "what have", "howd": "how did", "whod": "who did", "whered": "where did", "whend": "when did",
 	"havent": "have not", "hasnt": "has not", "hadnt": "had not", "didnt": "did not", "dont": "do not", "doesnt": "does not",
-	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not", "cant": "can not",
-	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "gota": "got to", "wanna": "want to", "gimme": "give me", "lemme": "let me",
+	"isnt": "is not", "arent": "are not", "wasnt": "was not", "werent": "were not", "aint": "is not", "wont": "will not",
+	"cant":    "can not",
+	"shoulda": "should have", "shouldve": "should have", "gonna": "going to", "gotta": "got to", "gota": "got to",
+	"wanna": "want to", "gimme": "give me", "lemme": "let me",
 	"u": "you", "ur": "your", "pls": "please", "plz": "please", "thx": "thanks", "rn": "now", "atm": "now", "w": "with",
 	"hw": "how", "wat": "what", "wats": "what", "wut": "what", "wuts": "what", "abt": "about", "bout": "about", "btw": "by the way",
 }
