@@ -107,6 +107,20 @@ func TestJournalPeriodFollowsTheTimezoneOfTheProfile(t *testing.T) {
 	assert.Empty(t, askQuestion(t, client, "journal entries in 2026").CitedIds)
 }
 
+func TestEntriesOfOneInstantAreCitedInJournalOrder(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewSignedInClient(t)
+	var entryIDs []uuid.UUID
+	for range 5 {
+		entryIDs = append(entryIDs, addJournalEntry(t, client, nil, "Mei Novak"))
+	}
+
+	_, err := client.Server.Pool.Exec(t.Context(), `UPDATE journal_versions SET payload = payload::jsonb || '{"performedAt":"2026-01-01T18:00:00.000Z"}'`)
+
+	require.NoError(t, err)
+	assert.Equal(t, entryIDs, askQuestion(t, client, "How many jurats?").CitedIds)
+}
+
 // addOrderWithTwoEntries adds an order of 15 dollars whose journal fees are 20 dollars.
 func addOrderWithTwoEntries(t *testing.T, client *apitest.Client) api.Change {
 	t.Helper()

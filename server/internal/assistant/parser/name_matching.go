@@ -1,7 +1,6 @@
 package parser
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 
@@ -70,7 +69,10 @@ func matchWords(tokens []token, nameWords []string, isCompany, continuesName boo
 	case isCompany && len(typed) >= minPrefixLength && strings.HasPrefix(expected, typed):
 		return 1, 1, 1
 	}
-	editCount = cmp.Or(countEdits(typed, expected), countEdits(strings.TrimSuffix(typed, "s"), expected))
+	editCount = countEdits(typed, expected)
+	if singular, isPlural := strings.CutSuffix(typed, "s"); editCount == 0 && isPlural {
+		editCount = countEdits(singular, expected)
+	}
 	if editCount == 0 || (len(typed) <= minPrefixLength && !continuesName) {
 		return 0, 0, 0
 	}

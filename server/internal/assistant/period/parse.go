@@ -136,7 +136,9 @@ func (p Parser) parseBound(words []string) (Period, int) {
 	edgeWordCount := strings.Count(edge, " ")
 	bound, wordCount := p.parseExpression(words[edgeWordCount:])
 	switch {
-	case edge == "" || wordCount == 0:
+	case edge == "":
+		return bound, wordCount
+	case wordCount == 0:
 		return p.parseExpression(words)
 	case strings.Contains(edge, "end"):
 		return Period{bound.To, bound.To}, edgeWordCount + wordCount

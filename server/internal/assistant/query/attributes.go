@@ -102,9 +102,13 @@ func (f Filters) Has(attributes ...Attribute) bool {
 
 // Add accepts further values for attribute.
 func (f Filters) Add(attribute Attribute, values ...string) {
+	isPresent := map[string]bool{}
+	for _, value := range f[attribute] {
+		isPresent[value] = true
+	}
 	for _, value := range values {
-		if !slices.Contains(f[attribute], value) {
-			f[attribute] = append(f[attribute], value)
+		if !isPresent[value] {
+			f[attribute], isPresent[value] = append(f[attribute], value), true
 		}
 	}
 }

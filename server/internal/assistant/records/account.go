@@ -25,11 +25,10 @@ type Account struct {
 
 	queries   *db.Queries
 	companies map[uuid.UUID]*db.Company
-	// orders is nil until loadOrders has run.
-	orders map[uuid.UUID]*Order
 
 	// loadRows sets these to the rows that one query needs. invoiceNumbers is nil when it needs every invoice.
 	invoiceNumbers []string
+	orders         map[uuid.UUID]*Order
 	invoices       []db.InvoiceSummary
 	invoiceLines   []db.ListAssistantInvoiceLinesRow
 	journalEntries []db.ListAssistantJournalEntriesRow
@@ -87,8 +86,9 @@ func (a *Account) ListCompanyNames() []query.Name {
 
 // ListAllNames returns every name by which a question can refer to records, with repeats, and the file numbers.
 func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNumbers []string, err error) {
-	if err := a.loadOrders(ctx); err != nil {
-		return nil, nil, err
+	orders, err := a.queries.ListAssistantOrderNames(ctx, a.Profile.ID)
+	if err != nil {
+		return nil, nil, fmt.Errorf("list names in orders: %w", err)
 	}
 	vendors, err := a.queries.ListAssistantVendors(ctx, a.Profile.ID)
 	if err != nil {
@@ -98,7 +98,7 @@ func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNum
 	if err != nil {
 		return nil, nil, fmt.Errorf("list journal signers: %w", err)
 	}
-	names = slices.Grow(a.ListCompanyNames(), 2*len(a.orders))
+	names = slices.Grow(a.ListCompanyNames(), 3*len(orders))
 	addNames := func(attribute query.Attribute, values []string) {
 		for _, value := range values {
 			names = append(names, query.Name{Attribute: attribute, Value: value, Text: value})
@@ -108,9 +108,9 @@ func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNum
 		names = append(names, query.Name{Attribute: query.Company, Value: company.Name, Text: company.ContactName})
 	}
 	cities := map[string]bool{}
-	for _, order := range a.orders {
+	for _, order := range orders {
 		addNames(query.Signer, order.SignerNames)
-		cities[order.city] = true
+		cities[findCity(order.Address)] = true
 		fileNumbers = append(fileNumbers, order.FileNumber)
 	}
 	addNames(query.City, slices.Collect(maps.Keys(cities)))
@@ -119,11 +119,14 @@ func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNum
 	return names, fileNumbers, nil
 }
 
-func (a *Account) loadOrders(ctx context.Context) error {
-	if a.orders != nil {
-		return nil
+// loadOrders reads only the orders of the signers and the files that q names, if it names any.
+func (a *Account) loadOrders(ctx context.Context, q query.Query) error {
+	params := db.ListAssistantOrdersParams{OwnerID: a.Profile.ID, FileNumbers: q.Filters[query.FileNumber]}
+	// The signer of a journal entry need not be a signer of its order.
+	if q.Topic != query.Journal {
+		params.Signers = q.Filters[query.Signer]
 	}
-	rows, err := a.queries.ListAssistantOrders(ctx, a.Profile.ID)
+	rows, err := a.queries.ListAssistantOrders(ctx, params)
 	if err != nil {
 		return fmt.Errorf("list orders: %w", err)
 	}

@@ -11,8 +11,9 @@ import (
 	"inkroute.app/server/internal/postgres/db"
 )
 
-func (a *Account) loadInvoiceLines(ctx context.Context) (err error) {
-	a.invoiceLines, err = a.queries.ListAssistantInvoiceLines(ctx, db.ListAssistantInvoiceLinesParams{OwnerID: a.Profile.ID, Numbers: a.invoiceNumbers})
+// loadInvoiceLines reads the lines of every invoice when numbers is nil.
+func (a *Account) loadInvoiceLines(ctx context.Context, numbers []string) (err error) {
+	a.invoiceLines, err = a.queries.ListAssistantInvoiceLines(ctx, db.ListAssistantInvoiceLinesParams{OwnerID: a.Profile.ID, Numbers: numbers})
 	return err
 }
 

@@ -18,13 +18,23 @@ func IsInvoiceOpen(invoice *db.InvoiceSummary) bool {
 	return slices.Contains(openStatuses, invoice.Status)
 }
 
-func (a *Account) loadInvoices(ctx context.Context, q query.Query) (err error) {
-	params := db.ListAssistantInvoicesParams{OwnerID: a.Profile.ID, Numbers: a.invoiceNumbers}
-	if slices.Contains(balanceTopics, q.Topic) {
-		params.Statuses = openStatuses
-	}
+// loadInvoices reads invoices of any status when statuses is nil.
+func (a *Account) loadInvoices(ctx context.Context, statuses []string) (err error) {
+	params := db.ListAssistantInvoicesParams{OwnerID: a.Profile.ID, Numbers: a.invoiceNumbers, Statuses: statuses}
 	a.invoices, err = a.queries.ListAssistantInvoices(ctx, params)
 	return err
+}
+
+// loadOpenInvoices also reads their lines when q needs them.
+func (a *Account) loadOpenInvoices(ctx context.Context, q query.Query) error {
+	if err := a.loadInvoices(ctx, openStatuses); err != nil || !needsInvoiceLines(q) {
+		return err
+	}
+	numbers := make([]string, len(a.invoices))
+	for index, invoice := range a.invoices {
+		numbers[index] = invoice.Number
+	}
+	return a.loadInvoiceLines(ctx, numbers)
 }
 
 func (a *Account) listInvoices(_ context.Context, q query.Query) ([]Record, error) {

@@ -37,16 +37,29 @@ func (a *Account) loadJournalEntries(ctx context.Context, q query.Query) (err er
 
 // listJournalEntries applies the filters that the database has not. The entries are already sorted and in the period.
 func (a *Account) listJournalEntries(q query.Query) []Record {
-	found, entries := make([]Record, len(a.journalEntries)), make([]JournalEntry, len(a.journalEntries))
+	conditions := slices.DeleteFunc(listConditions(q), func(item condition) bool { return slices.Contains(entryAttributes, item.attribute) })
+	found := make([]Record, 0, len(a.journalEntries))
+	var record Record
+	var isSelected bool
 	for index, row := range a.journalEntries {
-		entries[index].groupValue = row.GroupValue
-		found[index] = Record{ID: uuid.UUID(row.EntryID), Time: row.PerformedAt.In(a.Now.Location()), Row: &entries[index]}
-		if row.OrderID != nil {
-			found[index] = a.linkOrder(found[index], (*uuid.UUID)(row.OrderID))
+		if index == 0 || !differsOnlyInID(a.journalEntries[index-1], row) {
+			record = Record{Time: row.PerformedAt.In(a.Now.Location()), Row: &JournalEntry{row.GroupValue}}
+			if row.OrderID != nil {
+				record = a.linkOrder(record, (*uuid.UUID)(row.OrderID))
+			}
+			isSelected = record.meetsConditions(conditions)
+		}
+		if isSelected {
+			record.ID = uuid.UUID(row.EntryID)
+			found = append(found, record)
 		}
 	}
-	conditions := slices.DeleteFunc(listConditions(q), func(item condition) bool { return slices.Contains(entryAttributes, item.attribute) })
-	return slices.DeleteFunc(found, func(record Record) bool { return !record.meetsConditions(conditions) })
+	return found
+}
+
+// differsOnlyInID is true for the entries of one check-in, which can then share the work of building a record.
+func differsOnlyInID(first, second db.ListAssistantJournalEntriesRow) bool {
+	return first.PerformedAt.Equal(second.PerformedAt) && first.GroupValue == second.GroupValue && slices.Equal(first.OrderID, second.OrderID)
 }
 
 func (a *Account) loadJournalFees(ctx context.Context) (err error) {

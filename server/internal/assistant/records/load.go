@@ -2,9 +2,9 @@ package records
 
 import (
 	"context"
+	"maps"
 	"slices"
 
-	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
 
 	"inkroute.app/server/internal/assistant/query"
@@ -18,19 +18,27 @@ var (
 )
 
 // loadRows concurrently reads the large sets of rows that the records of q are joined from.
-func (a *Account) loadRows(ctx context.Context, q query.Query) (err error) {
-	if a.invoiceNumbers, err = a.findInvoiceNumbers(ctx, q); err != nil {
-		return err
+func (a *Account) loadRows(ctx context.Context, q query.Query) error {
+	a.invoiceNumbers = q.Filters[query.InvoiceNumber]
+	narrowsByOrder := a.invoiceNumbers == nil && q.Filters.Has(query.Signer, query.FileNumber) && needsInvoiceLines(q)
+	if narrowsByOrder {
+		if err := a.loadOrdersAndInvoiceNumbers(ctx, q); err != nil {
+			return err
+		}
 	}
 	group, ctx := errgroup.WithContext(ctx)
-	if needsOrders(q) {
-		group.Go(func() error { return a.loadOrders(ctx) })
+	if needsOrders(q) && !narrowsByOrder {
+		group.Go(func() error { return a.loadOrders(ctx, q) })
 	}
-	if needsInvoices(q) {
-		group.Go(func() error { return a.loadInvoices(ctx, q) })
+	isBalance := slices.Contains(balanceTopics, q.Topic)
+	if isBalance {
+		group.Go(func() error { return a.loadOpenInvoices(ctx, q) })
 	}
-	if needsInvoiceLines(q) {
-		group.Go(func() error { return a.loadInvoiceLines(ctx) })
+	if needsAllInvoices(q) {
+		group.Go(func() error { return a.loadInvoices(ctx, nil) })
+	}
+	if needsInvoiceLines(q) && !isBalance {
+		group.Go(func() error { return a.loadInvoiceLines(ctx, a.invoiceNumbers) })
 	}
 	if q.Topic == query.Journal {
 		group.Go(func() error { return a.loadJournalEntries(ctx, q) })
@@ -41,23 +49,16 @@ func (a *Account) loadRows(ctx context.Context, q query.Query) (err error) {
 	return group.Wait()
 }
 
-// findInvoiceNumbers returns the only invoices that can matter to q, or nil when any can.
-func (a *Account) findInvoiceNumbers(ctx context.Context, q query.Query) ([]string, error) {
-	if q.Filters.Has(query.InvoiceNumber) || !q.Filters.Has(query.Signer, query.FileNumber) || !needsInvoiceLines(q) {
-		return q.Filters[query.InvoiceNumber], nil
+// loadOrdersAndInvoiceNumbers restricts the invoices to those of the orders that q names.
+func (a *Account) loadOrdersAndInvoiceNumbers(ctx context.Context, q query.Query) error {
+	if err := a.loadOrders(ctx, q); err != nil {
+		return err
 	}
-	if err := a.loadOrders(ctx); err != nil {
-		return nil, err
-	}
-	conditions := slices.DeleteFunc(listConditions(q), func(item condition) bool { return !slices.Contains(query.OrderAttributes, item.attribute) })
-	var orderIDs []uuid.UUID
-	for id, order := range a.orders {
-		if a.newOrderRecord(order, 0).meetsConditions(conditions) {
-			orderIDs = append(orderIDs, id)
-		}
-	}
-	numbers, err := a.queries.ListAssistantInvoiceNumbers(ctx, db.ListAssistantInvoiceNumbersParams{OwnerID: a.Profile.ID, OrderIds: orderIDs})
-	return append([]string{}, numbers...), err
+	params := db.ListAssistantInvoiceNumbersParams{OwnerID: a.Profile.ID, OrderIds: slices.Collect(maps.Keys(a.orders))}
+	numbers, err := a.queries.ListAssistantInvoiceNumbers(ctx, params)
+	// An empty slice selects no invoice, whereas nil would select all.
+	a.invoiceNumbers = append([]string{}, numbers...)
+	return err
 }
 
 // needsOrders reports whether the records of q are orders, or take an attribute that q uses from their order.
@@ -74,8 +75,8 @@ func needsOrders(q query.Query) bool {
 	}
 }
 
-func needsInvoices(q query.Query) bool {
-	return slices.Contains(invoiceTopics, q.Topic) || needsPaidOrders(q)
+func needsAllInvoices(q query.Query) bool {
+	return q.Topic == query.Invoices || q.Topic == query.DaysToPay || needsPaidOrders(q)
 }
 
 func needsInvoiceLines(q query.Query) bool {

@@ -2,7 +2,15 @@
 SELECT id, company_id, file_number, signer_names, signer_phone, address, status, starts_at, appointment_date, created_at,
     duration_minutes, fee_cents, doc_type, due_back_at, documents_status, tracking_number
 FROM orders
-WHERE owner_id = @owner_id AND deleted_at IS NULL;
+WHERE orders.owner_id = @owner_id AND deleted_at IS NULL
+    AND (@file_numbers::text[] IS NULL OR file_number IN (SELECT unnest(@file_numbers::text[])))
+    AND (@signers::text[] IS NULL OR orders.id IN (
+        SELECT signers.id FROM (SELECT named.id, unnest(named.signer_names) AS name FROM orders AS named WHERE named.owner_id = @owner_id) AS signers
+        WHERE signers.name IN (SELECT unnest(@signers::text[]))
+    ));
+
+-- name: ListAssistantOrderNames :many
+SELECT file_number, signer_names, address FROM orders WHERE owner_id = @owner_id AND deleted_at IS NULL;
 
 -- name: ListAssistantOrderFees :many
 SELECT id, order_id, kind, amount_cents, service_date FROM order_fees WHERE owner_id = @owner_id AND deleted_at IS NULL;
