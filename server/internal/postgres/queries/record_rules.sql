@@ -12,17 +12,23 @@ SELECT EXISTS (
 );
 
 -- name: ClearJournalEntryOrder :exec
--- field_updated_at keeps the time of the deletion under the key "orderId:<id>", which RestoreJournalEntryOrder matches.
-UPDATE journal_entries SET order_id = NULL, sync_version = @sync_version,
-    field_updated_at = journal_entries.field_updated_at
-        || jsonb_build_object('orderId:' || orders.id, (extract(epoch FROM orders.deleted_at) * 1000)::bigint)
-FROM orders
-WHERE journal_entries.owner_id = @owner_id AND journal_entries.order_id = @order_id::uuid
-    AND orders.owner_id = @owner_id AND orders.id = @order_id::uuid AND orders.deleted_at IS NOT NULL;
+WITH unlinked AS (
+    UPDATE journal_entries SET order_id = NULL, sync_version = @sync_version
+    FROM orders
+    WHERE journal_entries.owner_id = @owner_id AND journal_entries.order_id = @order_id::uuid
+        AND orders.owner_id = @owner_id AND orders.id = @order_id::uuid AND orders.deleted_at IS NOT NULL
+    RETURNING journal_entries.id
+)
+INSERT INTO unlinked_journal_entries (owner_id, order_id, entry_id)
+SELECT @owner_id, @order_id::uuid, id FROM unlinked
+ON CONFLICT DO NOTHING;
 
 -- name: RestoreJournalEntryOrder :exec
+WITH unlinked AS (
+    DELETE FROM unlinked_journal_entries WHERE owner_id = @owner_id AND order_id = @order_id::uuid RETURNING entry_id
+)
 UPDATE journal_entries SET order_id = @order_id::uuid, sync_version = @sync_version
-WHERE owner_id = @owner_id AND field_updated_at ? ('orderId:' || @order_id::uuid);
+WHERE journal_entries.owner_id = @owner_id AND id IN (SELECT entry_id FROM unlinked);
 
 -- name: AllocateInvoiceNumber :one
 UPDATE accounts SET last_invoice_number = greatest(last_invoice_number + 1, profiles.minimum_invoice_number)
