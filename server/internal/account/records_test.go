@@ -22,7 +22,10 @@ func fillEveryTable(t *testing.T, client *apitest.Client) apitest.UploadedFile {
 	company := apitest.BuildCompany("Brightline Closings", nil)
 	invoice := apitest.BuildInvoice(company.ID, nil)
 	client.MustPush(t, company, invoice, apitest.BuildPayment(invoice.ID, 5000, nil))
-	client.MustPush(t, buildJournalChanges(t)...)
+	deletedOrder := apitest.BuildOrder(company.ID, nil)
+	client.MustPush(t, deletedOrder)
+	client.MustPush(t, buildJournalChanges(t, deletedOrder.ID)...)
+	client.MustPush(t, apitest.BuildDelete(deletedOrder))
 	for recordType, values := range buildRemainingValues(document.Parent.ID) {
 		client.MustPush(t, apitest.BuildCreate(recordType, values))
 	}
@@ -32,13 +35,13 @@ func fillEveryTable(t *testing.T, client *apitest.Client) apitest.UploadedFile {
 }
 
 // buildJournalChanges returns a draft, and an entry with its first version.
-func buildJournalChanges(t *testing.T) []api.Change {
+func buildJournalChanges(t *testing.T, orderID uuid.UUID) []api.Change {
 	t.Helper()
 	draft := apitest.BuildCreate(api.RecordTypeJournalDrafts, apitest.Values{
 		"performedAt": apitest.Instant, "actType": "jurat", "signerName": "Ada Okafor", "signerAddress": "", "idType": "passport",
 		"idLast4": nil, "idIssuedOn": nil, "idExpiresOn": nil, "docTitle": "Affidavit", "feeCents": 1000, "address": "", "notes": "",
 	})
-	entry := apitest.BuildCreate(api.RecordTypeJournalEntries, apitest.Values{"orderId": nil})
+	entry := apitest.BuildCreate(api.RecordTypeJournalEntries, apitest.Values{"orderId": orderID})
 	content := apitest.Values{
 		"entryId": entry.ID, "version": 1, "recordedAt": apitest.Instant, "reason": nil, "paperReference": "", "signature": nil, "photos": []any{},
 	}
