@@ -9,8 +9,10 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"inkroute.app/server/migrations"
 )
@@ -23,6 +25,11 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	}
 	// Every query reads the rows of one owner, so JIT compilation costs more than it saves.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// Without a codec, pgx converts each uuid.UUID through its text form.
+	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		pgxuuid.Register(connection.TypeMap())
+		return nil
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)

@@ -11,6 +11,7 @@ import (
 	"unicode"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"inkroute.app/server/internal/assistant/period"
 	"inkroute.app/server/internal/assistant/query"
@@ -86,17 +87,23 @@ func (a *Account) ListCompanyNames() []query.Name {
 
 // ListAllNames returns every name by which a question can refer to records, with repeats, and the file numbers.
 func (a *Account) ListAllNames(ctx context.Context) (names []query.Name, fileNumbers []string, err error) {
-	orders, err := a.queries.ListAssistantOrderNames(ctx, a.Profile.ID)
-	if err != nil {
-		return nil, nil, fmt.Errorf("list names in orders: %w", err)
-	}
-	vendors, err := a.queries.ListAssistantVendors(ctx, a.Profile.ID)
-	if err != nil {
-		return nil, nil, fmt.Errorf("list vendors: %w", err)
-	}
-	journalSigners, err := a.queries.ListAssistantJournalSigners(ctx, a.Profile.ID)
-	if err != nil {
-		return nil, nil, fmt.Errorf("list journal signers: %w", err)
+	var orders []db.ListAssistantOrderNamesRow
+	var vendors, journalSigners []string
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() (err error) {
+		orders, err = a.queries.ListAssistantOrderNames(ctx, a.Profile.ID)
+		return err
+	})
+	group.Go(func() (err error) {
+		vendors, err = a.queries.ListAssistantVendors(ctx, a.Profile.ID)
+		return err
+	})
+	group.Go(func() (err error) {
+		journalSigners, err = a.queries.ListAssistantJournalSigners(ctx, a.Profile.ID)
+		return err
+	})
+	if err := group.Wait(); err != nil {
+		return nil, nil, fmt.Errorf("list names in the records of owner %s: %w", a.Profile.ID, err)
 	}
 	names = slices.Grow(a.ListCompanyNames(), 3*len(orders))
 	addNames := func(attribute query.Attribute, values []string) {
