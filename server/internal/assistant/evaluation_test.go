@@ -26,3 +26,19 @@ func TestEvaluationSetsAreAnsweredRight(t *testing.T) {
 		assert.InDelta(t, 1, accuracy, 0, "%s\n%s", path, &report)
 	}
 }
+
+func TestHeldOutSetsMeetTheAccuracyTargets(t *testing.T) {
+	t.Parallel()
+	directories, err := filepath.Glob("testdata/held-out/*")
+	require.NoError(t, err)
+	require.NotEmpty(t, directories)
+
+	for _, directory := range directories {
+		var report strings.Builder
+		accuracy, err := assistanteval.Evaluate(t.Context(), directory, &report)
+
+		require.NoError(t, err)
+		assert.GreaterOrEqual(t, accuracy, 0.90, directory)
+		assert.Regexp(t, `wrong figure: [01] of 150`, report.String(), directory)
+	}
+}

@@ -16,11 +16,11 @@ var topicConcepts = []concept{
 // splitAside separates a question from the clauses that only explain why the user asks, as in "my CPA is bugging me,
 // what did I spend?". Both results are nil when there is no such clause.
 func splitAside(text string, whole *sentence, context Context) (question, aside *sentence) {
-	clauseTexts := splitClauses(text)
+	context.Names, context.FileNumbers = whole.names, whole.filters[query.FileNumber]
+	clauseTexts := rejoinPeriods(splitClauses(text), context)
 	if len(clauseTexts) == 1 {
 		return nil, nil
 	}
-	context.Names, context.FileNumbers = whole.names, whole.filters[query.FileNumber]
 	clauses := make([]*sentence, len(clauseTexts))
 	for index, clauseText := range clauseTexts {
 		clauses[index] = scanSentence(clauseText, context)

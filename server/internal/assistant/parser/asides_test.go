@@ -33,10 +33,25 @@ func TestAsideLeavesOnlyWhatTheQuestionRefersTo(t *testing.T) {
 	}
 }
 
+func TestPunctuationInsideAPeriodStartsNoAside(t *testing.T) {
+	expected := parser.Parse("what did I earn from Nov 30 2025 to Jan 7 2027", buildContext())
+	require.Equal(t, parser.Understood, expected.Outcome)
+
+	for _, question := range []string{
+		"What did I earn from Nov 30, 2025 to Jan 7, 2027?",
+		"What did I earn from Nov. 30, 2025 to Jan. 7, 2027?",
+		"Nov 30, 2025 - Jan 7, 2027, what did I earn?",
+		"My CPA is asking, what did I earn from Nov 30, 2025 to Jan 7, 2027?",
+	} {
+		assert.Equal(t, expected.Query, parser.Parse(question, buildContext()).Query, question)
+	}
+}
+
 func TestAsideThatMayBeAConditionGetsNoQuery(t *testing.T) {
 	for _, question := range []string{
 		"Lone Oak just paid me, how much am I owed now",
 		"Just finished a refi, how much have I made today",
+		"what did I earn in 2026, up to Dec 1?",
 		"About to call Acme, what's the balance?",
 		"what did I earn last month, just the hospital ones",
 	} {

@@ -56,6 +56,21 @@ func splitClauses(question string) []string {
 	return clauseSeparator.Split(question, -1)
 }
 
+// rejoinPeriods undoes each split that falls inside a period, as the commas of "Nov 30, 2026 to Jan 7, 2027" do.
+func rejoinPeriods(clauseTexts []string, context Context) []string {
+	joinedTexts := []string{clauseTexts[0]}
+	for _, text := range clauseTexts[1:] {
+		lastText := &joinedTexts[len(joinedTexts)-1]
+		last, next, both := scanSentence(*lastText, context), scanSentence(text, context), scanSentence(*lastText+" "+text, context)
+		if slices.Equal(both.listPeriods(), slices.Compact(append(last.listPeriods(), next.listPeriods()...))) {
+			joinedTexts = append(joinedTexts, text)
+		} else {
+			*lastText += " " + text
+		}
+	}
+	return joinedTexts
+}
+
 // findMainClause returns the index of the first question or, when there is none, of the last clause that reads most like a request.
 func findMainClause(clauses []*sentence) int {
 	if index := slices.IndexFunc(clauses, (*sentence).isQuestion); index >= 0 {
@@ -109,12 +124,13 @@ func (s *sentence) hasStatementVerb() bool {
 		(hasParticiple && len(s.unknownWords)+len(s.unsupportedWords) > 0)
 }
 
-// isCondition matches "for refis", "the ones I sent" and "looking at December".
+// isCondition matches "for refis", "up to Dec 1", "the ones I sent" and "looking at December".
 func (s *sentence) isCondition() bool {
 	hasScope := s.periodCount+len(s.filters) > 0 && len(s.unknownWords) == 0
 	isFraming := s.tokens[0].isParticiple() && hasScope && len(s.concepts) == 0 && !s.futurePeriod.From.Equal(s.today)
+	isOnlyScope := hasScope && len(s.concepts) == 0 && !s.isPersonal() && !s.hasWord(auxiliaryVerbs...) && !s.tokens[0].isParticiple()
 	isNounPhrase := s.startsWith("the", "but") && !s.hasWord("is", "are", "was", "want", "need", "keep")
-	return (s.startsWith(conditionOpeners...) && s.getWord(1) != "sure") || isFraming || isNounPhrase
+	return (s.startsWith(conditionOpeners...) && s.getWord(1) != "sure") || isFraming || isOnlyScope || isNounPhrase
 }
 
 // isShortRemark matches "grabbing lunch", "slow month" and "lender needs".

@@ -13,7 +13,7 @@ const monthPrefix = `(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`
 
 var (
 	// monthRangePattern matches the dash of "Dec 20 - Jan 5", which would otherwise separate clauses.
-	monthRangePattern    = regexp.MustCompile(`(?i)\b(` + monthPrefix + `[a-z]*(?: \d\d?(?:st|nd|rd|th)?)?) ?[-–] ?(` + monthPrefix + `)`)
+	monthRangePattern    = regexp.MustCompile(`(?i)\b(` + monthPrefix + `[a-z]*(?: \d\d?(?:st|nd|rd|th)?)?(?:,? 20\d\d)?) ?[-–—] ?(` + monthPrefix + `)`)
 	vagueModifierPattern = regexp.MustCompile(`^(?:around|toward|towards|this (?:time|point|day)|as of|(?:start|beginning|end|rest) of) `)
 	comparativePattern   = regexp.MustCompile(`^(?:versus|compared?|comparison|against|difference(?: between)?|than|up or down|stack up|` +
 		`which(?: week| month| quarter| year)?|more|less|fewer|better|worse|higher|lower|bigger|busier) `)
@@ -58,6 +58,11 @@ func (s *sentence) readExactPeriod(words []string) int {
 		s.periodCount++
 	}
 	return wordCount
+}
+
+// listPeriods returns the first two periods of s.
+func (s *sentence) listPeriods() []period.Period {
+	return []period.Period{s.pastPeriod, s.secondPastPeriod}[:min(s.periodCount, 2)]
 }
 
 // readComparison reads "versus", "more" and their like in a sentence with two periods.
