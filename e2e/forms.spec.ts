@@ -48,3 +48,12 @@ test('the error toast goes away at the next tap', async ({ account, openPhone })
   await expect(phone.page.getByRole('dialog')).toBeVisible();
   expect(await phone.page.getByRole('status').count()).toBe(0);
 });
+
+test('an address that is pasted on two lines becomes one', async ({ account, openPhone }) => {
+  const phone = await openPhone(account);
+  await openOrderForm(phone);
+
+  await phone.fill('Signing address', '18 Elm St\nWaco, TX 76701\n');
+
+  await expect(phone.getField('Signing address')).toHaveValue('18 Elm St, Waco, TX 76701');
+});

@@ -16,6 +16,15 @@ const INPUT_PRESETS = {
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
   multiline: { multiline: true },
+  // One line of text that wraps, so that its ZIP code stays in sight.
+  address: {
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    multiline: true,
+    submitBehavior: 'blurAndSubmit',
+    returnKeyType: 'done',
+    style: { minHeight: 46 },
+  },
 } satisfies Record<string, TextInputProps>;
 
 interface TextFieldProps
@@ -52,7 +61,7 @@ export function TextField({
       )}
       <BareInput
         aria-label={label}
-        onChangeText={onChange}
+        onChangeText={text => onChange(kind === 'address' ? joinAddressLines(text) : text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...INPUT_PRESETS[kind]}
@@ -71,4 +80,8 @@ export function TextField({
       )}
     </InputField>
   );
+}
+
+function joinAddressLines(text: string): string {
+  return text.replace(/^\s*\n|\n\s*$/g, '').replace(/,?\s*\n\s*/g, ', ');
 }

@@ -79,10 +79,10 @@ export function TripFormScreen({ navigation, route: { params } }: ScreenProps<'T
         }
       />
       <DateField label="Date" {...form.bindField('date')} />
-      <TextField label="From" kind="name" {...form.bindField('origin')} />
+      <TextField label="From" kind="address" {...form.bindField('origin')} />
       <TextField
         label="To"
-        kind="name"
+        kind="address"
         placeholder="Street, city, state and ZIP"
         {...form.bindField('destination')}
       />

@@ -26,7 +26,7 @@ export function ActFields({
         <DateField label="Date" {...bindField('date')} />
         <TimeField label="Time" {...bindField('time')} />
       </Columns>
-      <TextField label="Place" kind="name" placeholder="Where you notarized" {...bindField('address')} />
+      <TextField label="Place" kind="address" placeholder="Where you notarized" {...bindField('address')} />
       <TextField label="Notes" kind="multiline" {...bindField('notes')} />
     </>
   );

@@ -63,7 +63,7 @@ export function SignerFields({
         </>
       )}
       {showsOptionalFields && (
-        <TextField label="Signer’s address" kind="name" {...bindField('signerAddress')} />
+        <TextField label="Signer’s address" kind="address" {...bindField('signerAddress')} />
       )}
       {(requirements.electronicOnlyAllowed === 'no' || hadPaperReference || values.paperReference !== '') && (
         <TextField

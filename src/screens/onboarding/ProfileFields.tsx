@@ -25,7 +25,7 @@ export function ProfileFields({
       <StateField {...bindField('homeState')} />
       <TextField
         label="Home base address"
-        kind="name"
+        kind="address"
         autoComplete="street-address"
         placeholder="Street, city, state and ZIP"
         hint="Your miles are estimated from here."

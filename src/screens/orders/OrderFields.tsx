@@ -75,7 +75,7 @@ export function OrderFields({
       />
       <TextField
         label="Signing address"
-        kind="name"
+        kind="address"
         placeholder="Street, city, state and ZIP"
         {...bindField('address')}
       />
