@@ -28,7 +28,6 @@ var fieldNamesByDecision = map[ranking.Decision]string{
 	ranking.DueBack:         "dueBackAt",
 	ranking.Fee:             "fee",
 	ranking.FileNumber:      "fileNumber",
-	ranking.Signer:          "signerNames",
 }
 
 // exampleRecorder ranks with model, and records an example of each of decisions.

@@ -1,11 +1,15 @@
 package document
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
 	"inkroute.app/server/internal/intake/lexicon"
 )
+
+// misreadTildePattern matches a capitalized word with "fi" between two vowels, where "ñ" can stand.
+var misreadTildePattern = regexp.MustCompile(`^[A-Z][a-z]*[aeiou]fi[aeiou]`)
 
 // repairMisreadWord undoes two habits of Tesseract's English model, when the result is a known word and text is not:
 // it reads a capital "I" as "l", and "ñ", which it lacks, as "fi".
@@ -16,7 +20,7 @@ func repairMisreadWord(text string) string {
 		return text
 	case text[0] == 'l' && isKnownWord("i"+word[1:]):
 		return "I" + text[1:]
-	case strings.Contains(text, "fi") && lexicon.Surnames.Contains(strings.Replace(word, "fi", "n", 1)):
+	case misreadTildePattern.MatchString(text) && lexicon.Surnames.Contains(strings.Replace(word, "fi", "n", 1)):
 		return strings.Replace(text, "fi", "ñ", 1)
 	default:
 		return text

@@ -104,7 +104,7 @@ func TestFieldsetsOfHTMLAreSeparateLines(t *testing.T) {
 }
 
 func TestRepairMisreadWordChangesOnlyUnknownWords(t *testing.T) {
-	for text, expected := range map[string]string{"Trevifio,": "Treviño,", "lron": "Iron", "Griffin": "Griffin", "loan": "loan", "Sofia": "Sofia"} {
+	for text, expected := range map[string]string{"Trevifio,": "Treviño,", "lron": "Iron", "Griffin": "Griffin", "loan": "loan", "Refi": "Refi", "Sofia": "Sofia"} {
 		assert.Equal(t, expected, repairMisreadWord(text))
 	}
 }

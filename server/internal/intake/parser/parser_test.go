@@ -167,6 +167,14 @@ func TestCompanyName(t *testing.T) {
 	})
 }
 
+func TestDocumentType(t *testing.T) {
+	assertField(t, "docType", map[string]string{
+		"Hi, have a VA refi tomorrow. Interested?\nI can do it. Got it thanks": "refinance",
+		"Side\nSeller":              "seller",
+		"I need my will notarized.": "general",
+	})
+}
+
 func TestSignerNames(t *testing.T) {
 	assertField(t, "signerNames", map[string]string{
 		"Signers: Ada Okafor\n512-555-0134\nTom Becker\n512-555-0135":  "[Ada Okafor Tom Becker]",
