@@ -37,6 +37,10 @@
         max-width: 430px;
         margin: 0 auto;
       }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
