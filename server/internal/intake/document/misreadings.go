@@ -11,7 +11,7 @@ import (
 // misreadTildePattern matches a capitalized word with "fi" between two vowels, where "ñ" can stand.
 var misreadTildePattern = regexp.MustCompile(`^[A-Z][a-z]*[aeiou]fi[aeiou]`)
 
-// repairMisreadWord undoes two habits of Tesseract's English model, when the result is a known word and text is not:
+// repairMisreadWord corrects two errors of Tesseract's English model, when the result is a known word and text is not:
 // it reads a capital "I" as "l", and "ñ", which it lacks, as "fi".
 func repairMisreadWord(text string) string {
 	word := strings.ToLower(strings.TrimRightFunc(text, unicode.IsPunct))

@@ -27,7 +27,7 @@ func (l *candidateList[Value]) addSum(value Value, key string, features featureL
 	l.candidates = append(l.candidates, ranking.Candidate{Key: key, Features: features})
 }
 
-// withholdLastIf leaves the field blank if the last candidate wins. Removing it instead would promote the second best.
+// withholdLastIf leaves the field blank if the last candidate is chosen. Removing it instead would select the second best.
 func (l *candidateList[Value]) withholdLastIf(condition bool) {
 	if condition {
 		l.values[len(l.values)-1] = l.values[0]

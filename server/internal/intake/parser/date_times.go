@@ -11,7 +11,7 @@ type dateTime struct {
 	span
 	day       *dayReference
 	timeOfDay *timeReference
-	// role is set once the passage has its place in a message.
+	// role is set by splitPassages.
 	role role
 }
 

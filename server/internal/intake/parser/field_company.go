@@ -1,7 +1,6 @@
 package parser
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 
@@ -21,7 +20,10 @@ func (c *confirmation) findCompanyName() string {
 		features.addIf(mayBeTruncated(name, c.nameWraps), "at line wrap")
 		candidates.add(name, m.key, features)
 	}
-	name := cmp.Or(candidates.chooseValue(c.ranker, ranking.Company), c.findOnlyOwnerCompany(evidence.organizations))
+	name := candidates.chooseValue(c.ranker, ranking.Company)
+	if name == "" {
+		name = c.findOnlyOwnerCompany(evidence.organizations)
+	}
 	return matchOwnerCompany(restoreCase(name), c.owner)
 }
 

@@ -34,7 +34,7 @@ type companyEvidence struct {
 }
 
 func (c *confirmation) collectCompanyEvidence() companyEvidence {
-	evidence := companyEvidence{mentions: c.listCompanyMentions(), identifiers: listIdentifierMentions(c.passages), ownerWords: splitWords(c.owner.Name)}
+	evidence := companyEvidence{mentions: c.listCompanyMentions(), identifiers: c.identifiers, ownerWords: splitWords(c.owner.Name)}
 	for _, m := range evidence.mentions {
 		if kind := getCompanyKind(m.getText()); kind != "" {
 			evidence.organizations, evidence.kinds = append(evidence.organizations, m), append(evidence.kinds, kind)

@@ -47,10 +47,9 @@ var (
 
 // findFileNumber returns the escrow or title file number, otherwise the order number, and never the loan number.
 func (c *confirmation) findFileNumber() string {
-	mentions := listIdentifierMentions(c.passages)
 	candidates := newCandidateList[string]()
-	hasCuedNumber := slices.ContainsFunc(mentions, func(m mention) bool { return m.role == fileIdentifier || m.role == orderIdentifier })
-	mentions = slices.DeleteFunc(mentions, func(m mention) bool {
+	hasCuedNumber := slices.ContainsFunc(c.identifiers, func(m mention) bool { return m.role == fileIdentifier || m.role == orderIdentifier })
+	mentions := slices.DeleteFunc(slices.Clone(c.identifiers), func(m mention) bool {
 		return m.role == loanIdentifier || m.role == referenceIdentifier && hasCuedNumber
 	})
 	for _, m := range mentions {

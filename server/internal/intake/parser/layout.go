@@ -113,7 +113,7 @@ func consumeValueBeside(labelCell *cell, cellsToRight []*cell) string {
 // consumeValueBelow returns value followed by the lines under labelCell that belong to it.
 func consumeValueBelow(labelCell *cell, value string, rowsBelow []row) string {
 	isStacked := value == ""
-	for _, current := range rowsBelow[:min(len(rowsBelow), maxValueLineCount)] {
+	for _, current := range takeFirst(rowsBelow, maxValueLineCount) {
 		below := findCellBelow(labelCell, current)
 		if below == nil || !isValueOf(labelCell, below) {
 			break

@@ -41,6 +41,7 @@ type confirmation struct {
 	words         []string
 	messages      []*message
 	passages      []*passage
+	identifiers   []mention
 	nameWraps     []lineBreak
 	referenceTime time.Time
 	owner         Owner
@@ -52,7 +53,11 @@ type confirmation struct {
 func Parse(text string, referenceTime time.Time, owner Owner, ranker ranking.Ranker) api.ExtractedFields {
 	text = normalizeText(text[:min(len(text), MaxTextBytes)])
 	messages := splitThread(text, referenceTime, owner)
-	c := &confirmation{text, splitWords(text), messages, listPassages(messages), findNameWraps(text), referenceTime, owner, ranker}
+	passages := listPassages(messages)
+	c := &confirmation{
+		text: text, words: splitWords(text), messages: messages, passages: passages, identifiers: listIdentifierMentions(passages),
+		nameWraps: findNameWraps(text), referenceTime: referenceTime, owner: owner, ranker: ranker,
+	}
 
 	var fields api.ExtractedFields
 	var tasks conc.WaitGroup

@@ -92,7 +92,7 @@ func newPassage(label label, text string) *passage {
 // limitValues bounds the values of one kind in a passage, because each is compared with all the others.
 func limitValues[Value any](values []Value) []Value {
 	const maxValueCount = 8
-	return values[:min(len(values), maxValueCount)]
+	return takeFirst(values, maxValueCount)
 }
 
 // buildReadings returns p and, if it has joined lines, p with those lines apart. Spans are the same in both.

@@ -35,8 +35,10 @@ var (
 func (c *confirmation) isOrder(fields api.ExtractedFields) bool {
 	isUpcoming := fields.StartsAt != nil && fields.StartsAt.After(c.referenceTime) ||
 		fields.AppointmentDate != nil && fields.AppointmentDate.Time.AddDate(0, 0, 1).After(c.referenceTime)
-	isReceipt := !isUpcoming && fields.Address == nil && receiptPhrases.occursInWords(c.words)
-	isBulkMail := fields.FileNumber == nil && bulkMailPhrases.occursInWords(c.words) && !signerRoles.occursInWords(c.words)
+	hasReceiptPhrase, hasBulkMailPhrase := receiptPhrases.occursInWords(c.words), bulkMailPhrases.occursInWords(c.words)
+	hasSignerRole := signerRoles.occursInWords(c.words)
+	isReceipt := !isUpcoming && fields.Address == nil && hasReceiptPhrase
+	isBulkMail := fields.FileNumber == nil && hasBulkMailPhrase && !hasSignerRole
 	if isReceipt || isBulkMail {
 		return false
 	}
@@ -53,9 +55,9 @@ func (c *confirmation) isOrder(fields api.ExtractedFields) bool {
 	features.addIf(len(c.words) < 20, "fragment")
 	features.addIf(isUpcoming, "upcoming")
 	features.addIf(fields.StartsAt != nil && fields.StartsAt.AddDate(0, 0, 1).Before(c.referenceTime), "time is past")
-	features.addIf(receiptPhrases.occursInWords(c.words), "receipt")
-	features.addIf(bulkMailPhrases.occursInWords(c.words), "bulk mail")
-	features.addIf(signerRoles.occursInWords(c.words), "signer role")
+	features.addIf(hasReceiptPhrase, "receipt")
+	features.addIf(hasBulkMailPhrase, "bulk mail")
+	features.addIf(hasSignerRole, "signer role")
 	features.addIf(signingVocabulary.occursInWords(c.words), "signing vocabulary")
 	features.addIf(otherMailOpenings.occursInWords(takeFirst(c.words, openingWordCount)), "other opening")
 	for _, p := range takeFirst(c.passages, openingPassageCount) {

@@ -150,7 +150,7 @@ func continuesCityName(tokens []addressToken, followsStateCode bool) bool {
 	if !followsStateCode && len(tokens) > 0 && tokens[0].separator == " " && isCityWord(tokens[0].text) {
 		return true
 	}
-	for _, token := range tokens[:min(len(tokens), maxStreetWordCount)] {
+	for _, token := range takeFirst(tokens, maxStreetWordCount) {
 		if !token.continuesAddress() || !isCityWord(token.text) && !stateCodes.matchesAll(token.text) && !hasDigit(token.text) {
 			return false
 		}

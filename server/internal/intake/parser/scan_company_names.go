@@ -28,9 +28,7 @@ func (p *passage) listCompanySpans() []span {
 	organizations := p.getOrganizations()
 	spans := slices.Clone(organizations)
 	addSpan := func(s span) {
-		if lastWord := getLastWord(p.masked[s.start:s.end]); !abbreviations.matchesAll(lastWord) && strings.Count(lastWord, ".") == 1 {
-			s.end -= len(lastWord) - len(strings.TrimRight(lastWord, ".-"))
-		}
+		s = trimSentencePeriod(p.masked, s)
 		s.end = s.start + len(strings.TrimSuffix(p.masked[s.start:s.end], "'s"))
 		text := p.masked[s.start:s.end]
 		if !slices.Contains(spans, s) && (!isCommonWord(text) || strings.Contains(text, " ") && organizationWords.matchesEnd(text)) && len(strings.Fields(text)) <= maxCompanyWordCount {

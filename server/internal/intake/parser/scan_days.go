@@ -172,7 +172,7 @@ func (p *passage) isWeekdayInName(s span) bool {
 		return !isRange
 	}
 	before, after := strings.TrimSpace(getLastLine(p.getTextBefore(s))), getFirstLine(p.getTextAfter(s))
-	previousWord, nextWord := before[strings.LastIndexByte(before, ' ')+1:], wordPattern.FindString(after)
+	previousWord, nextWord := getLastWord(before), wordPattern.FindString(after)
 	precedesName := strings.HasPrefix(after, " "+nextWord) && isNameWord(nextWord)
 	followsName := isNameWord(previousWord) && !strings.ContainsAny(previousWord, ",.:")
 	isInCompanyName := slices.ContainsFunc(findOrganizations(p.masked), s.overlaps)

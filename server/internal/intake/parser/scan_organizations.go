@@ -111,11 +111,15 @@ func trimToOrganization(text string, run []span) (organization span, exists bool
 	if end-start < 2 || !hasDistinctiveWord {
 		return span{}, false
 	}
-	organization = span{run[start].start, run[end-1].end}
-	if lastWord := getWord(end - 1); !abbreviations.matchesAll(lastWord) && strings.Count(lastWord, ".") == 1 {
-		organization.end = run[end-1].start + len(strings.TrimRight(lastWord, ".-"))
+	return trimSentencePeriod(text, span{run[start].start, run[end-1].end}), true
+}
+
+// trimSentencePeriod removes the period after the last word of name, unless that word is an abbreviation.
+func trimSentencePeriod(text string, name span) span {
+	if lastWord := getLastWord(text[name.start:name.end]); !abbreviations.matchesAll(lastWord) && strings.Count(lastWord, ".") == 1 {
+		name.end -= len(lastWord) - len(strings.TrimRight(lastWord, ".-"))
 	}
-	return organization, true
+	return name
 }
 
 var (

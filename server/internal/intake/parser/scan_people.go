@@ -144,7 +144,7 @@ func isRepeatedName(a, b string) bool {
 // prepareNameText masks the companies in p and the greeting of the owner.
 func prepareNameText(p *passage, owner Owner) string {
 	maskedCopy := passage{masked: p.getCapitalizedText()}
-	for _, organization := range findOrganizations(maskedCopy.masked) {
+	for _, organization := range p.getOrganizations() {
 		if !activityWords.matchesEnd(p.masked[organization.start:organization.end]) {
 			maskedCopy.maskSpan(organization)
 		}

@@ -100,7 +100,7 @@ func listSentences(entries []entry) []sentence {
 // findSubjectsAbove returns the subject of the nearest entry in column that has one. It is a section if that is a heading.
 func findSubjectsAbove(entries []entry, column int) (section, precedingSubject subject) {
 	const maxEntryCount = 16
-	for _, above := range slices.Backward(entries[max(0, len(entries)-maxEntryCount):]) {
+	for _, above := range slices.Backward(takeLast(entries, maxEntryCount)) {
 		isInColumn := getDistance(above.column, column) <= sectionColumnTolerance
 		switch {
 		case !isInColumn:

@@ -1,6 +1,6 @@
 package parser
 
-// topicRules group phrases, so that a rare one gets the weight that the common ones of its topic have earned.
+// topicRules group phrases, so that a rare one shares a weight with the frequent ones of its topic.
 var topicRules = []phraseRule[string]{
 	{"signer", signerRoles},
 	{"third party", thirdPartyRoles},

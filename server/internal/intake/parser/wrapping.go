@@ -68,7 +68,7 @@ func findPossibleWraps(lines []string) []lineBreak {
 
 // maySplitName reports whether the words on both sides of b can belong to one name of a person or a company.
 func (b lineBreak) maySplitName() bool {
-	lastWord := b.line[strings.LastIndexByte(b.line, ' ')+1:]
+	lastWord := getLastWord(b.line)
 	nextWord, _, _ := strings.Cut(b.nextLine, " ")
 	if strings.ContainsAny(lastWord, ".,;:!?)") && !isInitial(lastWord) || !isOrganizationPart(lastWord) || !isOrganizationPart(nextWord) {
 		return false
